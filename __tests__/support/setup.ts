@@ -1,0 +1,9 @@
+import fc from 'fast-check';
+import '../../src/i18n';
+
+fc.configureGlobal({ seed: 20270109, numRuns: 100 });
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
