@@ -1,0 +1,3 @@
+import { loadData } from './generated/modules/index';
+
+export const CATALOG_INDEX = loadData();
