@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import {
+  borderWidths,
+  colors,
+  radii,
+  sizes,
+  spacing,
+} from '../../config/theme';
+import { useHaptics } from '../../hooks/useHaptics';
+import { useScreenMetrics } from '../../hooks/useScreenMetrics';
+import type { SelectionProps } from './selection';
+import { SpringPressable } from './SpringPressable';
+import { Typography } from './Typography';
+
+/** A row of filters that scrolls sideways; on a phone, out to the edges of the screen. */
+export function FilterChips<Value extends string | number | null>({
+  options,
+  selectedValue,
+  onSelect,
+}: SelectionProps<Value>): ReactElement {
+  const haptics = useHaptics();
+  const { isTablet } = useScreenMetrics();
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      showsHorizontalScrollIndicator={false}
+      style={[styles.scrollView, !isTablet && styles.fullWidth]}
+      contentContainerStyle={[styles.row, !isTablet && styles.fullWidthRow]}
+    >
+      {options.map(({ value, label }) => {
+        const isSelected = value === selectedValue;
+        return (
+          <SpringPressable
+            key={String(value)}
+            role="radio"
+            label={label}
+            aria-checked={isSelected}
+            onPress={() => {
+              haptics.playSelection();
+              onSelect(value);
+            }}
+            style={[styles.chip, isSelected && styles.selectedChip]}
+          >
+            <Typography
+              variant="subheading"
+              color={isSelected ? colors.textInverse : colors.text}
+              maxFontScale={1.3}
+            >
+              {label}
+            </Typography>
+          </SpringPressable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0, flexShrink: 0 },
+  fullWidth: { marginHorizontal: -spacing.lg },
+  row: { gap: spacing.sm },
+  fullWidthRow: { paddingHorizontal: spacing.lg },
+  chip: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.pill,
+    borderWidth: borderWidths.regular,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selectedChip: { backgroundColor: colors.text, borderColor: colors.text },
+});
