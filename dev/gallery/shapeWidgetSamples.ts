@@ -1,0 +1,3 @@
+import type { WidgetSample } from './widgetSample';
+
+export const SHAPE_WIDGET_SAMPLES: WidgetSample[] = [];

@@ -1,0 +1,9 @@
+import type { WidgetConfigInput } from '../../src/domain/widgets/widgetConfig';
+import type { Skill } from '../../src/types/content';
+
+export interface WidgetSample {
+  /** Starts with the widget type, as in `clock-elapsed`. */
+  name: string;
+  skill: Skill;
+  config: WidgetConfigInput;
+}

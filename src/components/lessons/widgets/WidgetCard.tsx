@@ -1,0 +1,98 @@
+import Pointer from 'lucide-react-native/icons/pointer';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { type ReactNode, useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  borderWidths,
+  colors,
+  radii,
+  sizes,
+  spacing,
+} from '../../../config/theme';
+import { Typography } from '../../common/Typography';
+import { ChallengeCallout } from './ChallengeCallout';
+import { LiveEquation } from './LiveEquation';
+import type { WidgetStatus } from './useWidget';
+import { WidgetAccentContext } from './WidgetAccentContext';
+import { WidgetIconButton } from './WidgetIconButton';
+
+interface WidgetCardProps {
+  widget: WidgetStatus;
+  /** A few words that follow "Try it", such as "Drag the dots". */
+  instruction: string;
+  /** Steppers and buttons. They follow the equation, in a row that wraps. */
+  controls?: ReactNode;
+  /** The canvas. */
+  children: ReactNode;
+}
+
+export function WidgetCard({
+  widget,
+  instruction,
+  controls,
+  children,
+}: WidgetCardProps): ReactNode {
+  const { t } = useTranslation('widgets');
+  const accent = useContext(WidgetAccentContext);
+  return (
+    <View style={styles.container}>
+      <View style={styles.card}>
+        <View style={styles.header}>
+          <Pointer
+            size={18}
+            color={accent.text}
+            strokeWidth={sizes.iconStrokeWidth}
+          />
+          <Typography
+            variant="overline"
+            color={accent.text}
+            style={styles.instruction}
+          >
+            {t('tryIt', { instruction })}
+          </Typography>
+          <WidgetIconButton
+            icon={RotateCcw}
+            label={t('reset')}
+            disabled={widget.isInitial}
+            onPress={widget.resetState}
+          />
+        </View>
+        {children}
+        <LiveEquation equation={widget.equation} />
+        {controls ? <View style={styles.controls}>{controls}</View> : null}
+      </View>
+      <ChallengeCallout
+        challenge={widget.challenge}
+        isMet={widget.isChallengeMet}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.sm },
+  card: {
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.card,
+    borderWidth: borderWidths.regular,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.xs,
+  },
+  instruction: { flex: 1 },
+  controls: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    rowGap: spacing.sm,
+    columnGap: spacing.xl,
+    paddingHorizontal: spacing.xs,
+  },
+});

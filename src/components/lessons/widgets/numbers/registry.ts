@@ -1,0 +1,3 @@
+import { ClockWidget } from './ClockWidget';
+
+export const NUMBER_WIDGET_VIEWS = { clock: ClockWidget };

@@ -1,0 +1,1 @@
+export const SHAPE_WIDGET_VIEWS = {};

@@ -1,0 +1,39 @@
+import type {
+  ControlModel,
+  ControlMove,
+  ControlValues,
+} from '../../../domain/widgets/controls';
+import type { Range } from '../../../domain/widgets/range';
+import type { ChallengeText } from '../../../domain/widgets/widgetModel';
+import { useWidget, type Widget } from './useWidget';
+
+/** One adjustable number, in the form that `Stepper` takes. */
+export interface Control {
+  value: number;
+  range: Range;
+  onChange(value: number): void;
+}
+
+export interface ControlWidget<Name extends string> extends Widget<
+  ControlValues<Name>,
+  ControlMove<Name>
+> {
+  getControl(name: Name): Control;
+}
+
+/** `useWidget` for a model from `createControlModel`. */
+export function useControlWidget<
+  Config extends { challenge: ChallengeText },
+  Name extends string,
+>(model: ControlModel<Config, Name>, config: Config): ControlWidget<Name> {
+  const widget = useWidget(model, config);
+  const ranges = model.getRanges(config, widget.state);
+  return {
+    ...widget,
+    getControl: name => ({
+      value: widget.state[name],
+      range: ranges[name],
+      onChange: value => widget.applyMove({ name, value }),
+    }),
+  };
+}

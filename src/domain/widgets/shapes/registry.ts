@@ -1,0 +1,3 @@
+export const SHAPE_WIDGET_SCHEMAS = [] as const;
+
+export const SHAPE_WIDGET_MODELS = {};
