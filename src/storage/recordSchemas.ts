@@ -31,6 +31,10 @@ export const missionSchema = z.object({
   answeredCount: z.number(),
   correctCount: z.number(),
   status: z.enum(['open', 'done']),
+  /** The deck cycle that each unanswered problem came from. Absent once done. */
+  unansweredDraws: z
+    .array(z.object({ problemId: z.string(), cycle: z.number() }))
+    .optional(),
 });
 
 export const missedItemSchema = z.object({

@@ -8,6 +8,7 @@ export type Attempt = z.infer<typeof schemas.attemptSchema>;
 export type AttemptMode = Attempt['mode'];
 export type DeckState = z.infer<typeof schemas.deckStateSchema>;
 export type Mission = z.infer<typeof schemas.missionSchema>;
+export type MissionKey = Pick<Mission, 'competitionId' | 'date'>;
 export type MissedItem = z.infer<typeof schemas.missedItemSchema>;
 export type Badge = z.infer<typeof schemas.badgeSchema>;
 export type BadgePeriod = Badge['period'];
