@@ -1,6 +1,8 @@
 import type { MathNode, SpaceNode, SymbolNode, SymbolRole } from './mathNodes';
 
 export const NO_BREAK_SPACE = '\u00a0';
+/** The width of a space in Nunito. */
+export const SPACE_WIDTH_EM = 0.264;
 
 /** Characters that no bundled font has. The renderer draws them. */
 const SHAPE_CHARACTERS = ['□', '■', '▲', '★'] as const;

@@ -1,12 +1,16 @@
 import type { MathMlElement } from './mathMl';
 import type { MathNode, SymbolNode } from './mathNodes';
-import { createSpace, createSymbol, NO_BREAK_SPACE } from './symbols';
+import {
+  createSpace,
+  createSymbol,
+  NO_BREAK_SPACE,
+  SPACE_WIDTH_EM,
+} from './symbols';
 
 const SUPPORTED_VARIANTS = ['normal', 'bold', 'italic', 'bold-italic'];
 const FUNCTION_APPLICATION = '\u2061';
 /** KaTeX writes a negative space, such as `\!`, as a space and an invisible separator. */
 const NEGATIVE_SPACE = /\s\u2063/g;
-const SPACE_WIDTH_EM = 0.264;
 
 function getTextContent(element: MathMlElement): string {
   return element.text + element.children.map(getTextContent).join('');
