@@ -55,7 +55,7 @@ function convertGroup(
     return children.flatMap(child => convertElement(child, isDisplay));
   }
   const content = convertRow(
-    children.filter(child => child.attributes.fence !== 'true'),
+    children.slice(opening ? 1 : 0, closing ? -1 : undefined),
     isDisplay,
   );
   return content.every(isFlatNode)

@@ -32,7 +32,9 @@ function resolveRole(
     return { ...symbol, role: followsOperand ? 'operand' : 'prefix' };
   }
   if (symbol.role === 'ambiguous') {
-    const isOperator = followsOperand && startsOperand(next);
+    const followsWord =
+      previous?.type === 'symbol' && /^[a-z]{2,}/i.test(previous.text);
+    const isOperator = followsOperand && !followsWord && startsOperand(next);
     return { ...symbol, role: isOperator ? 'binary' : 'operand' };
   }
   return symbol;

@@ -5,6 +5,7 @@ import { isFormulaSpan, parseSpans, type Span } from './spans';
 
 const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 const SUBSCRIPT_DIGITS = '₀₁₂₃₄₅₆₇₈₉';
+const REPETEND_COUNT = 3;
 
 function formatOperand(nodes: MathNode[]): string {
   const isCompound = nodes.length > 1 || nodes[0]?.type === 'fraction';
@@ -45,6 +46,9 @@ function formatNode(node: MathNode): string {
       return node.opening + formatMath(node.content) + node.closing;
     case 'enclosure': {
       const content = formatMath(node.content).trim();
+      if (node.notation === 'overline' && /^\d+$/.test(content)) {
+        return `${content.repeat(REPETEND_COUNT)}…`;
+      }
       return node.notation === 'phantom' || content === '' ? '__' : content;
     }
     case 'table':

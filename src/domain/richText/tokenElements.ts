@@ -41,6 +41,9 @@ export function convertOperator(element: MathMlElement): SymbolNode {
   }
   const symbol = createStyledSymbol(getTextContent(element), element);
   const { separator, lspace, stretchy, fence } = element.attributes;
+  if (fence === 'true') {
+    throw new Error(`unsupported delimiter "${symbol.text}" inside a group`);
+  }
   // Braces, as in `3{:}45`, remove the spacing of an operator; `\mathbin` adds it.
   if (lspace === '0em') {
     const spokenText = symbol.text === ':' ? ':' : symbol.spokenText;
@@ -52,7 +55,7 @@ export function convertOperator(element: MathMlElement): SymbolNode {
   if (separator) {
     return { ...symbol, role: 'separator' };
   }
-  if (symbol.role === 'verticalBar' && !stretchy && !fence) {
+  if (symbol.role === 'verticalBar' && !stretchy) {
     return { ...symbol, role: 'relation' };
   }
   return symbol;

@@ -43,6 +43,14 @@ function findListError(
   if (token.type === 'list_item_open' && tokens[index + 1].nesting < 0) {
     return `list item "${token.attrGet('marker')}" is empty`;
   }
+  if (
+    token.type === 'list_item_open' &&
+    tokens
+      .slice(index, index + 3)
+      .some(({ content }) => content.startsWith('$$'))
+  ) {
+    return 'a list item starts with $$…$$: use $…$';
+  }
   if (token.type.endsWith('_list_open') && token.level > 0) {
     return 'unsupported Markdown: nested list';
   }
