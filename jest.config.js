@@ -8,6 +8,7 @@ const TRANSFORMED_PACKAGES = [
   'react-redux',
   'immer',
   'uuid',
+  'yaml',
   'lucide-react-native',
 ];
 
