@@ -109,6 +109,10 @@ export function createSpacer(bounds: Bounds): Drawing {
 }
 
 export function translateDrawing(drawing: Drawing, offset: Point): Drawing {
+  const isEmpty = drawing.bounds.left > drawing.bounds.right;
+  if (isEmpty) {
+    return drawing;
+  }
   const translateBounds = (bounds: Bounds): Bounds => ({
     left: bounds.left + offset.x,
     top: bounds.top + offset.y,

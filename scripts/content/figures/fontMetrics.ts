@@ -13,6 +13,7 @@ export interface FontRun {
 }
 
 const fontCache = new Map<string, Font>();
+const advanceWidthCache = new Map<string, number>();
 
 function loadFont(fontFamily: string): Font {
   const font =
@@ -52,5 +53,9 @@ export function measureRunWidth(
   fontSize: number,
 ): number {
   const font = loadFont(fontFamily);
-  return (font.layout(text).advanceWidth / font.unitsPerEm) * fontSize;
+  const cacheKey = `${fontFamily}:${text}`;
+  const advanceWidth =
+    advanceWidthCache.get(cacheKey) ?? font.layout(text).advanceWidth;
+  advanceWidthCache.set(cacheKey, advanceWidth);
+  return (advanceWidth / font.unitsPerEm) * fontSize;
 }

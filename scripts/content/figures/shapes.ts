@@ -1,5 +1,6 @@
 import {
   combineDrawings,
+  EMPTY_DRAWING,
   getBounds,
   getCenteredBounds,
   getSize,
@@ -17,6 +18,7 @@ export interface ShapeStyle {
   strokeWidth?: number;
   dashed?: boolean;
   opacity?: number;
+  fillRule?: 'evenodd';
 }
 
 const ARROWHEAD_LENGTH = 9;
@@ -37,6 +39,7 @@ function drawElement(
   const markup = buildElement(tag, {
     ...attributes,
     fill,
+    'fill-rule': style.fillRule,
     stroke: stroke === 'none' ? undefined : stroke,
     'stroke-width':
       strokeWidth === STROKE_WIDTHS.regular ? undefined : strokeWidth,
@@ -60,7 +63,7 @@ export function drawPolylines(
   style: ShapeStyle = {},
 ): Drawing {
   if (polylines.length === 0) {
-    return combineDrawings([]);
+    return EMPTY_DRAWING;
   }
   return drawPath(
     polylines.map(formatPolyline).join(''),

@@ -14,9 +14,22 @@ export function formatPoint({ x, y }: Point): string {
   return `${formatNumber(x)} ${formatNumber(y)}`;
 }
 
+function formatLineCommand(start: Point, end: Point): string {
+  if (start.y === end.y) {
+    return `H${formatNumber(end.x)}`;
+  }
+  return start.x === end.x ? `V${formatNumber(end.y)}` : `L${formatPoint(end)}`;
+}
+
 /** Returns the path data of the open polyline through `points`. */
 export function formatPolyline(points: readonly Point[]): string {
-  return `M${points.map(formatPoint).join('L')}`;
+  return points
+    .map((point, index) =>
+      index === 0
+        ? `M${formatPoint(point)}`
+        : formatLineCommand(points[index - 1], point),
+    )
+    .join('');
 }
 
 /** Uses CDATA, because the parser of react-native-svg does not decode entities. */
