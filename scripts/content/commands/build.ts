@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { compileArt } from '../compile/compileArt';
 import { compileCatalog } from '../compile/compileCatalog';
 import { serializeCatalog } from '../compile/serializeCatalog';
 import { writeOutputFiles } from '../compile/writeOutputFiles';
@@ -17,7 +18,10 @@ function buildContent(): void {
     return;
   }
   const catalog = compileCatalog(content);
-  writeOutputFiles(OUTPUT_DIRECTORY, serializeCatalog(catalog));
+  writeOutputFiles(OUTPUT_DIRECTORY, [
+    ...serializeCatalog(catalog),
+    compileArt(),
+  ]);
   console.log(
     `Compiled ${catalog.index.problems.length} problems and ${catalog.concepts.length} lessons.`,
   );

@@ -16,7 +16,10 @@ export class FigureCollector {
   }
 
   /** Returns `figureId`, or undefined when there is no `spec`. */
-  addFigure(figureId: FigureId, spec?: FigureSpec): FigureId | undefined {
+  addFigure(
+    figureId: FigureId,
+    spec?: FigureSpec & { altText: string },
+  ): FigureId | undefined {
     return (
       spec &&
       this.storeFigure(figureId, {
@@ -28,7 +31,7 @@ export class FigureCollector {
 
   addChoiceFigure(
     figureId: FigureId,
-    spec: Parameters<typeof renderFigure>[0],
+    spec: FigureSpec,
     altText: string,
   ): FigureId {
     return this.storeFigure(figureId, {

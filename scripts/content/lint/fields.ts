@@ -1,7 +1,6 @@
 import { listWidgetTexts } from '../../../src/domain/widgets/validation';
 import type { WidgetConfig } from '../../../src/domain/widgets/widgetConfig';
 import type { FigureSpec } from '../figures/figureSchema';
-import type { renderFigure } from '../figures/renderFigure';
 import type { LessonSource } from '../schemas/lessonSchema';
 import type { ProblemSource } from '../schemas/problemSchema';
 
@@ -14,7 +13,7 @@ export interface TextField {
 
 export interface FigureField {
   field: string;
-  spec: Parameters<typeof renderFigure>[0];
+  spec: FigureSpec;
   usage: 'full' | 'choice';
 }
 
