@@ -96,6 +96,7 @@ export const textVariants = {
   button: { fontFamily: fonts.heading, fontSize: 19, lineHeight: 24 },
   subheading: { fontFamily: fonts.heading, fontSize: 17, lineHeight: 22 },
   problem: { fontFamily: fonts.body, fontSize: 18, lineHeight: 26 },
+  entry: { fontFamily: fonts.bold, fontSize: 26, lineHeight: 36 },
   choice: { fontFamily: fonts.bold, fontSize: 18, lineHeight: 26 },
   body: { fontFamily: fonts.body, fontSize: 16, lineHeight: 23 },
   bodyBold: { fontFamily: fonts.bold, fontSize: 16, lineHeight: 23 },

@@ -1,5 +1,6 @@
 import type { Haptics } from '../platform/adapters';
 import { useAdapters } from '../platform/AdaptersContext';
+import { selectSettings } from '../store/settingsSelectors';
 import { useAppSelector } from './useStore';
 
 const SILENT_HAPTICS: Haptics = { playSelection() {}, playSuccess() {} };
@@ -7,6 +8,6 @@ const SILENT_HAPTICS: Haptics = { playSelection() {}, playSuccess() {} };
 /** Returns haptics that follow `Settings.hapticsOn`. */
 export function useHaptics(): Haptics {
   const { haptics } = useAdapters();
-  const hapticsOn = useAppSelector(state => state.records.settings.hapticsOn);
+  const hapticsOn = useAppSelector(state => selectSettings(state).hapticsOn);
   return hapticsOn ? haptics : SILENT_HAPTICS;
 }

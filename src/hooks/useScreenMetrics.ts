@@ -17,6 +17,8 @@ export interface ScreenMetrics {
   /** The space between cards. */
   gap: number;
   cardPadding: number;
+  /** The width of the single column, or of one of the two panes. */
+  paneWidth: number;
 }
 
 export const ScreenMetricsContext = createContext<ScreenMetrics | null>(null);

@@ -10,6 +10,7 @@ export type RootStackParamList = {
   TrackPicker: undefined;
   Home: undefined;
 
+  /** Today's mission, or more of the deck once it is done. */
   Mission: undefined;
   MissionSummary: {
     competitionId: CompetitionId;

@@ -27,17 +27,23 @@ function calculateMetrics(
   const isTablet = Math.min(windowWidth, windowHeight) >= sizes.tabletShortEdge;
   const layoutScale = isTablet ? TABLET_SCALE : 1;
   const textScale = layoutScale * Math.min(fontScale, MAX_FONT_SCALE);
+  const isTwoPane = isTablet && windowWidth > windowHeight;
+  const gutter = isTablet ? spacing.xxl : spacing.lg;
+  const availableWidth = windowWidth - 2 * gutter;
   return {
     windowWidth,
     windowHeight,
     isTablet,
-    isTwoPane: isTablet && windowWidth > windowHeight,
+    isTwoPane,
     isSingleColumn: windowWidth / textScale < TWO_COLUMN_MIN_WIDTH,
     layoutScale,
     textScale,
-    gutter: isTablet ? spacing.xxl : spacing.lg,
+    gutter,
     gap: isTablet ? spacing.lg : spacing.md,
     cardPadding: isTablet ? spacing.xl : spacing.lg,
+    paneWidth: isTwoPane
+      ? (Math.min(availableWidth, sizes.twoPaneMaxWidth) - spacing.xl) / 2
+      : Math.min(availableWidth, sizes.columnMaxWidth),
   };
 }
 

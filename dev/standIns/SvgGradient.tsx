@@ -1,0 +1,32 @@
+import { useId, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import type { GradientProps } from '../../src/platform/adapters';
+
+export function SvgGradient({
+  colors,
+  style,
+  children,
+}: GradientProps): ReactElement {
+  const gradientId = useId();
+  return (
+    <View style={style}>
+      <View style={[StyleSheet.absoluteFill, styles.background]}>
+        <Svg width="100%" height="100%">
+          <Defs>
+            <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">
+              <Stop offset="0" stopColor={colors[0]} />
+              <Stop offset="1" stopColor={colors[1]} />
+            </LinearGradient>
+          </Defs>
+          <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+        </Svg>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: { zIndex: -1 },
+});

@@ -1,0 +1,46 @@
+import {
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
+import { View, type ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useScreenMetrics } from '../../hooks/useScreenMetrics';
+import { EnterTransition } from './EnterTransition';
+
+interface ScrollIntoViewProps {
+  /** The scroll view of which this component is a direct child. */
+  scrollRef: RefObject<ScrollView | null>;
+  children: ReactNode;
+}
+
+/** A group of cards that slides in, and scrolls to the top of its scroll view once. */
+export function ScrollIntoView({
+  scrollRef,
+  children,
+}: ScrollIntoViewProps): ReactElement {
+  const { gap } = useScreenMetrics();
+  const isMotionReduced = useReducedMotion();
+  const [initialOffsetY, setInitialOffsetY] = useState<number | null>(null);
+
+  useEffect(() => {
+    if (initialOffsetY !== null) {
+      scrollRef.current?.scrollTo({
+        y: initialOffsetY,
+        animated: !isMotionReduced,
+      });
+    }
+  }, [initialOffsetY, isMotionReduced, scrollRef]);
+
+  return (
+    <View
+      onLayout={event =>
+        setInitialOffsetY(initialOffsetY ?? event.nativeEvent.layout.y)
+      }
+    >
+      <EnterTransition style={{ gap }}>{children}</EnterTransition>
+    </View>
+  );
+}

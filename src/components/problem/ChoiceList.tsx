@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useHaptics } from '../../hooks/useHaptics';
+import { getPlainText } from '../../domain/richText/plainText';
+import {
+  useScreenMetrics,
+  type ScreenMetrics,
+} from '../../hooks/useScreenMetrics';
+import {
+  CHOICE_LETTERS,
+  type ChoiceLetter,
+  type FigureId,
+  type RichTextSource,
+} from '../../types/content';
+import { Grid } from '../common/Grid';
+import { ChoiceButton, type ChoiceMark } from './ChoiceButton';
+
+/** The letter tile, padding and gap of one choice, on a phone. */
+const CHOICE_FRAME_WIDTH = 74;
+const AVERAGE_CHARACTER_WIDTH = 11;
+
+/** The mark of each choice letter that has one. */
+export type ChoiceMarks = Partial<Record<string, ChoiceMark>>;
+
+interface ChoiceListProps {
+  choices: readonly RichTextSource[];
+  choiceFigures?: readonly FigureId[];
+  selectedLetter: string;
+  marks?: ChoiceMarks;
+  /** The choices are read-only without it. */
+  onSelect?(letter: ChoiceLetter): void;
+}
+
+/** Returns the most columns in which every choice fits on one line. */
+function countTextColumns(
+  choices: readonly RichTextSource[],
+  metrics: ScreenMetrics,
+): number {
+  const maxLength = Math.max(
+    ...choices.map(choice => getPlainText(choice).length),
+  );
+  const choiceWidth =
+    CHOICE_FRAME_WIDTH * metrics.layoutScale +
+    maxLength * AVERAGE_CHARACTER_WIDTH * metrics.textScale;
+  const columnCounts = metrics.isTablet ? [5, 3, 2] : [2];
+  return (
+    columnCounts.find(count => count * choiceWidth <= metrics.paneWidth) ?? 1
+  );
+}
+
+export function ChoiceList({
+  choices,
+  choiceFigures,
+  selectedLetter,
+  marks,
+  onSelect,
+}: ChoiceListProps): ReactElement {
+  const haptics = useHaptics();
+  const metrics = useScreenMetrics();
+  const pictureColumnCount = metrics.isTablet ? 3 : 2;
+  const selectLetter = (letter: ChoiceLetter): void => {
+    haptics.playSelection();
+    onSelect?.(letter);
+  };
+
+  return (
+    <View role="radiogroup">
+      <Grid
+        columnCount={
+          choiceFigures
+            ? pictureColumnCount
+            : countTextColumns(choices, metrics)
+        }
+      >
+        {CHOICE_LETTERS.map((letter, choiceIndex) => (
+          <ChoiceButton
+            key={letter}
+            letter={letter}
+            text={choices[choiceIndex]}
+            figureId={choiceFigures?.[choiceIndex]}
+            isSelected={letter === selectedLetter}
+            mark={marks?.[letter]}
+            onPress={onSelect && (() => selectLetter(letter))}
+          />
+        ))}
+      </Grid>
+    </View>
+  );
+}

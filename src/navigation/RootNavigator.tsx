@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { HomeScreen } from '../components/home/HomeScreen';
+import { OnboardingScreen } from '../components/onboarding/OnboardingScreen';
+import { ConceptPracticeScreen } from '../components/practice/ConceptPracticeScreen';
+import { DeckPracticeScreen } from '../components/practice/DeckPracticeScreen';
+import { MissionScreen } from '../components/practice/MissionScreen';
+import { MissionSummaryScreen } from '../components/practice/MissionSummaryScreen';
+import { ProblemSetScreen } from '../components/practice/ProblemSetScreen';
+import { ReviewScreen } from '../components/review/ReviewScreen';
+import { TrackPickerScreen } from '../components/tracks/TrackPickerScreen';
+import { colors } from '../config/theme';
+import { useAppSelector } from '../hooks/useStore';
+import { useTodayRefresh } from '../hooks/useTodayRefresh';
+import { selectSettings } from '../store/settingsSelectors';
+import type { RootStackParamList } from './routes';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function RootNavigator(): ReactElement {
+  const isOnboarded = useAppSelector(state => selectSettings(state).onboarded);
+  const isMotionReduced = useReducedMotion();
+  useTodayRefresh();
+
+  return (
+    <NavigationContainer>
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          animation: isMotionReduced ? 'none' : 'default',
+          contentStyle: { backgroundColor: colors.background },
+        }}
+      >
+        {isOnboarded ? (
+          <>
+            <Stack.Screen name="Home" component={HomeScreen} />
+            <Stack.Screen name="Mission" component={MissionScreen} />
+            <Stack.Screen
+              name="MissionSummary"
+              component={MissionSummaryScreen}
+            />
+            <Stack.Screen name="DeckPractice" component={DeckPracticeScreen} />
+            <Stack.Screen
+              name="ConceptPractice"
+              component={ConceptPracticeScreen}
+            />
+            <Stack.Screen name="ProblemSet" component={ProblemSetScreen} />
+            <Stack.Screen name="Review" component={ReviewScreen} />
+          </>
+        ) : (
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        )}
+        {/* The key closes the picker when onboarding ends. */}
+        <Stack.Screen
+          name="TrackPicker"
+          component={TrackPickerScreen}
+          navigationKey={String(isOnboarded)}
+        />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
