@@ -1,7 +1,7 @@
 import { listDistinct } from './collections';
 import { listReachableStates } from './search';
 
-/** Rows increase downward and columns to the right. */
+/** Counted from 0 at the top left, unlike the `paths` of a grid figure, which count from 1. */
 export type Cell = readonly [row: number, column: number];
 
 /** Returns, in reading order, the cells of `rows` that hold one of `symbols`. A row has one character for each cell. */

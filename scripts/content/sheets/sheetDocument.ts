@@ -26,8 +26,8 @@ const STYLES = `
   .katex { font: 1em ${fonts.body}, KaTeX_Main; }
   .choices { display: flex; flex-wrap: wrap; justify-content: space-between; gap: 2px 6px; margin-top: 4px; }
   .choice { display: flex; align-items: baseline; gap: 4px; }
-  .choice:has(figure) { align-items: start; gap: 2px; }
-  .choices:has(figure) { justify-content: start; }
+  .choice:has(figure) { display: block; padding: 0 1px; outline: 1px solid ${colors.borderStrong}; text-align: center; }
+  .choices:has(figure) { justify-content: center; gap: 6px; margin-inline: -6px; }
   .error { color: ${colors.destructive}; }
 `;
 
