@@ -30,6 +30,8 @@ interface ControlDefinition<
     state: ControlValues<Name>,
   ): Measures<Config['challenge']>;
   getEquation(config: Config, state: ControlValues<Name>): Equation;
+  /** Lists the controls that the child can change. Defaults to all. */
+  listAdjustable?(config: Config): Name[];
   findConfigErrors?(config: Config): string[];
 }
 
@@ -39,6 +41,7 @@ export interface ControlModel<Config, Name extends string> extends WidgetModel<
   ControlMove<Name>
 > {
   getRanges(config: Config, state: ControlValues<Name>): Record<Name, Range>;
+  listAdjustable(config: Config): Name[];
 }
 
 /** Returns true if every goal field that `challenge` sets equals the measure of the same name. */
@@ -72,13 +75,17 @@ export function createControlModel<
 >(definition: ControlDefinition<Config, Name>): ControlModel<Config, Name> {
   const { createInitialState, getEquation, getMeasures, getRanges } =
     definition;
+  const listAdjustable = (config: Config): Name[] =>
+    definition.listAdjustable?.(config) ??
+    listNames(createInitialState(config));
   return {
     createInitialState,
     getEquation,
     getRanges,
+    listAdjustable,
     listMoves(config, state) {
       const ranges = getRanges(config, state);
-      return listNames(state).flatMap(name => {
+      return listAdjustable(config).flatMap(name => {
         const { min, max, step } = ranges[name];
         return [state[name] - step, state[name] + step]
           .map(roundFloat)

@@ -1,8 +1,10 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { borderWidths, colors, radii, spacing } from '../../../config/theme';
+import { AccessibilityInfo } from 'react-native';
+import { colors } from '../../../config/theme';
+import { getSpokenText } from '../../../domain/richText/spokenText';
 import type { ChallengeText } from '../../../domain/widgets/widgetModel';
+import { QuinCallout } from '../../common/QuinCallout';
 import { Typography } from '../../common/Typography';
 import { RichText } from '../../richText/RichText';
 
@@ -16,35 +18,30 @@ export function ChallengeCallout({
   isMet,
 }: ChallengeCalloutProps): ReactNode {
   const { t } = useTranslation('widgets');
+
+  useEffect(() => {
+    if (isMet) {
+      AccessibilityInfo.announceForAccessibility(
+        `${t('solved')} ${getSpokenText(challenge.success)}`,
+      );
+    }
+  }, [challenge.success, isMet, t]);
+
   return (
-    <View style={[styles.callout, isMet && styles.met]}>
-      <View style={styles.text}>
-        <Typography
-          variant="bodyBold"
-          color={isMet ? colors.correctText : colors.incorrectText}
-        >
-          {t(isMet ? 'solved' : 'challenge')}
-        </Typography>
-        <RichText
-          variant="body"
-          source={isMet ? challenge.success : challenge.prompt}
-        />
-      </View>
-    </View>
+    <QuinCallout
+      pose={isMet ? 'celebrating' : 'teaching'}
+      tone={isMet ? 'correct' : 'notice'}
+    >
+      <Typography
+        variant="bodyBold"
+        color={isMet ? colors.correctText : colors.incorrectText}
+      >
+        {t(isMet ? 'solved' : 'challenge')}
+      </Typography>
+      <RichText
+        variant="body"
+        source={isMet ? challenge.success : challenge.prompt}
+      />
+    </QuinCallout>
   );
 }
-
-const styles = StyleSheet.create({
-  callout: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
-    borderRadius: radii.card,
-    borderWidth: borderWidths.regular,
-    borderColor: colors.accentShade,
-    backgroundColor: colors.incorrectTint,
-  },
-  met: { borderColor: colors.correctIcon, backgroundColor: colors.correctTint },
-  text: { flex: 1 },
-});

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { borderWidths, colors, radii, spacing } from '../../../config/theme';
@@ -85,6 +85,8 @@ export function LiveEquation({ equation }: LiveEquationProps): ReactNode {
   const { t } = useTranslation(PHRASE_NAMESPACES);
   const spokenText = getSpokenEquation(equation, t);
   const announcedText = useRef(spokenText);
+  // The height never decreases, so the controls below stay in place while a row wraps and unwraps.
+  const [minHeight, setMinHeight] = useState(0);
 
   useEffect(() => {
     if (spokenText === announcedText.current) {
@@ -98,7 +100,15 @@ export function LiveEquation({ equation }: LiveEquationProps): ReactNode {
   }, [spokenText]);
 
   return (
-    <View accessible role="math" aria-label={spokenText} style={styles.rows}>
+    <View
+      accessible
+      role="math"
+      aria-label={spokenText}
+      style={[styles.rows, { minHeight }]}
+      onLayout={event =>
+        setMinHeight(Math.floor(event.nativeEvent.layout.height))
+      }
+    >
       {equation.map((row, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
           {row.map((term, termIndex) => (
@@ -111,7 +121,7 @@ export function LiveEquation({ equation }: LiveEquationProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  rows: { gap: spacing.sm },
+  rows: { justifyContent: 'center', gap: spacing.sm },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -3,19 +3,16 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { type ReactNode, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  borderWidths,
-  colors,
-  radii,
-  sizes,
-  spacing,
-} from '../../../config/theme';
+import { spacing } from '../../../config/theme';
+import { useScreenMetrics } from '../../../hooks/useScreenMetrics';
+import { Card } from '../../common/Card';
+import { Icon } from '../../common/Icon';
+import { IconButton } from '../../common/IconButton';
 import { Typography } from '../../common/Typography';
 import { ChallengeCallout } from './ChallengeCallout';
 import { LiveEquation } from './LiveEquation';
 import type { WidgetStatus } from './useWidget';
 import { WidgetAccentContext } from './WidgetAccentContext';
-import { WidgetIconButton } from './WidgetIconButton';
 
 interface WidgetCardProps {
   widget: WidgetStatus;
@@ -35,15 +32,12 @@ export function WidgetCard({
 }: WidgetCardProps): ReactNode {
   const { t } = useTranslation('widgets');
   const accent = useContext(WidgetAccentContext);
+  const { gap } = useScreenMetrics();
   return (
     <View style={styles.container}>
-      <View style={styles.card}>
+      <Card style={[styles.card, { gap, paddingHorizontal: gap }]}>
         <View style={styles.header}>
-          <Pointer
-            size={18}
-            color={accent.text}
-            strokeWidth={sizes.iconStrokeWidth}
-          />
+          <Icon glyph={Pointer} size={18} color={accent.text} />
           <Typography
             variant="overline"
             color={accent.text}
@@ -51,7 +45,8 @@ export function WidgetCard({
           >
             {t('tryIt', { instruction })}
           </Typography>
-          <WidgetIconButton
+          <IconButton
+            variant="plain"
             icon={RotateCcw}
             label={t('reset')}
             disabled={widget.isInitial}
@@ -61,7 +56,7 @@ export function WidgetCard({
         {children}
         <LiveEquation equation={widget.equation} />
         {controls ? <View style={styles.controls}>{controls}</View> : null}
-      </View>
+      </Card>
       <ChallengeCallout
         challenge={widget.challenge}
         isMet={widget.isChallengeMet}
@@ -72,19 +67,13 @@ export function WidgetCard({
 
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
-  card: {
-    gap: spacing.md,
-    padding: spacing.md,
-    borderRadius: radii.card,
-    borderWidth: borderWidths.regular,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
+  card: { paddingTop: spacing.xs },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     paddingLeft: spacing.xs,
+    marginBottom: -spacing.sm,
   },
   instruction: { flex: 1 },
   controls: {

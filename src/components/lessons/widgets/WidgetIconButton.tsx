@@ -1,47 +1,52 @@
-import type Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useContext } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
-import { colors, radii, sizes } from '../../../config/theme';
+import { StyleSheet } from 'react-native';
+import { borderWidths, colors, radii, sizes } from '../../../config/theme';
+import { useScreenMetrics } from '../../../hooks/useScreenMetrics';
+import { Icon, type IconGlyph } from '../../common/Icon';
+import { SpringPressable } from '../../common/SpringPressable';
 import { WidgetAccentContext } from './WidgetAccentContext';
 
 interface WidgetIconButtonProps {
-  icon: typeof Plus;
+  icon: IconGlyph;
   label: string;
   disabled?: boolean;
   onPress(): void;
 }
 
 export function WidgetIconButton({
-  icon: Icon,
+  icon,
   label,
   disabled = false,
   onPress,
 }: WidgetIconButtonProps): ReactNode {
   const accent = useContext(WidgetAccentContext);
-  const backgroundColor = disabled ? colors.background : accent.tint;
+  const { isTablet } = useScreenMetrics();
+  const size = isTablet ? sizes.buttonHeight : sizes.touchTarget;
   return (
-    <Pressable
-      role="button"
-      aria-label={label}
+    <SpringPressable
+      label={label}
       disabled={disabled}
       onPress={onPress}
-      style={[styles.button, { backgroundColor }]}
+      style={[
+        styles.button,
+        disabled && styles.disabled,
+        { width: size, height: size },
+      ]}
     >
-      <Icon
-        size={22}
-        color={disabled ? colors.borderStrong : accent.text}
-        strokeWidth={sizes.iconStrokeWidth}
-      />
-    </Pressable>
+      <Icon glyph={icon} color={accent.text} />
+    </SpringPressable>
   );
 }
 
 const styles = StyleSheet.create({
   button: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.md,
+    borderWidth: borderWidths.regular,
+    borderBottomWidth: borderWidths.pressableBottom,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.surface,
   },
+  disabled: { opacity: 0.35 },
 });

@@ -19,6 +19,7 @@ export interface ControlWidget<Name extends string> extends Widget<
   ControlMove<Name>
 > {
   getControl(name: Name): Control;
+  isAdjustable(name: Name): boolean;
 }
 
 /** `useWidget` for a model from `createControlModel`. */
@@ -30,6 +31,7 @@ export function useControlWidget<
   const ranges = model.getRanges(config, widget.state);
   return {
     ...widget,
+    isAdjustable: name => model.listAdjustable(config).includes(name),
     getControl: name => ({
       value: widget.state[name],
       range: ranges[name],

@@ -4,7 +4,7 @@ import type {
   ChallengeText,
   WidgetModel,
 } from '../../../domain/widgets/widgetModel';
-import { useAdapters } from '../../../platform/AdaptersContext';
+import { useHaptics } from '../../../hooks/useHaptics';
 
 export interface WidgetProps<Config> {
   config: Config;
@@ -37,7 +37,7 @@ export function useWidget<
   model: WidgetModel<Config, State, Move>,
   config: Config,
 ): Widget<State, Move> {
-  const { haptics } = useAdapters();
+  const haptics = useHaptics();
   const [initialState] = useState(() => model.createInitialState(config));
   const [state, setState] = useState(initialState);
   // A drag can deliver several moves between two renders.
