@@ -23,6 +23,7 @@ import {
   countedItemSchema,
   drawItem,
   expandCounts,
+  hasPicture,
   type Item,
 } from './parts/items';
 import {
@@ -63,7 +64,7 @@ interface PanSize {
 
 /** Text becomes a labeled weight. */
 function drawLoadItem(item: Item, size: number): Drawing {
-  if (item.text === undefined) {
+  if (item.text === undefined || hasPicture(item)) {
     return drawItem(item, ORIGIN, size);
   }
   const fontSize = FONT_SIZES.small;

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import {
   combineDrawings,
-  EMPTY_DRAWING,
   getCenteredBounds,
   type Drawing,
   type RenderContext,

@@ -4,7 +4,6 @@ import {
   EMPTY_DRAWING,
   getBounds,
   getCenter,
-  getSize,
   type Bounds,
   type Drawing,
   type RenderContext,
@@ -21,9 +20,9 @@ import {
   interpolatePoints,
   type Point,
 } from '../vectors';
-import { createItemSchema } from './parts/items';
+import { createItemSchema, hasPicture } from './parts/items';
 import { fitDrawing } from './parts/layout';
-import { drawDot, drawEdgeText, drawNode } from './parts/nodes';
+import { drawDot, drawEdgeText, drawNode, isOutsideNode } from './parts/nodes';
 import { listTicks } from './parts/numbers';
 
 /** Limits, in points, of the distance between the two closest nodes. */
@@ -88,24 +87,6 @@ function findNode(nodes: readonly PlacedNode[], name: string): PlacedNode {
     throw new Error(`an edge refers to the unknown node "${name}"`);
   }
   return node;
-}
-
-/** Returns whether `point` lies outside the rounded outline of `node`, with a small clearance. */
-function isOutsideNode(
-  point: Point,
-  { center, drawing, outline }: PlacedNode,
-): boolean {
-  const { width, height } = getSize(drawing.bounds);
-  const radius = outline === 'square' ? 0 : height / 2;
-  const excessX = Math.max(
-    0,
-    Math.abs(point.x - center.x) - width / 2 + radius,
-  );
-  const excessY = Math.max(
-    0,
-    Math.abs(point.y - center.y) - height / 2 + radius,
-  );
-  return Math.hypot(excessX, excessY) > radius + 2;
 }
 
 function drawEdge(
@@ -209,10 +190,9 @@ function drawGraph(
 ): Drawing {
   const placedNodes = nodes.map(node => {
     const center = getNodeCenter(node, unit);
-    const hasPicture = Boolean(node.object ?? node.shape);
     const outline =
       node.outline ??
-      (hasPicture && spec.outline === 'dot' ? 'circle' : spec.outline);
+      (hasPicture(node) && spec.outline === 'dot' ? 'circle' : spec.outline);
     const drawing =
       outline === 'dot'
         ? drawDot(node, center)

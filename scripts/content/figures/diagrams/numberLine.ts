@@ -2,7 +2,6 @@ import { z } from 'zod';
 import {
   combineDrawings,
   EMPTY_DRAWING,
-  getBounds,
   type Drawing,
   type RenderContext,
 } from '../drawing';
@@ -13,19 +12,18 @@ import {
   drawArrowhead,
   drawCircle,
   drawLine,
-  drawPath,
   drawPolylines,
 } from '../shapes';
 import { COLORS, FILLS, FONT_SIZES, STROKE_WIDTHS } from '../style';
-import { formatPoint } from '../svg';
 import { drawText, drawTextBeside, measureText } from '../text';
-import { interpolatePoints } from '../vectors';
 import { drawBrace } from './parts/brace';
+import { drawJump } from './parts/jump';
 import { assertLegible, fitDrawing } from './parts/layout';
 import { assertInRange, listTicks } from './parts/numbers';
 
 const MIN_LENGTH = 50;
 const OVERHANG = 18;
+const JUMP_Y = -9;
 const OBJECT_SIZE = 28;
 const LABEL_STRIDES = [1, 2, 5, 10];
 
@@ -132,36 +130,6 @@ function drawTickLabels(spec: NumberLineSpec, getX: Scale): Drawing {
   );
 }
 
-/** A backward jump is higher than a forward one, so that a return trip does not cover it. */
-function drawJump(
-  { from, to, text = '' }: NumberLineSpec['jumps'][number],
-  getX: Scale,
-): Drawing {
-  const start = { x: getX(from), y: -9 };
-  const end = { x: getX(to), y: -9 };
-  const isBackward = end.x < start.x;
-  const color = isBackward ? COLORS.orange : COLORS.purple;
-  const height =
-    Math.min(28, 10 + Math.abs(end.x - start.x) / 5) + (isBackward ? 30 : 0);
-  const peak = { x: (start.x + end.x) / 2, y: start.y - height };
-  const controls = [0.12, 0.88].map(ratio => ({
-    x: start.x + ratio * (end.x - start.x),
-    y: start.y - (4 * height) / 3,
-  }));
-  return combineDrawings([
-    drawPath(
-      `M${formatPoint(start)}C${[...controls, end].map(formatPoint).join(' ')}`,
-      getBounds([start, peak, end]),
-      { stroke: color },
-    ),
-    drawArrowhead(interpolatePoints(controls[1], peak, 0.1), end, {
-      stroke: color,
-      strokeWidth: STROKE_WIDTHS.thin,
-    }),
-    drawTextBeside(text, peak, -90, 3, { color }),
-  ]);
-}
-
 /** Draws the point with its object and text stacked away from the line, starting at `labelY`. */
 function drawPoint(
   { at, text = '', object, open }: NumberLineSpec['points'][number],
@@ -234,7 +202,9 @@ function drawNumberLine(spec: NumberLineSpec, length: number): Drawing {
   return combineDrawings([
     ...ranges,
     markedAxis,
-    ...spec.jumps.map(jump => drawJump(jump, getX)),
+    ...spec.jumps.map(({ from, to, text }) =>
+      drawJump({ x: getX(from), y: JUMP_Y }, { x: getX(to), y: JUMP_Y }, text),
+    ),
   ]);
 }
 

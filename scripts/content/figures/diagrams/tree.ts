@@ -19,6 +19,9 @@ const MIN_DIAMETER = 18;
 const MAX_DIAMETER = 36;
 const DOT_TEXT = '.';
 
+/** The share of the available space that the levels span, so that a wide tree does not flatten. */
+const MIN_DEPTH_RATIO = 0.66;
+
 const nodeSchema = createItemSchema({
   edge: textSchema.optional(),
   note: textSchema.optional(),
@@ -55,7 +58,11 @@ function listLevels(trees: readonly Tree[]): TreeNode[][] {
 }
 
 /** Packs the leaves side by side and centers each parent on its children. */
-function drawTree({ root, direction }: TreeSpec, diameter: number): Drawing {
+function drawTree(
+  { root, direction }: TreeSpec,
+  diameter: number,
+  minDepth: number,
+): Drawing {
   const isDown = direction === 'down';
   const depthDimension = isDown ? 'height' : 'width';
   const breadthDimension = isDown ? 'width' : 'height';
@@ -76,12 +83,17 @@ function drawTree({ root, direction }: TreeSpec, diameter: number): Drawing {
       { fontSize: FONT_SIZES.small, color: COLORS.gray },
     );
 
-  const levels = listLevels([root]).map(nodes => ({
+  const nodesByLevel = listLevels([root]);
+  const levelGap = Math.max(
+    (isDown ? 0.6 : 1.2) * diameter,
+    minDepth / nodesByLevel.length - diameter,
+  );
+  const levels = nodesByLevel.map(nodes => ({
     thickness: Math.max(
       ...nodes.map(node => measureBody(node)[depthDimension]),
     ),
     gap:
-      (isDown ? 0.6 : 1.2) * diameter +
+      levelGap +
       Math.max(...nodes.map(node => measureEdgeText(node)[depthDimension])),
   }));
   const levelEnds = listOffsets(
@@ -135,7 +147,12 @@ function drawTree({ root, direction }: TreeSpec, diameter: number): Drawing {
 
 export function renderTree(spec: TreeSpec, context: RenderContext): Drawing {
   return fitDrawing(
-    diameter => drawTree(spec, diameter),
+    diameter =>
+      drawTree(
+        spec,
+        diameter,
+        MIN_DEPTH_RATIO * Math.min(context.maxWidth, context.maxHeight),
+      ),
     MIN_DIAMETER,
     MAX_DIAMETER,
     context,

@@ -16,7 +16,7 @@ import { COLORS, FONT_SIZES, STROKE_WIDTHS } from '../../style';
 import { drawText, drawTextBeside } from '../../text';
 import { ORIGIN, type Point } from '../../vectors';
 import { axisSchema, getAxisRatio, type Axis } from './axis';
-import { drawItem, itemSchema, type Item } from './items';
+import { drawItem, hasPicture, itemSchema, type Item } from './items';
 import {
   arrangeColumn,
   arrangeRow,
@@ -84,7 +84,7 @@ function drawCategoryLabels(
   const pictureSize = Math.min(28, slotWidth - 2);
   const labels = categories.map((category, index) => {
     const x = (index + 0.5) * slotWidth;
-    if (category.text === undefined) {
+    if (category.text === undefined || hasPicture(category)) {
       return drawItem(category, { x, y: 5 + pictureSize / 2 }, pictureSize);
     }
     return drawTextBeside(

@@ -73,6 +73,10 @@ export function expandCounts<Entry extends { count: number }>(
   return entries.flatMap(entry => listIndexes(entry.count).map(() => entry));
 }
 
+export function hasPicture({ object, shape, pips }: Item): boolean {
+  return (object ?? shape ?? pips) !== undefined;
+}
+
 /** Returns the paint behind `item`. By default, the unknown stands out and a blank is white. */
 export function getBackgroundFill({ fill, text }: Item): string {
   if (fill !== undefined) {
@@ -117,16 +121,18 @@ export function drawItem(
   if (item.pips !== undefined) {
     return drawPips(item, center, size);
   }
-  const hasPicture = Boolean(item.object ?? item.shape);
   const isPlainText =
-    !hasPicture && !item.rotate && !item.mirror && !item.color;
+    !hasPicture(item) && !item.rotate && !item.mirror && !item.color;
   if (isPlainText) {
     return drawText(item.text ?? '', center, {
       fontSize,
       color: getTextColor(item.fill),
     });
   }
-  const token = { ...item, fill: hasPicture ? item.shapeFill : item.fill };
+  const token = {
+    ...item,
+    fill: hasPicture(item) ? item.shapeFill : item.fill,
+  };
   return translateDrawing(drawToken(token, size, fontSize), center);
 }
 

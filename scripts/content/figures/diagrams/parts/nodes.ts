@@ -57,3 +57,27 @@ export function drawEdgeText(text: string | undefined, center: Point): Drawing {
     label,
   ]);
 }
+
+interface DrawnNode {
+  center: Point;
+  drawing: Drawing;
+  outline?: 'circle' | 'square' | 'dot';
+}
+
+/** Returns whether `point` lies outside the rounded outline of `node`, with a small clearance. */
+export function isOutsideNode(
+  point: Point,
+  { center, drawing, outline }: DrawnNode,
+): boolean {
+  const { width, height } = getSize(drawing.bounds);
+  const radius = outline === 'square' ? 0 : height / 2;
+  const excessX = Math.max(
+    0,
+    Math.abs(point.x - center.x) - width / 2 + radius,
+  );
+  const excessY = Math.max(
+    0,
+    Math.abs(point.y - center.y) - height / 2 + radius,
+  );
+  return Math.hypot(excessX, excessY) > radius + 2;
+}

@@ -72,15 +72,13 @@ function drawFaces(
   stroke: string,
 ): Drawing {
   return combineDrawings(
-    faces
-      .filter(isFaceVisible)
-      .map(({ corners, side }) =>
-        drawPolygon(corners, {
-          fill: getLitFill(fill, side),
-          stroke,
-          strokeWidth: STROKE_WIDTHS.thin,
-        }),
-      ),
+    faces.filter(isFaceVisible).map(({ corners, side }) =>
+      drawPolygon(corners, {
+        fill: getLitFill(fill, side),
+        stroke,
+        strokeWidth: STROKE_WIDTHS.thin,
+      }),
+    ),
   );
 }
 
