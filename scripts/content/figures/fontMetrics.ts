@@ -13,6 +13,7 @@ export interface FontRun {
 }
 
 const fontCache = new Map<string, Font>();
+const fontFamilyCache = new Map<string, string | undefined>();
 const advanceWidthCache = new Map<string, number>();
 
 function loadFont(fontFamily: string): Font {
@@ -26,13 +27,21 @@ function loadFont(fontFamily: string): Font {
   return font;
 }
 
+function findFontFamily(character: string): string | undefined {
+  const fontFamily =
+    fontFamilyCache.get(character) ??
+    FONT_FAMILIES.find(family =>
+      loadFont(family).hasGlyphForCodePoint(character.codePointAt(0) ?? 0),
+    );
+  fontFamilyCache.set(character, fontFamily);
+  return fontFamily;
+}
+
 /** Splits `text` by font, because phones do not fall back from one bundled font to another. */
 export function splitFontRuns(text: string): FontRun[] {
   const runs: FontRun[] = [];
   for (const character of text) {
-    const fontFamily = FONT_FAMILIES.find(family =>
-      loadFont(family).hasGlyphForCodePoint(character.codePointAt(0) ?? 0),
-    );
+    const fontFamily = findFontFamily(character);
     if (fontFamily === undefined) {
       throw new Error(
         `no bundled font has a glyph for "${character}" in text "${text}"; use a shape or an object`,

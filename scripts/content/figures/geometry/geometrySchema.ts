@@ -191,9 +191,7 @@ const MARK_SCHEMAS = {
 export type OutlineShape = z.infer<
   (typeof OUTLINE_SCHEMAS)[keyof typeof OUTLINE_SCHEMAS]
 >;
-export type MarkShape = z.infer<
-  (typeof MARK_SCHEMAS)[keyof typeof MARK_SCHEMAS]
->;
+type MarkShape = z.infer<(typeof MARK_SCHEMAS)[keyof typeof MARK_SCHEMAS]>;
 export type Shape = OutlineShape | MarkShape;
 export type ShapeOfKind<Kind extends Shape['kind']> = Extract<
   Shape,

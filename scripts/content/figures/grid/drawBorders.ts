@@ -1,7 +1,7 @@
 import { combineDrawings, type Drawing } from '../drawing';
 import { listSegments } from '../polygons';
 import { drawPolylines, type ShapeStyle } from '../shapes';
-import { STROKE_WIDTHS } from '../style';
+import { COLORS, STROKE_WIDTHS } from '../style';
 import { formatPoint, formatPolyline } from '../svg';
 import { getDirection, type Point } from '../vectors';
 import { listCorners, listFilledVertices, type CellTable } from './cells';
@@ -79,6 +79,25 @@ function listRegionEdges(
   return [...polygonsByRegion.values()].flatMap(listBoundaryEdges);
 }
 
+/** Separates adjacent black cells, between which a dark line is invisible. */
+function drawBlackCellDividers(
+  { cells }: CellTable,
+  cellSize: number,
+): Drawing {
+  const polygons = cells
+    .filter(cell => cell.fill === 'black')
+    .map(cell => listFilledVertices(cell, cellSize));
+  const boundaryKeys = new Set(listBoundaryEdges(polygons).map(formatPolyline));
+  const sharedEdges = polygons
+    .flatMap(listEdges)
+    .filter(edge => !boundaryKeys.has(formatPolyline(edge)));
+  return drawEdges(sharedEdges, {
+    stroke: COLORS.white,
+    strokeWidth: STROKE_WIDTHS.thin,
+    opacity: 0.5,
+  });
+}
+
 /** Draws the cell lines, the outline and the region borders. A grid with walls has no outline, so that its openings show. */
 export function drawBorders(
   spec: GridSpec,
@@ -106,6 +125,7 @@ export function drawBorders(
         [...polygons, ...triangles].flatMap(listEdges),
         GRID_LINE_STYLES[gridLines],
       ),
+      drawBlackCellDividers(table, cellSize),
     );
   }
   if (!walls) {
