@@ -1,3 +1,4 @@
+import type { RenderedFigure } from '../domain/figureSvg';
 import type {
   Competition,
   ConceptSummary,
@@ -14,12 +15,7 @@ export interface CatalogIndex {
   problems: ProblemSummary[];
 }
 
-/** A rendered figure whose `markup` refers to the shared objects in `objectNames`. */
-export interface StoredFigure {
-  markup: string;
-  width: number;
-  height: number;
-  objectNames: string[];
+export interface StoredFigure extends RenderedFigure {
   altText: string;
 }
 
