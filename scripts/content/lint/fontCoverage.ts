@@ -1,6 +1,10 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { create } from 'fontkit';
+import {
+  createRuns,
+  isSymbolRun,
+} from '../../../src/components/richText/layout/textRuns';
 import { fonts } from '../../../src/config/theme';
 import { PROJECT_DIRECTORY } from '../load/contentPaths';
 
@@ -17,11 +21,11 @@ function listFontCharacters(fontFamily: string): string[] {
   return font.characterSet.map(codePoint => String.fromCodePoint(codePoint));
 }
 
-const BUNDLED_CHARACTERS = new Set(
-  [fonts.body, fonts.mathSymbols].flatMap(listFontCharacters),
-);
+const BODY_CHARACTERS = new Set(listFontCharacters(fonts.body));
+const SYMBOL_CHARACTERS = new Set(listFontCharacters(fonts.mathSymbols));
 
-/** Returns whether the body font or its math fallback has a glyph for `character`. */
+/** Returns whether the font that rich text selects for `character` has a glyph for it. */
 export function hasBundledGlyph(character: string): boolean {
-  return BUNDLED_CHARACTERS.has(character);
+  const isSymbol = createRuns(character, fonts.body).some(isSymbolRun);
+  return (isSymbol ? SYMBOL_CHARACTERS : BODY_CHARACTERS).has(character);
 }
