@@ -5,13 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import CloseIcon from 'lucide-react-native/icons/x';
 import ZoomInIcon from 'lucide-react-native/icons/zoom-in';
 import ZoomOutIcon from 'lucide-react-native/icons/zoom-out';
-import { spacing } from '../../config/theme';
-import { useScreenMetrics } from '../../hooks/useScreenMetrics';
+import { borderWidths, colors, spacing } from '../../config/theme';
 import type { Figure } from '../../types/content';
-import { Card } from '../common/Card';
-import { useContentFrameStyle } from '../common/contentFrame';
 import { IconButton } from '../common/IconButton';
-import { Screen } from '../common/Screen';
 import { HeaderBar, MAX_HEADER_FONT_SCALE } from '../common/ScreenHeader';
 import { Typography } from '../common/Typography';
 import { VectorImage } from '../common/VectorImage';
@@ -30,9 +26,7 @@ export function FigureViewer({
   onClose,
 }: FigureViewerProps): ReactElement {
   const { t } = useTranslation('richText');
-  const { gutter } = useScreenMetrics();
   const insets = useSafeAreaInsets();
-  const frameStyle = useContentFrameStyle();
   const [isZoomed, setIsZoomed] = useState(false);
   const [viewport, setViewport] = useState({ width: 0, height: 0 });
   const fittedScale = Math.min(
@@ -53,7 +47,7 @@ export function FigureViewer({
           variant="heading"
           role="heading"
           maxFontScale={MAX_HEADER_FONT_SCALE}
-          style={styles.fill}
+          style={styles.title}
         >
           {t(isZoomed ? 'zoomedFigureTitle' : 'figureTitle')}
         </Typography>
@@ -63,42 +57,39 @@ export function FigureViewer({
           onPress={() => setIsZoomed(!isZoomed)}
         />
       </HeaderBar>
-      <View
-        style={[
-          frameStyle,
-          styles.fill,
-          { paddingBottom: gutter + insets.bottom },
-        ]}
-      >
-        <Card style={styles.card}>
+      <View style={[styles.canvas, { paddingBottom: insets.bottom }]}>
+        <ScrollView
+          onLayout={event => setViewport(event.nativeEvent.layout)}
+          contentContainerStyle={styles.verticalContent}
+        >
           <ScrollView
-            onLayout={event => setViewport(event.nativeEvent.layout)}
-            contentContainerStyle={styles.verticalContent}
+            horizontal
+            contentContainerStyle={styles.horizontalContent}
           >
-            <ScrollView
-              horizontal
-              contentContainerStyle={styles.horizontalContent}
-            >
-              <View accessible role="img" aria-label={figure.altText}>
-                {scale > 0 && (
-                  <VectorImage
-                    svg={figure.svg}
-                    width={Math.floor(figure.width * scale)}
-                    height={Math.floor(figure.height * scale)}
-                  />
-                )}
-              </View>
-            </ScrollView>
+            <View accessible role="img" aria-label={figure.altText}>
+              {scale > 0 && (
+                <VectorImage
+                  svg={figure.svg}
+                  width={Math.floor(figure.width * scale)}
+                  height={Math.floor(figure.height * scale)}
+                />
+              )}
+            </View>
           </ScrollView>
-        </Card>
+        </ScrollView>
       </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  card: { flex: 1, padding: 0, overflow: 'hidden' },
+  title: { flex: 1 },
+  canvas: {
+    flex: 1,
+    backgroundColor: colors.surface,
+    borderTopColor: colors.border,
+    borderTopWidth: borderWidths.regular,
+  },
   verticalContent: { flexGrow: 1 },
   horizontalContent: {
     flexGrow: 1,

@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import ChevronsLeftRightIcon from 'lucide-react-native/icons/chevrons-left-right';
+import MoveHorizontalIcon from 'lucide-react-native/icons/move-horizontal';
 import { colors, radii, spacing } from '../../config/theme';
 import { Icon } from '../common/Icon';
 
@@ -25,6 +25,7 @@ export function FormulaScrollView({
     >
       <ScrollView
         horizontal
+        style={styles.scrollView}
         alwaysBounceHorizontal={false}
         showsHorizontalScrollIndicator={false}
         onContentSizeChange={width => setContentWidth(width)}
@@ -33,11 +34,7 @@ export function FormulaScrollView({
       </ScrollView>
       {isOverflowing && (
         <View style={styles.overflowIndicator}>
-          <Icon
-            glyph={ChevronsLeftRightIcon}
-            size={16}
-            color={colors.primary}
-          />
+          <Icon glyph={MoveHorizontalIcon} size={16} color={colors.primary} />
         </View>
       )}
     </View>
@@ -46,6 +43,7 @@ export function FormulaScrollView({
 
 const styles = StyleSheet.create({
   frame: { flexDirection: 'row', maxWidth: '100%' },
+  scrollView: { flexGrow: 0 },
   overflowIndicator: {
     justifyContent: 'center',
     paddingHorizontal: spacing.xs / 2,

@@ -11,11 +11,12 @@ import { SPACE_WIDTH_EM } from '../../domain/richText/symbols';
 import { FormulaScrollView } from './FormulaScrollView';
 import { createRow, isTextRun, padBox, type Fragment } from './layout/boxes';
 import {
+  joinShortWords,
   layOutSpan,
   MAX_UNBROKEN_WIDTH,
   splitIntoWords,
 } from './layout/paragraphLayout';
-import { mergeRuns } from './layout/textRuns';
+import { isSymbolRun, mergeRuns } from './layout/textRuns';
 import { ListMarker } from './ListItem';
 import { renderBox, renderRuns } from './renderBox';
 import {
@@ -33,7 +34,7 @@ interface InlineContentProps {
 }
 
 /** Pads the word equally above and below its axis, so that centering it aligns it with the text. */
-function renderStackedWord(
+function renderMathWord(
   word: Fragment[],
   style: RichTextStyle,
   key: number,
@@ -100,12 +101,12 @@ export function InlineContent({
       style={[styles.words, styles[align], { columnGap }]}
     >
       {listMarker && <ListMarker text={listMarker} columnGap={columnGap} />}
-      {splitIntoWords(fragments).map((word, index) => {
+      {joinShortWords(splitIntoWords(fragments), style).map((word, index) => {
         if (word === 'lineBreak') {
           return <View key={index} style={styles.lineBreak} />;
         }
-        if (!word.every(isTextRun)) {
-          return renderStackedWord(word, style, index);
+        if (!word.every(isTextRun) || word.some(isSymbolRun)) {
+          return renderMathWord(word, style, index);
         }
         return (
           <Text key={index} allowFontScaling={false} style={textStyle}>

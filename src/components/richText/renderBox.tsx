@@ -3,7 +3,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
 import { fonts } from '../../config/theme';
 import type { MathBox } from './layout/boxes';
-import type { TextRun } from './layout/textRuns';
+import { isSymbolRun, type TextRun } from './layout/textRuns';
 
 /** Returns the children of a `Text` whose own font is `parentFontFamily`. */
 export function renderRuns(
@@ -32,8 +32,7 @@ export function renderBox(
       const { runs, fontSize, lineHeight } = box;
       // The outer font sets the baseline, so it is never the symbol font.
       const fontFamily =
-        runs.find(run => run.fontFamily !== fonts.mathSymbols)?.fontFamily ??
-        fonts.body;
+        runs.find(run => !isSymbolRun(run))?.fontFamily ?? fonts.body;
       return (
         <Text
           key={key}

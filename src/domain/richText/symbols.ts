@@ -24,11 +24,13 @@ const FENCE_CHARACTERS = [
 ] as const;
 export type FenceCharacter = (typeof FENCE_CHARACTERS)[number];
 
-/** Equivalent characters that Nunito has, and which therefore match the weight of the text. */
+/** Equivalent characters that match the size and weight of Nunito better than the symbol font's do. */
 const SUBSTITUTIONS = new Map([
   ['⋅', '·'],
   ['⋯', '···'],
   ['∙', '•'],
+  ['⋄', '◊'],
+  ['⋆', '★'],
 ]);
 
 /** The spoken forms are English, like the content that they are read with. */

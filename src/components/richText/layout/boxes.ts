@@ -75,6 +75,9 @@ export function addStyle(box: MathBox, style: BoxStyle): MathBox {
 
 /** Returns `box` with the vertical margins that give it `ascent` and `descent`. */
 export function padBox(box: MathBox, ascent: number, descent: number): MathBox {
+  if (ascent === box.ascent && descent === box.descent) {
+    return box;
+  }
   const { marginTop = 0, marginBottom = 0 } = box.style;
   return {
     ...box,
@@ -111,6 +114,7 @@ function createTextBox(runs: TextRun[], { fontSize }: MathFont): MathBox {
     descent,
     estimatedWidth: estimateWidth(runs, fontSize),
     style: {
+      height: 2 * halfLineHeight,
       marginTop: ascent - halfLineHeight,
       marginBottom: descent - halfLineHeight,
     },

@@ -29,13 +29,25 @@ const INLINE_FRACTION_SCALE = 0.84;
 const SCRIPT_SCALE = 0.72;
 const ROOT_INDEX_SCALE = 0.6;
 
+function isBinaryOperator(node: MathNode | undefined): boolean {
+  return node?.type === 'symbol' && node.role === 'binary';
+}
+
+function removeOperatorSpaces(nodes: MathNode[]): MathNode[] {
+  return nodes.filter(
+    (node, index) =>
+      node.type !== 'space' ||
+      ![nodes[index - 1], nodes[index + 1]].some(isBinaryOperator),
+  );
+}
+
 function layOutScript(
   nodes: MathNode[],
   font: MathFont,
   scale: number,
 ): MathBox | undefined {
   return nodes.length > 0
-    ? layOutFormula(nodes, scaleFont(font, scale))
+    ? layOutFormula(removeOperatorSpaces(nodes), scaleFont(font, scale))
     : undefined;
 }
 

@@ -11,15 +11,12 @@ import {
   type MathBox,
   type MathFont,
 } from './boxes';
-import {
-  createRadicalSign,
-  RADICAL_HOOK_HEIGHT_EM,
-  RADICAL_WIDTH_EM,
-} from './paths';
+import { createRadicalSign, RADICAL_HOOK_HEIGHT_EM } from './paths';
 
 const RULE_GAP_EM = 0.12;
 const FRACTION_PADDING_EM = 0.14;
 const SIDE_MARGIN_EM = 0.08;
+const ROOT_INDEX_OVERLAP_EM = 0.24;
 const BOX_PADDING_EM = 0.2;
 const BOX_RADIUS_EM = 0.3;
 /** The distance of a script's axis from the top or bottom edge of its base. */
@@ -81,11 +78,10 @@ export function createRoot(
   if (!index) {
     return createRow([sign, body], font);
   }
-  const signWidth = convertToPoints(RADICAL_WIDTH_EM, font);
   const hookHeight = convertToPoints(RADICAL_HOOK_HEIGHT_EM, font);
   const raisedIndex = addStyle(
     raiseBox(index, hookHeight + index.descent - sign.descent),
-    { marginRight: -signWidth / 2 },
+    { marginRight: -ROOT_INDEX_OVERLAP_EM * font.fontSize },
   );
   return createRow([raisedIndex, sign, body], font);
 }

@@ -4,10 +4,12 @@ import { isFormulaSpan, type Span } from '../../../domain/richText/spans';
 import { getMathFont, type RichTextStyle } from '../richTextStyle';
 import { estimateWidth, isTextRun, type Fragment } from './boxes';
 import { layOutNode } from './formulaLayout';
-import { createRuns, getFontFamily } from './textRuns';
+import { createRuns, getFontFamily, type TextRun } from './textRuns';
 
 /** A formula up to this width fits the narrowest text column, so it never needs to break. */
 export const MAX_UNBROKEN_WIDTH = 170;
+/** About one long word, so that joined words wrap no worse than ordinary text. */
+const MAX_JOINED_WIDTH = 80;
 
 /** Fragments that stay on one line, or a forced line break. */
 type Word = Fragment[] | 'lineBreak';
@@ -65,4 +67,31 @@ export function splitIntoWords(fragments: Fragment[]): Word[] {
     }
   }
   return words.filter(word => word === 'lineBreak' || word.length > 0);
+}
+
+function isTextWord(word: Word | undefined): word is TextRun[] {
+  return Array.isArray(word) && word.every(isTextRun);
+}
+
+/** Joins neighbors such as "of it on", since each word costs a `Text`. */
+export function joinShortWords(
+  words: Word[],
+  { fontFamily, fontSize }: RichTextStyle,
+): Word[] {
+  const space: TextRun = { type: 'run', text: ' ', fontFamily };
+  const joinedWords: Word[] = [];
+  for (const word of words) {
+    const previousWord = joinedWords[joinedWords.length - 1];
+    if (
+      isTextWord(previousWord) &&
+      isTextWord(word) &&
+      estimateWidth([...previousWord, space, ...word], fontSize) <=
+        MAX_JOINED_WIDTH
+    ) {
+      joinedWords[joinedWords.length - 1] = [...previousWord, space, ...word];
+    } else {
+      joinedWords.push(word);
+    }
+  }
+  return joinedWords;
 }

@@ -4,7 +4,7 @@ import type {
 } from '../../../domain/richText/symbols';
 import { getHeight, type MathBox, type MathFont } from './boxes';
 
-const PARENTHESIS_PATH = 'M0.85,0 Q-0.55,0.5 0.85,1';
+const PARENTHESIS_PATH = 'M0.85,0 Q-0.4,0.5 0.85,1';
 const BRACKET_PATH = 'M0.9,0 L0.2,0 L0.2,1 L0.9,1';
 const FLOOR_PATH = 'M0.2,0 L0.2,1 L0.9,1';
 const CEILING_PATH = 'M0.9,0 L0.2,0 L0.2,1';
@@ -49,11 +49,11 @@ const SHAPE_PATHS: Record<ShapeCharacter, string> = {
   '★': 'M0.5,0 L0.64,0.33 L1,0.36 L0.73,0.6 L0.81,0.95 L0.5,0.76 L0.19,0.95 L0.27,0.6 L0,0.36 L0.36,0.33 Z',
 };
 
-const FENCE_WIDTH_EM = 0.46;
+const FENCE_WIDTH_EM = 0.56;
 const SHAPE_SIZE_EM = 0.9;
 const SHAPE_MARGIN_EM = 0.08;
 const STROKE_WIDTH_EM = { regular: 0.08, bold: 0.11 };
-export const RADICAL_WIDTH_EM = 0.62;
+const RADICAL_WIDTH_EM = 0.62;
 export const RADICAL_HOOK_HEIGHT_EM = 0.48;
 
 type Size = Pick<MathBox, 'ascent' | 'descent'> & { width: number };

@@ -16,8 +16,15 @@ export function getFontFamily(isBold: boolean, isItalic: boolean): string {
   return isItalic ? fonts.bodyItalic : fonts.body;
 }
 
+export function isSymbolRun(run: TextRun): boolean {
+  return run.fontFamily === fonts.mathSymbols;
+}
+
 /** Splits `text` so that the characters that `fontFamily` lacks use the bundled symbol font. */
 export function createRuns(text: string, fontFamily: string): TextRun[] {
+  if (!SYMBOL_FONT_CHARACTER.test(text)) {
+    return [{ type: 'run', text, fontFamily }];
+  }
   return text.split(SYMBOL_FONT_CHARACTER).map((part, index) => ({
     type: 'run',
     text: part,
