@@ -10,8 +10,6 @@ import type {
   MissedItem,
   Mission,
   Settings,
-  SubmittedMockAttempt,
-  UnfinishedMockAttempt,
 } from '../types/records';
 import {
   answerSubmitted,
@@ -23,6 +21,11 @@ import {
   settingsUpdated,
   trackChosen,
 } from './events';
+import { mockQuestionRetried, mockTestSubmitted } from './mockTestEvents';
+import {
+  reduceSubmittedMockAttempts,
+  reduceUnfinishedMockAttempts,
+} from './mockTestReducers';
 
 // These are plain reducers because `createSlice` uses Immer, which would
 // traverse and freeze the whole history.
@@ -39,8 +42,12 @@ function reduceSettings(state: Segments<Settings> = [], event: Action) {
 }
 
 function reduceAttempts(state: Segments<Attempt> = [], event: Action) {
-  if (answerSubmitted.match(event)) {
-    return COLLECTIONS.attempts.append(state, [event.payload.attempt]);
+  const { append } = COLLECTIONS.attempts;
+  if (answerSubmitted.match(event) || mockQuestionRetried.match(event)) {
+    return append(state, [event.payload.attempt]);
+  }
+  if (mockTestSubmitted.match(event)) {
+    return append(state, event.payload.attempts);
   }
   return state;
 }
@@ -58,6 +65,9 @@ function reduceDecks(state: Segments<DeckState> = [], event: Action) {
   }
   if (answerSubmitted.match(event) && event.payload.deck) {
     return upsert(state, event.payload.deck);
+  }
+  if (mockTestSubmitted.match(event)) {
+    return event.payload.changedDecks.reduce(upsert, state);
   }
   return state;
 }
@@ -88,9 +98,15 @@ function applyAttemptToMissedItems(
 }
 
 function reduceMissedItems(state: Segments<MissedItem> = [], event: Action) {
-  if (answerSubmitted.match(event)) {
+  if (answerSubmitted.match(event) || mockQuestionRetried.match(event)) {
     const { attempt, isImmediateRetry } = event.payload;
     return applyAttemptToMissedItems(state, attempt, isImmediateRetry);
+  }
+  if (mockTestSubmitted.match(event)) {
+    return event.payload.attempts.reduce(
+      (items, attempt) => applyAttemptToMissedItems(items, attempt, false),
+      state,
+    );
   }
   return state;
 }
@@ -120,9 +136,8 @@ const reduceCollections = combineReducers({
   missedItems: reduceMissedItems,
   badges: reduceBadges,
   lessonCompletions: reduceLessonCompletions,
-  unfinishedMockAttempts: (state: Segments<UnfinishedMockAttempt> = []) =>
-    state,
-  submittedMockAttempts: (state: Segments<SubmittedMockAttempt> = []) => state,
+  unfinishedMockAttempts: reduceUnfinishedMockAttempts,
+  submittedMockAttempts: reduceSubmittedMockAttempts,
 });
 
 /** Reduces the part of the state that mirrors storage. */
