@@ -10,6 +10,8 @@ const DATE_STYLES = {
   medium: { weekday: 'short', month: 'short', day: 'numeric' },
   /** Saturday, January 9 */
   long: { weekday: 'long', month: 'long', day: 'numeric' },
+  /** S */
+  weekdayInitial: { weekday: 'narrow' },
   /** January */
   month: { month: 'long' },
   /** January 2027 */

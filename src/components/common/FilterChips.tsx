@@ -13,21 +13,33 @@ import type { SelectionProps } from './selection';
 import { SpringPressable } from './SpringPressable';
 import { Typography } from './Typography';
 
+interface FilterChipsProps<Value> extends SelectionProps<Value> {
+  /** Shows every option at once on a tablet. Use it for a short, fixed list. */
+  wrapsOnTablet?: boolean;
+}
+
 /** A row of filters that scrolls sideways; on a phone, out to the edges of the screen. */
 export function FilterChips<Value extends string | number | null>({
   options,
   selectedValue,
   onSelect,
-}: SelectionProps<Value>): ReactElement {
+  wrapsOnTablet = false,
+}: FilterChipsProps<Value>): ReactElement {
   const haptics = useHaptics();
   const { isTablet } = useScreenMetrics();
+  const isWrapped = isTablet && wrapsOnTablet;
   return (
     <ScrollView
       horizontal
+      scrollEnabled={!isWrapped}
       role="radiogroup"
       showsHorizontalScrollIndicator={false}
       style={[styles.scrollView, !isTablet && styles.fullWidth]}
-      contentContainerStyle={[styles.row, !isTablet && styles.fullWidthRow]}
+      contentContainerStyle={[
+        styles.row,
+        !isTablet && styles.fullWidthRow,
+        isWrapped && styles.wrappedRow,
+      ]}
     >
       {options.map(({ value, label }) => {
         const isSelected = value === selectedValue;
@@ -61,6 +73,7 @@ const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 0 },
   fullWidth: { marginHorizontal: -spacing.lg },
   row: { gap: spacing.sm },
+  wrappedRow: { flex: 1, flexWrap: 'wrap' },
   fullWidthRow: { paddingHorizontal: spacing.lg },
   chip: {
     minWidth: sizes.touchTarget,

@@ -7,5 +7,5 @@ interface SelectionOption<Value> {
 export interface SelectionProps<Value> {
   options: readonly SelectionOption<Value>[];
   selectedValue: Value;
-  onSelect(value: Value): void;
+  onSelect: NoInfer<(value: Value) => void>;
 }

@@ -10,6 +10,7 @@ import { HomeHero } from './HomeHero';
 import { MissionCard } from './MissionCard';
 import { NextLessonCard } from './NextLessonCard';
 import { ResumeMockTestCards } from './ResumeMockTestCards';
+import { WeekCard } from './WeekCard';
 
 export function HomeScreen(): ReactElement {
   const track = useAppSelector(selectActiveTrack);
@@ -25,7 +26,10 @@ export function HomeScreen(): ReactElement {
           <ResumeMockTestCards />
           <NextLessonCard />
         </View>
-        <DestinationGrid track={track} />
+        <View style={{ gap }}>
+          <DestinationGrid track={track} />
+          <WeekCard />
+        </View>
       </Grid>
     </HeroScreen>
   );

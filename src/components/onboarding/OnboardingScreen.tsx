@@ -62,6 +62,7 @@ export function OnboardingScreen({
         </Typography>
         <Typography
           variant="problem"
+          maxFontScale={1.2}
           color={colors.textInverseSecondary}
           align="center"
         >

@@ -18,8 +18,8 @@ import { SpringPressable } from '../common/SpringPressable';
 import { Typography } from '../common/Typography';
 import { TrackOption } from './TrackOption';
 
-/** A longer track description needs the full width of the card. */
-const MAX_HALF_WIDTH_DESCRIPTION_LENGTH = 20;
+/** The card's width, on a phone, that each character of a label needs in two columns. */
+const TWO_COLUMN_WIDTH_PER_CHARACTER = 23;
 
 interface CompetitionCardProps {
   competition: Competition;
@@ -41,16 +41,15 @@ export function CompetitionCard({
   onLayout,
 }: CompetitionCardProps): ReactElement {
   const { t } = useTranslation('start');
-  const { isTablet, isSingleColumn, gap } = useScreenMetrics();
+  const { paneWidth, textScale, gap } = useScreenMetrics();
   const answeredCount = useTodayMission(competition.id)?.answeredCount ?? 0;
   const tracks = listTracks(competition.id);
   const suggestedTrack =
     grade === null ? undefined : suggestTrackForGrade(tracks, grade);
-  const hasLongDescription = tracks.some(
-    track => track.description.length > MAX_HALF_WIDTH_DESCRIPTION_LENGTH,
-  );
-  const columnCount =
-    isSingleColumn || (hasLongDescription && !isTablet) ? 1 : 2;
+  const maxLabelLength = Math.max(...tracks.map(({ label }) => label.length));
+  const twoColumnWidth =
+    maxLabelLength * TWO_COLUMN_WIDTH_PER_CHARACTER * textScale;
+  const columnCount = twoColumnWidth <= paneWidth ? 2 : 1;
 
   const buildSubtitle = (): string => {
     if (grade === null) {

@@ -72,6 +72,7 @@ export function TrackPickerScreen(): ReactElement {
     >
       <ScreenScrollView ref={scrollRef}>
         <FilterChips
+          wrapsOnTablet
           options={gradeOptions}
           selectedValue={grade}
           onSelect={setGrade}

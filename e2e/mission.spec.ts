@@ -1,0 +1,24 @@
+import { expect } from '@playwright/test';
+import { finishProblems } from '../scripts/screenshots/practiceActions';
+import { tapControl } from '../scripts/screenshots/shot';
+import { test } from './fixtures';
+
+test('a mission completed on a fresh install is kept across a reload', async ({
+  page,
+}) => {
+  await page.goto('/');
+  await tapControl(page, 'Choose my contest');
+  await tapControl(page, /^Math Kangaroo/);
+  await tapControl(page, /^Level 3/, 'radio');
+  await tapControl(page, 'Practice Level 3');
+  await tapControl(page, 'Start mission');
+  await finishProblems(page, 5);
+  await expect(
+    page.getByLabel('New badge, Today’s mission done'),
+  ).toBeVisible();
+
+  await page.reload();
+
+  await expect(page.getByLabel('5 of 5 answered today')).toBeVisible();
+  await expect(page.getByLabel('1-day streak')).toBeVisible();
+});

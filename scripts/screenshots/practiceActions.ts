@@ -1,0 +1,26 @@
+import type { Page } from '@playwright/test';
+import { tapControl } from './shot';
+
+/** The app ignores a tap that follows Check sooner than a person could read the feedback. */
+const READING_DELAY_MS = 450;
+
+export async function checkChoice(page: Page, letter: string): Promise<void> {
+  await tapControl(page, new RegExp(`^${letter}, `), 'radio');
+  await tapControl(page, 'Check');
+}
+
+/** Answers the next `problemCount` multiple-choice problems with C, and moves on from each. */
+export async function finishProblems(
+  page: Page,
+  problemCount: number,
+): Promise<void> {
+  const nextButton = page.getByRole('button', {
+    name: /^(Next problem|Finish)$/,
+  });
+  for (let problemIndex = 0; problemIndex < problemCount; problemIndex += 1) {
+    await checkChoice(page, 'C');
+    await nextButton.waitFor();
+    await page.waitForTimeout(READING_DELAY_MS);
+    await nextButton.click();
+  }
+}
