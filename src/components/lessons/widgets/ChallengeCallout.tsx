@@ -1,8 +1,6 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 import { colors } from '../../../config/theme';
-import { getSpokenText } from '../../../domain/richText/spokenText';
 import type { ChallengeText } from '../../../domain/widgets/widgetModel';
 import { QuinCallout } from '../../common/QuinCallout';
 import { Typography } from '../../common/Typography';
@@ -18,15 +16,6 @@ export function ChallengeCallout({
   isMet,
 }: ChallengeCalloutProps): ReactNode {
   const { t } = useTranslation('widgets');
-
-  useEffect(() => {
-    if (isMet) {
-      AccessibilityInfo.announceForAccessibility(
-        `${t('solved')} ${getSpokenText(challenge.success)}`,
-      );
-    }
-  }, [challenge.success, isMet, t]);
-
   return (
     <QuinCallout
       pose={isMet ? 'celebrating' : 'teaching'}

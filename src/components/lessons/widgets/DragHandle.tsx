@@ -64,6 +64,15 @@ export function DragHandle({
     onFinalize: () => setIsDragging(false),
   });
 
+  const accessibilityActions = [
+    { name: 'increment' },
+    { name: 'decrement' },
+    ...customActions.map(action => ({
+      name: action.label,
+      label: action.label,
+    })),
+  ];
+
   function handleAction({ nativeEvent }: AccessibilityActionEvent): void {
     const { actionName } = nativeEvent;
     if (actionName === 'increment' || actionName === 'decrement') {
@@ -93,14 +102,7 @@ export function DragHandle({
         role="slider"
         aria-label={label}
         aria-valuetext={valueText}
-        accessibilityActions={[
-          { name: 'increment' },
-          { name: 'decrement' },
-          ...customActions.map(action => ({
-            name: action.label,
-            label: action.label,
-          })),
-        ]}
+        accessibilityActions={accessibilityActions}
         onAccessibilityAction={handleAction}
         style={[styles.target, bounds]}
       >

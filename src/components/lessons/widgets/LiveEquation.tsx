@@ -7,12 +7,15 @@ import {
   type EquationTerm,
   formatNumber,
 } from '../../../domain/widgets/equation';
+import { useScreenMetrics } from '../../../hooks/useScreenMetrics';
 import { Typography } from '../../common/Typography';
 import { getSpokenEquation, PHRASE_NAMESPACES } from './spokenEquation';
 import { WIDGET_TONES } from './widgetTones';
 
 /** A drag changes the equation many times; only the value on which it rests is announced. */
 const ANNOUNCEMENT_DELAY_MS = 400;
+
+const TERM_GAP = 5;
 
 interface TermViewProps {
   term: EquationTerm;
@@ -79,25 +82,34 @@ function TermView({ term, chipColor }: TermViewProps): ReactNode {
 
 interface LiveEquationProps {
   equation: Equation;
+  /** Joins the equation's announcement, because a second announcement would interrupt it. */
+  announcementSuffix?: string;
 }
 
-export function LiveEquation({ equation }: LiveEquationProps): ReactNode {
+export function LiveEquation({
+  equation,
+  announcementSuffix,
+}: LiveEquationProps): ReactNode {
   const { t } = useTranslation(PHRASE_NAMESPACES);
+  const { textScale } = useScreenMetrics();
   const spokenText = getSpokenEquation(equation, t);
-  const announcedText = useRef(spokenText);
+  const announcement = announcementSuffix
+    ? `${spokenText}. ${announcementSuffix}`
+    : spokenText;
+  const announcedText = useRef(announcement);
   // The height never decreases, so the controls below stay in place while a row wraps and unwraps.
   const [minHeight, setMinHeight] = useState(0);
 
   useEffect(() => {
-    if (spokenText === announcedText.current) {
+    if (announcement === announcedText.current) {
       return undefined;
     }
     const timeoutId = setTimeout(() => {
-      announcedText.current = spokenText;
-      AccessibilityInfo.announceForAccessibility(spokenText);
+      announcedText.current = announcement;
+      AccessibilityInfo.announceForAccessibility(announcement);
     }, ANNOUNCEMENT_DELAY_MS);
     return () => clearTimeout(timeoutId);
-  }, [spokenText]);
+  }, [announcement]);
 
   return (
     <View
@@ -110,7 +122,10 @@ export function LiveEquation({ equation }: LiveEquationProps): ReactNode {
       }
     >
       {equation.map((row, rowIndex) => (
-        <View key={rowIndex} style={styles.row}>
+        <View
+          key={rowIndex}
+          style={[styles.row, { columnGap: TERM_GAP * textScale }]}
+        >
           {row.map((term, termIndex) => (
             <TermView key={termIndex} term={term} />
           ))}
@@ -127,7 +142,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xs,
+    rowGap: spacing.xs,
   },
   chip: {
     flexDirection: 'row',

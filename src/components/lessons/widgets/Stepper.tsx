@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors, spacing } from '../../../config/theme';
+import { colors, radii, spacing } from '../../../config/theme';
 import {
   formatNumber,
   type WidgetTone,
@@ -15,7 +15,9 @@ import type { Control } from './useControlWidget';
 import { WidgetIconButton } from './WidgetIconButton';
 import { WIDGET_TONES } from './widgetTones';
 
-const MIN_STEPPER_WIDTH = 220;
+export const MIN_CONTROL_WIDTH = 220;
+export const MAX_CONTROL_WIDTH = 380;
+
 const MIN_LABEL_WIDTH = 84;
 const MIN_VALUE_WIDTH = 48;
 
@@ -41,7 +43,7 @@ export function Stepper({
   const nextValue = roundFloat(value + range.step);
   return (
     <View
-      style={[styles.stepper, { flexBasis: MIN_STEPPER_WIDTH * textScale }]}
+      style={[styles.stepper, { flexBasis: MIN_CONTROL_WIDTH * textScale }]}
     >
       <Typography
         variant="bodyBold"
@@ -83,7 +85,10 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'flex-end',
-    maxWidth: 380,
+    maxWidth: MAX_CONTROL_WIDTH,
+    paddingLeft: spacing.md,
+    borderRadius: radii.md,
+    backgroundColor: colors.background,
     gap: spacing.xs,
   },
   label: { flexGrow: 1 },

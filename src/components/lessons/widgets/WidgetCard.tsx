@@ -4,6 +4,7 @@ import { type ReactNode, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../config/theme';
+import { getSpokenText } from '../../../domain/richText/spokenText';
 import { useScreenMetrics } from '../../../hooks/useScreenMetrics';
 import { Card } from '../../common/Card';
 import { Icon } from '../../common/Icon';
@@ -33,6 +34,9 @@ export function WidgetCard({
   const { t } = useTranslation('widgets');
   const accent = useContext(WidgetAccentContext);
   const { gap } = useScreenMetrics();
+  const successAnnouncement = widget.isChallengeMet
+    ? `${t('solved')} ${getSpokenText(widget.challenge.success)}`
+    : undefined;
   return (
     <View style={styles.container}>
       <Card style={[styles.card, { gap, paddingHorizontal: gap }]}>
@@ -54,7 +58,10 @@ export function WidgetCard({
           />
         </View>
         {children}
-        <LiveEquation equation={widget.equation} />
+        <LiveEquation
+          equation={widget.equation}
+          announcementSuffix={successAnnouncement}
+        />
         {controls ? <View style={styles.controls}>{controls}</View> : null}
       </Card>
       <ChallengeCallout
@@ -81,7 +88,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'center',
     rowGap: spacing.sm,
-    columnGap: spacing.xl,
-    paddingHorizontal: spacing.xs,
+    columnGap: spacing.lg,
   },
 });

@@ -3,8 +3,8 @@ import { type ControlValues, createControlModel } from '../controls';
 import { createRange } from '../range';
 import { challengeTextShape } from '../widgetModel';
 import { getRelation } from './arithmetic';
-import { listFailures } from './schemaParts';
 import { listPanTerms, type Pan, panSchema, weighPan } from './balance';
+import { listFailures } from './schemaParts';
 
 const boxPanSchema = panSchema.omit({ balls: true });
 

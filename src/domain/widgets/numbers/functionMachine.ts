@@ -77,10 +77,7 @@ export function calculateOutput(steps: MachineStep[], input: number): Fraction {
 }
 
 /** Writes `steps` applied to `operand`, with the parentheses that operator precedence requires. */
-export function formatExpression(
-  steps: MachineStep[],
-  operand: string,
-): string {
+function formatExpression(steps: MachineStep[], operand: string): string {
   let expression = operand;
   let isSum = false;
   for (const step of steps) {

@@ -3,8 +3,8 @@ import { createControlModel } from '../controls';
 import { createChip, createPhrase } from '../equation';
 import { createRange } from '../range';
 import { challengeTextShape } from '../widgetModel';
-import { listFailures } from './schemaParts';
 import { MAX_LINE_STEPS } from './numberLine';
+import { listFailures } from './schemaParts';
 
 const MAX_JUMP_COUNT = 12;
 

@@ -1,7 +1,12 @@
 import Fraction from 'fraction.js';
 import { z } from 'zod';
 import { createControlModel } from '../controls';
-import { createChip, createPhrase } from '../equation';
+import {
+  createChip,
+  createPhrase,
+  type EquationTerm,
+  joinTerms,
+} from '../equation';
 import { createRange, roundFloat } from '../range';
 import { challengeTextShape } from '../widgetModel';
 import { createRationalAtom } from './arithmetic';
@@ -26,6 +31,14 @@ const MAX_WHOLE_STEPS = 40;
 
 export function calculatePercentOf(percent: number, whole: number): number {
   return roundFloat((percent * whole) / 100);
+}
+
+function getConversionRow(percent: number): EquationTerm[] {
+  const decimal = percent / 100;
+  const fractionTerms = Number.isInteger(decimal)
+    ? []
+    : [createRationalAtom(new Fraction(percent).div(100))];
+  return joinTerms([`${percent}%`, ...fractionTerms, decimal], '=');
 }
 
 export const percentBarModel = createControlModel<
@@ -53,12 +66,6 @@ export const percentBarModel = createControlModel<
       '=',
       createChip('amber', calculatePercentOf(percent, whole)),
     ],
-    [
-      `${percent}%`,
-      '=',
-      createRationalAtom(new Fraction(percent).div(100)),
-      '=',
-      percent / 100,
-    ],
+    getConversionRow(percent),
   ],
 });

@@ -10,8 +10,8 @@ import {
 import { createRange } from '../range';
 import { challengeTextShape } from '../widgetModel';
 import { getEqualitySign } from './arithmetic';
-import { listFailures } from './schemaParts';
 import { calculatePercentOf } from './percentBar';
+import { listFailures } from './schemaParts';
 
 export const CHANGE_NAMES = ['firstChange', 'secondChange'] as const;
 type ChangeName = (typeof CHANGE_NAMES)[number];

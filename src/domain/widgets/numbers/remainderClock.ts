@@ -8,8 +8,8 @@ import {
 } from '../equation';
 import { createRange } from '../range';
 import { challengeTextShape } from '../widgetModel';
-import { listFailures } from './schemaParts';
 import { getWeekdayAfter, WEEKDAYS } from './calendar';
+import { listFailures } from './schemaParts';
 
 const patternShapeSchema = z.enum(['circle', 'square', 'triangle', 'star']);
 export type PatternShape = z.output<typeof patternShapeSchema>;

@@ -17,7 +17,7 @@ export function BalanceWidget({
 }: WidgetProps<BalanceConfig>): ReactNode {
   const { t } = useTranslation('numberWidgets');
   const widget = useControlWidget(balanceModel, config);
-  const labels = config.letters ? { box: 'x', ball: 'y' } : widget.state;
+
   return (
     <WidgetCard
       widget={widget}
@@ -58,7 +58,7 @@ export function BalanceWidget({
               left={left}
               right={right}
               difference={difference}
-              labels={labels}
+              labels={widget.state}
               bottom={height}
             />
           </WidgetCanvas>

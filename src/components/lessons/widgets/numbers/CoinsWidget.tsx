@@ -49,6 +49,12 @@ function Coin({ x, y, radius, tone, label }: CoinProps): ReactNode {
   );
 }
 
+/** Coins lie in rows of two, and an unpaired last coin is centered. */
+function getCoinOffset(coinIndex: number, coinCount: number): number {
+  const isUnpaired = coinIndex === coinCount - 1 && coinIndex % 2 === 0;
+  return isUnpaired ? 0 : ((coinIndex % 2) - 0.5) * COIN_PITCH;
+}
+
 export function CoinsWidget({ config }: WidgetProps<CoinsConfig>): ReactNode {
   const { t } = useTranslation('numberWidgets');
   const widget = useWidget(coinsModel, config);
@@ -121,7 +127,7 @@ export function CoinsWidget({ config }: WidgetProps<CoinsConfig>): ReactNode {
               {listIntegers(0, widget.state[index] - 1).map(coinIndex => (
                 <Coin
                   key={coinIndex}
-                  x={centerX + ((coinIndex % 2) - 0.5) * COIN_PITCH}
+                  x={centerX + getCoinOffset(coinIndex, widget.state[index])}
                   y={TRAY_TOP + 21 + Math.floor(coinIndex / 2) * COIN_PITCH}
                   radius={15}
                   tone={COIN_TONES[index]}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { G, Line, Path, Rect } from 'react-native-svg';
 import { colors, spacing } from '../../../../config/theme';
 import { sumValues } from '../../../../domain/widgets/numbers/arithmetic';
@@ -11,14 +12,14 @@ import {
   listLeaves,
   listSplits,
 } from '../../../../domain/widgets/numbers/factorTree';
+import { Button } from '../../../common/Button';
+import { ButtonRow } from '../../../common/ButtonRow';
+import { Typography } from '../../../common/Typography';
+import { MAX_CONTROL_WIDTH } from '../Stepper';
 import { useWidget, type WidgetProps } from '../useWidget';
 import { CANVAS_WIDTH, WidgetCanvas } from '../WidgetCanvas';
 import { WidgetCard } from '../WidgetCard';
 import { Block } from './Block';
-import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../common/Button';
-import { ButtonRow } from '../../../common/ButtonRow';
-import { Typography } from '../../../common/Typography';
 
 const LEVEL_HEIGHT = 48;
 const NODE_SIZE = 34;
@@ -156,5 +157,5 @@ export function FactorTreeWidget({
 }
 
 const styles = StyleSheet.create({
-  choices: { flex: 1, gap: spacing.sm },
+  choices: { flex: 1, maxWidth: MAX_CONTROL_WIDTH, gap: spacing.sm },
 });

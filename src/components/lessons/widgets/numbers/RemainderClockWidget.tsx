@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Circle, G, Line } from 'react-native-svg';
+import { Circle, G, Line, Path } from 'react-native-svg';
 import { colors } from '../../../../config/theme';
 import {
   getWeekdayAfter,
@@ -201,9 +201,18 @@ export function RemainderClockWidget({
                   radius,
                   (360 * index) / length,
                 );
+                const arrowDegrees = (360 * (index + 0.5)) / length;
                 const isCurrent = index === stepCount % length;
                 return (
                   <G key={index}>
+                    <Path
+                      d={`M${center.x - 2} ${center.y - radius - 5}l5 5l-5 5`}
+                      transform={`rotate(${arrowDegrees} ${center.x} ${center.y})`}
+                      fill="none"
+                      stroke={colors.iconMuted}
+                      strokeWidth={2.5}
+                      strokeLinecap="round"
+                    />
                     <Circle
                       cx={point.x}
                       cy={point.y}

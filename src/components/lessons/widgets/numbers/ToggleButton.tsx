@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import type { Control } from '../useControlWidget';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../common/Button';
+import { MAX_CONTROL_WIDTH, MIN_CONTROL_WIDTH } from '../Stepper';
+import type { Control } from '../useControlWidget';
 
 interface ToggleButtonProps {
   /** A control whose values are 0 and 1. */
@@ -27,5 +28,10 @@ export function ToggleButton({
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, flexShrink: 1, flexBasis: 220, maxWidth: 380 },
+  button: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: MIN_CONTROL_WIDTH,
+    maxWidth: MAX_CONTROL_WIDTH,
+  },
 });

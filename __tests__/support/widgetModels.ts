@@ -1,0 +1,42 @@
+import i18next from 'i18next';
+import {
+  getSpokenEquation,
+  PHRASE_NAMESPACES,
+} from '../../src/components/lessons/widgets/spokenEquation';
+import { NUMBER_WIDGET_MODELS } from '../../src/domain/widgets/numbers/registry';
+import { widgetConfigSchema } from '../../src/domain/widgets/widgetConfig';
+
+export function buildWidgetConfig(parameters, goals = {}) {
+  return widgetConfigSchema.parse({
+    ...parameters,
+    challenge: { prompt: 'Prompt', success: 'Success', ...goals },
+  });
+}
+
+/** Converts `{ name: value }` to the moves of a control model. */
+export function createControlMoves(values) {
+  return Object.entries(values).map(([name, value]) => ({ name, value }));
+}
+
+/** Returns the state, the spoken equation and the challenge status after `moves`. */
+export function applyMoves(config, moves = []) {
+  const model = NUMBER_WIDGET_MODELS[config.type];
+  const state = moves.reduce(
+    (previousState, move) => model.applyMove(config, previousState, move),
+    model.createInitialState(config),
+  );
+  return {
+    state,
+    equation: getSpokenEquation(
+      model.getEquation(config, state),
+      i18next.getFixedT(null, PHRASE_NAMESPACES),
+    ),
+    isChallengeMet: model.isChallengeMet(config, state),
+  };
+}
+
+/** Returns the spoken equation of a widget with `parameters` after its controls are set to `values`. */
+export function getEquationText(parameters, values = {}) {
+  return applyMoves(buildWidgetConfig(parameters), createControlMoves(values))
+    .equation;
+}
