@@ -3,6 +3,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { HomeScreen } from '../components/home/HomeScreen';
+import { MockTestIntroScreen } from '../components/mockTest/MockTestIntroScreen';
+import { MockTestRunnerScreen } from '../components/mockTest/MockTestRunnerScreen';
 import { OnboardingScreen } from '../components/onboarding/OnboardingScreen';
 import { ConceptPracticeScreen } from '../components/practice/ConceptPracticeScreen';
 import { DeckPracticeScreen } from '../components/practice/DeckPracticeScreen';
@@ -48,6 +50,14 @@ export function RootNavigator(): ReactElement {
             />
             <Stack.Screen name="ProblemSet" component={ProblemSetScreen} />
             <Stack.Screen name="Review" component={ReviewScreen} />
+            <Stack.Screen
+              name="MockTestIntro"
+              component={MockTestIntroScreen}
+            />
+            <Stack.Screen
+              name="MockTestRunner"
+              component={MockTestRunnerScreen}
+            />
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />

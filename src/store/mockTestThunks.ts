@@ -55,6 +55,15 @@ export function startMockTest(trackId: string): SaveThunk<string> {
   });
 }
 
+/** Reads an unfinished test after the saves that are already queued, one of which may submit it. */
+export function openMockTest(
+  mockAttemptId: string,
+): SaveThunk<UnfinishedMockAttempt | undefined> {
+  return runTransaction(state => ({
+    value: selectUnfinishedMockAttempt(state, mockAttemptId),
+  }));
+}
+
 /** Stores all of `draft`, unless the test has been submitted or discarded. */
 export function saveMockTestProgress(draft: UnfinishedMockAttempt): SaveThunk {
   return runTransaction(state => {

@@ -9,8 +9,7 @@ import { compareChronologically } from '../localDate';
 import { getProblemStatus, type ProblemStatuses } from '../problemStatus';
 import { shuffleItems } from '../random';
 import { calculateMaxScore } from './scoring';
-
-const SECONDS_PER_MINUTE = 60;
+import { SECONDS_PER_MINUTE } from './timing';
 
 interface MockAttemptOptions {
   id: string;

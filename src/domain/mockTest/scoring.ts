@@ -140,3 +140,18 @@ export function gradeMockAttempt(
   };
   return { mockAttempt, attempts };
 }
+
+/** Groups the questions of a weighted test by their points. Positions start at 1. */
+export function listPointTiers({
+  weightsByIndex = [],
+}: ScoringRule): {
+  points: number;
+  firstPosition: number;
+  lastPosition: number;
+}[] {
+  return [...new Set(weightsByIndex)].map(points => ({
+    points,
+    firstPosition: weightsByIndex.indexOf(points) + 1,
+    lastPosition: weightsByIndex.lastIndexOf(points) + 1,
+  }));
+}

@@ -1,0 +1,134 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import ChevronLeftIcon from 'lucide-react-native/icons/chevron-left';
+import LayoutGridIcon from 'lucide-react-native/icons/layout-grid';
+import { colors, radii, sizes, spacing } from '../../config/theme';
+import { countAnswered } from '../../domain/mockTest/answers';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
+import { useScreenMetrics } from '../../hooks/useScreenMetrics';
+import type { AnswerSheet, MockTestSession } from '../../store/MockTestSession';
+import { Button } from '../common/Button';
+import { PressableCard } from '../common/Card';
+import { Icon } from '../common/Icon';
+import { SaveErrorNotice } from '../common/Notice';
+import { ScreenFooter } from '../common/ScreenFooter';
+import { Typography } from '../common/Typography';
+
+interface FinishButtonProps {
+  onPress(): void;
+}
+
+interface RunnerFooterProps {
+  session: MockTestSession;
+  answerSheet: AnswerSheet;
+  hasSaveFailed: boolean;
+  onOpenSheet(): void;
+  onSubmit(): void;
+}
+
+/** Replaces Next on the last question. */
+function FinishButton({ onPress }: FinishButtonProps): ReactElement {
+  const { t } = useTranslation('mockTest');
+  const guardPress = useDoubleTapGuard();
+  return (
+    <Button
+      label={t('runner.finish')}
+      onPress={guardPress(onPress)}
+      style={styles.fill}
+    />
+  );
+}
+
+export function RunnerFooter({
+  session,
+  answerSheet,
+  hasSaveFailed,
+  onOpenSheet,
+  onSubmit,
+}: RunnerFooterProps): ReactElement {
+  const { t } = useTranslation(['mockTest', 'common']);
+  const { isTwoPane } = useScreenMetrics();
+  const { answers, currentQuestionIndex } = answerSheet;
+  const answeredCount = countAnswered(answers);
+  const total = answers.length;
+  const isFirst = currentQuestionIndex === 0;
+  const isLast = currentQuestionIndex === total - 1;
+
+  return (
+    <ScreenFooter>
+      {hasSaveFailed && (
+        <View style={styles.errorRow}>
+          <View style={styles.fill}>
+            <SaveErrorNotice />
+          </View>
+          <Button
+            variant="plain"
+            size="small"
+            label={t('common:retry')}
+            onPress={session.saveDraft}
+          />
+        </View>
+      )}
+      <View style={styles.row}>
+        <PressableCard
+          label={t('runner.previous')}
+          disabled={isFirst}
+          onPress={() => session.openQuestion(currentQuestionIndex - 1)}
+          style={[styles.compactButton, isFirst && styles.disabled]}
+        >
+          <Icon glyph={ChevronLeftIcon} color={colors.primary} />
+        </PressableCard>
+        {isTwoPane ? (
+          <Button
+            variant="secondary"
+            label={t('submit')}
+            onPress={onSubmit}
+            style={styles.fill}
+          />
+        ) : (
+          <PressableCard
+            label={t('grid.open', { answeredCount, total })}
+            onPress={onOpenSheet}
+            style={styles.compactButton}
+          >
+            <Icon glyph={LayoutGridIcon} size={20} color={colors.primary} />
+            <Typography
+              variant="bodyBold"
+              color={colors.primary}
+              maxFontScale={1.2}
+            >
+              {t('common:ratio', { value: answeredCount, total })}
+            </Typography>
+          </PressableCard>
+        )}
+        {isLast ? (
+          <FinishButton onPress={isTwoPane ? onSubmit : onOpenSheet} />
+        ) : (
+          <Button
+            label={t('runner.next')}
+            onPress={() => session.openQuestion(currentQuestionIndex + 1)}
+            style={styles.fill}
+          />
+        )}
+      </View>
+    </ScreenFooter>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  errorRow: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
+  compactButton: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    minWidth: sizes.buttonHeight,
+    paddingVertical: 0,
+    borderRadius: radii.button,
+    borderColor: colors.borderStrong,
+  },
+  disabled: { opacity: 0.35 },
+});
