@@ -13,7 +13,7 @@ export interface ControlMove<Name extends string> {
 type Measure = number | string | boolean | null;
 
 /** The current value of each goal field of a challenge; null where it has none. */
-type Measures<Challenge> = Record<
+export type Measures<Challenge> = Record<
   Exclude<keyof Challenge, keyof ChallengeText>,
   Measure
 >;
