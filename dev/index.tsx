@@ -5,6 +5,7 @@ import { App } from '../App';
 import { AppProviders } from '../src/components/startup/AppProviders';
 import type { Adapters } from '../src/platform/adapters';
 import { MathGallery } from './gallery/MathGallery';
+import { ProblemGallery } from './gallery/ProblemGallery';
 import { WidgetGallery } from './gallery/WidgetGallery';
 import { loadScenario } from './loadScenario';
 import { createPreviewAdapters } from './previewAdapters';
@@ -15,6 +16,7 @@ const GALLERIES = new Map<
   ComponentType<{ params: URLSearchParams }>
 >([
   ['math', MathGallery],
+  ['problems', ProblemGallery],
   ['widgets', WidgetGallery],
 ]);
 

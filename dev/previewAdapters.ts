@@ -4,6 +4,7 @@ import { FakeNotifier } from './FakeNotifier';
 import { ModalDialogContainer } from './standIns/ModalDialogContainer';
 import { StepperTimePicker } from './standIns/StepperTimePicker';
 import { SvgGradient } from './standIns/SvgGradient';
+import { SvgProgressArc } from './standIns/SvgProgressArc';
 
 /** Returns stand-ins for everything that needs native code. AsyncStorage itself runs in the browser. */
 export function createPreviewAdapters(
@@ -23,6 +24,7 @@ export function createPreviewAdapters(
       console.info('A phone opens its system settings here.'),
     useFontScale: () => fontScale,
     Gradient: SvgGradient,
+    ProgressArc: SvgProgressArc,
     TimePicker: StepperTimePicker,
     DialogContainer: ModalDialogContainer,
   };

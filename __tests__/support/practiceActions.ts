@@ -1,5 +1,5 @@
-import { getProblem, listTrackProblems } from '../../src/catalog/problems';
-import { getTrack } from '../../src/catalog/tracks';
+import { buildMissionStartingWith } from '../../dev/sampleData/sampleMission';
+import { getProblem } from '../../src/catalog/problems';
 import { readStoredRecords, renderHome, tapControl } from './renderApp';
 
 const KEY_LABELS = {
@@ -9,16 +9,7 @@ const KEY_LABELS = {
   ' ': 'Mixed number',
 };
 
-/** Returns the first problem of `trackId` that satisfies `predicate`. */
-export function findProblem(trackId, predicate = () => true) {
-  const problem = listTrackProblems(trackId)
-    .map(({ id }) => getProblem(id))
-    .find(predicate);
-  if (problem === undefined) {
-    throw new RangeError(`No problem of ${trackId} satisfies ${predicate}`);
-  }
-  return problem;
-}
+export { findProblem } from '../../dev/sampleData/sampleMission';
 
 /** Returns an incorrect answer that has its own feedback. */
 export function getMistakenAnswer(problem) {
@@ -43,17 +34,7 @@ export async function checkAnswer(answer) {
 
 /** Launches the app and opens a mission that starts with `problem`. Returns the adapters. */
 export async function renderMission(problem, adapterOverrides = {}) {
-  const otherIds = listTrackProblems(problem.trackId)
-    .map(({ id }) => id)
-    .filter(id => id !== problem.id);
-  const mission = {
-    competitionId: getTrack(problem.trackId).competitionId,
-    date: '2027-01-09',
-    problemIds: [problem.id, ...otherIds.slice(0, 4)],
-    answeredCount: 0,
-    correctCount: 0,
-    status: 'open',
-  };
+  const mission = buildMissionStartingWith(problem, '2027-01-09');
   const adapters = await renderHome(
     problem.trackId,
     { missions: [mission] },

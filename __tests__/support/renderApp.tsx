@@ -7,6 +7,7 @@ import { createOnboardedRecords } from '../../dev/sampleData/practiceHistory';
 import { ModalDialogContainer } from '../../dev/standIns/ModalDialogContainer';
 import { StepperTimePicker } from '../../dev/standIns/StepperTimePicker';
 import { SvgGradient } from '../../dev/standIns/SvgGradient';
+import { ProgressArc } from '../../src/platform/native/ProgressArc';
 import { readRecords } from '../../src/storage/readRecords';
 import { createStorage } from './testStore';
 
@@ -35,6 +36,7 @@ export function createTestAdapters(overrides = {}) {
     openSystemSettings: jest.fn(),
     useFontScale: () => 1,
     Gradient: SvgGradient,
+    ProgressArc,
     TimePicker: StepperTimePicker,
     DialogContainer: ModalDialogContainer,
     ...overrides,

@@ -34,7 +34,10 @@ export async function captureShot(
     errorMessages.push(error.stack ?? error.message),
   );
   page.on('console', message => {
-    if (message.type() === 'error') {
+    if (
+      message.type() === 'error' &&
+      !shot.expectedError?.test(message.text())
+    ) {
       errorMessages.push(message.text());
     }
   });

@@ -9,6 +9,8 @@ export interface Shot {
   prepare?(page: Page): Promise<void>;
   /** Extends the viewport until the main scroll view shows all of its content. */
   isFullHeight?: boolean;
+  /** The console error that this state causes on purpose. */
+  expectedError?: RegExp;
 }
 
 /** Taps the control whose accessible name is `name`, or matches it if it is a pattern. */

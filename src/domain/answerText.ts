@@ -5,7 +5,7 @@ import {
 } from '../types/content';
 import { formatNumericAnswer } from './numericEntry';
 
-/** Returns a non-empty `answer` for display: a number, "C, 18", or the letter of a picture. */
+/** Returns a non-empty `answer` for display: a number, "(C) 18", or the letter of a picture. */
 export function formatAnswer(problem: Problem, answer: string): RichTextSource {
   if (problem.choices === undefined) {
     return formatNumericAnswer(answer);
@@ -14,5 +14,5 @@ export function formatAnswer(problem: Problem, answer: string): RichTextSource {
     return answer;
   }
   const choiceIndex = CHOICE_LETTERS.findIndex(letter => letter === answer);
-  return `${answer}, ${problem.choices[choiceIndex]}`;
+  return `(${answer}) ${problem.choices[choiceIndex]}`;
 }

@@ -45,6 +45,16 @@ export interface GradientProps {
   children?: ReactNode;
 }
 
+/** An arc that runs clockwise from the top of a circle whose diameter is `size`. */
+export interface ProgressArcProps {
+  /** In 0..1. */
+  progress: number;
+  size: number;
+  thickness: number;
+  color: string;
+  animated: boolean;
+}
+
 /** A modal picker that is open while it is mounted. */
 export interface TimePickerProps {
   timeHHmm: string;
@@ -70,6 +80,7 @@ export interface Adapters {
   /** Returns the system text size multiplier, and re-renders when it changes. */
   useFontScale(): number;
   Gradient: ComponentType<GradientProps>;
+  ProgressArc: ComponentType<ProgressArcProps>;
   TimePicker: ComponentType<TimePickerProps>;
   DialogContainer: ComponentType<DialogContainerProps>;
 }

@@ -3,16 +3,32 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 
 interface ButtonRowProps {
+  /** Gives most of the spare width to the last button. */
+  endsWithPrimary?: boolean;
   children: ReactNode;
 }
 
 /** Lays buttons side by side, and stacks them when their labels do not fit. */
-export function ButtonRow({ children }: ButtonRowProps): ReactElement {
+export function ButtonRow({
+  endsWithPrimary = false,
+  children,
+}: ButtonRowProps): ReactElement {
+  const primaryIndex = endsWithPrimary ? Children.count(children) - 1 : -1;
   return (
     <View style={styles.row}>
       {Children.map(
         children,
-        child => child && <View style={styles.cell}>{child}</View>,
+        (child, childIndex) =>
+          child && (
+            <View
+              style={[
+                styles.cell,
+                childIndex === primaryIndex && styles.primaryCell,
+              ]}
+            >
+              {child}
+            </View>
+          ),
       )}
     </View>
   );
@@ -21,4 +37,5 @@ export function ButtonRow({ children }: ButtonRowProps): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   cell: { flexGrow: 1, maxWidth: '100%' },
+  primaryCell: { flexGrow: 5 },
 });

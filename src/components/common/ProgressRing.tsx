@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Circle } from 'react-native-progress';
 import { useReducedMotion } from 'react-native-reanimated';
 import { colors, radii } from '../../config/theme';
 import { useScreenMetrics } from '../../hooks/useScreenMetrics';
+import { useAdapters } from '../../platform/AdaptersContext';
 
 interface ProgressRingProps {
   /** In 0..1. */
@@ -25,6 +25,7 @@ export function ProgressRing({
   isAnimated = true,
   children,
 }: ProgressRingProps): ReactElement {
+  const { ProgressArc } = useAdapters();
   const { layoutScale } = useScreenMetrics();
   const isMotionReduced = useReducedMotion();
   const diameter = size * layoutScale;
@@ -33,16 +34,15 @@ export function ProgressRing({
     <View style={[styles.ring, { width: diameter, height: diameter }]}>
       <View style={[StyleSheet.absoluteFill, styles.track, { borderWidth }]} />
       {progress > 0 && (
-        <Circle
-          progress={progress}
-          animated={isAnimated && !isMotionReduced}
-          size={diameter}
-          thickness={borderWidth}
-          color={color}
-          borderWidth={0}
-          strokeCap="round"
-          style={StyleSheet.absoluteFill}
-        />
+        <View style={StyleSheet.absoluteFill}>
+          <ProgressArc
+            progress={progress}
+            animated={isAnimated && !isMotionReduced}
+            size={diameter}
+            thickness={borderWidth}
+            color={color}
+          />
+        </View>
       )}
       {children}
     </View>

@@ -58,6 +58,9 @@ export function ChoiceList({
   const haptics = useHaptics();
   const metrics = useScreenMetrics();
   const pictureColumnCount = metrics.isTablet ? 3 : 2;
+  // Selectable choices have the second pane to themselves.
+  const textColumnCount =
+    metrics.isTwoPane && onSelect ? 1 : countTextColumns(choices, metrics);
   const selectLetter = (letter: ChoiceLetter): void => {
     haptics.playSelection();
     onSelect?.(letter);
@@ -65,13 +68,7 @@ export function ChoiceList({
 
   return (
     <View role="radiogroup">
-      <Grid
-        columnCount={
-          choiceFigures
-            ? pictureColumnCount
-            : countTextColumns(choices, metrics)
-        }
-      >
+      <Grid columnCount={choiceFigures ? pictureColumnCount : textColumnCount}>
         {CHOICE_LETTERS.map((letter, choiceIndex) => (
           <ChoiceButton
             key={letter}

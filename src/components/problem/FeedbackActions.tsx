@@ -20,7 +20,7 @@ export function FeedbackActions({
   const { t } = useTranslation('practice');
   const guardPress = useDoubleTapGuard();
   return (
-    <ButtonRow>
+    <ButtonRow endsWithPrimary>
       {onRetry && (
         <Button
           variant="secondary"

@@ -50,7 +50,7 @@ export function ProblemAttemptView({
         />
       )}
       {attempt.outcome === null ? (
-        <ButtonRow>
+        <ButtonRow endsWithPrimary>
           {attempt.usedHint && (
             <Button
               variant="secondary"

@@ -1,12 +1,13 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
+import { AccessibilityInfo, type ScrollView } from 'react-native';
 import LightbulbIcon from 'lucide-react-native/icons/lightbulb';
+import { getSpokenText } from '../../domain/richText/spokenText';
 import type { ProblemAttempt } from '../../hooks/useProblemAttempt';
-import { useScreenMetrics } from '../../hooks/useScreenMetrics';
 import type { Problem } from '../../types/content';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
+import { EnterTransition } from '../common/EnterTransition';
 import { ScrollIntoView } from '../common/ScrollIntoView';
 import { ScrollPanes } from '../common/ScrollPanes';
 import { AnswerInput } from './AnswerInput';
@@ -43,11 +44,14 @@ export function ProblemPanes({
   onRequestSolution,
 }: ProblemPanesProps): ReactElement {
   const { t } = useTranslation('practice');
-  const { isTwoPane } = useScreenMetrics();
   const scrollRef = useRef<ScrollView>(null);
   const { answer, outcome, visibleStepCount } = attempt;
   const isAnswering = outcome === null;
-  const isInputInSecondPane = isTwoPane && isAnswering;
+
+  const showHint = (): void => {
+    AccessibilityInfo.announceForAccessibility(getSpokenText(problem.hint));
+    attempt.showHint();
+  };
 
   const answerInput = (
     <AnswerInput
@@ -65,37 +69,41 @@ export function ProblemPanes({
     />
   );
 
+  const hintPanel = attempt.usedHint && <HintPanel hint={problem.hint} />;
+
   return (
     <ScrollPanes
       secondaryScrollRef={scrollRef}
       primary={
         <>
           <ProblemCard problem={problem} />
-          {attempt.usedHint && <HintPanel hint={problem.hint} />}
-          {isAnswering && !attempt.usedHint && (
-            <ButtonRow>
-              <Button
-                variant="secondary"
-                size="small"
-                icon={LightbulbIcon}
-                label={t('hint')}
-                onPress={attempt.showHint}
-              />
-              <Button
-                variant="secondary"
-                size="small"
-                label={t('showSolution')}
-                onPress={onRequestSolution}
-              />
-            </ButtonRow>
-          )}
-          {!isInputInSecondPane && answerInput}
+          {!isAnswering && hintPanel}
+          {!isAnswering && answerInput}
         </>
       }
       secondary={
         isAnswering ? (
           <>
-            {isInputInSecondPane && answerInput}
+            {hintPanel ? (
+              <EnterTransition>{hintPanel}</EnterTransition>
+            ) : (
+              <ButtonRow>
+                <Button
+                  variant="secondary"
+                  size="small"
+                  icon={LightbulbIcon}
+                  label={t('hint')}
+                  onPress={showHint}
+                />
+                <Button
+                  variant="secondary"
+                  size="small"
+                  label={t('showSolution')}
+                  onPress={onRequestSolution}
+                />
+              </ButtonRow>
+            )}
+            {answerInput}
             {attempt.isRetry && solutionCard}
           </>
         ) : (

@@ -12,6 +12,8 @@ import { FigureModal } from './FigureModal';
 
 const MAX_PHONE_SCALE = 1.2;
 const MAX_TABLET_SCALE = 1.7;
+/** A figure grows past its natural size only up to this share of the window's height. */
+const MAX_WINDOW_HEIGHT_RATIO = 0.28;
 
 export interface FittedFigureProps {
   figure: Figure;
@@ -26,10 +28,14 @@ export function FittedFigure({
   enlargeable = true,
 }: FittedFigureProps): ReactElement {
   const { t } = useTranslation('richText');
-  const { isTablet } = useScreenMetrics();
+  const { isTablet, layoutScale, windowHeight } = useScreenMetrics();
   const [isEnlarged, setIsEnlarged] = useState(false);
   const scale = Math.min(
     isTablet ? MAX_TABLET_SCALE : MAX_PHONE_SCALE,
+    Math.max(
+      1,
+      (MAX_WINDOW_HEIGHT_RATIO * layoutScale * windowHeight) / figure.height,
+    ),
     maxHeight / figure.height,
   );
 

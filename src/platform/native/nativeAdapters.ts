@@ -9,6 +9,7 @@ import { IosTimePicker } from './IosTimePicker';
 import { keepAwake } from './keepAwake';
 import { notifier } from './notifier';
 import { openSystemSettings } from './openSystemSettings';
+import { ProgressArc } from './ProgressArc';
 import { storage } from './storage';
 import { useFontScale } from './useFontScale';
 
@@ -21,6 +22,7 @@ export const nativeAdapters: Adapters = {
   openSystemSettings,
   useFontScale,
   Gradient,
+  ProgressArc,
   TimePicker: Platform.OS === 'android' ? AndroidTimePicker : IosTimePicker,
   DialogContainer,
 };

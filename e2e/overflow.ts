@@ -1,0 +1,26 @@
+/**
+ * Returns "<test id>: <text>" for each piece of text or drawing that is wider than
+ * the box that holds it, inside the elements that have a test id. Content in a
+ * horizontal scroll view may be wider than that view.
+ */
+export async function listOverflows(page) {
+  await page.evaluate(() => document.fonts.ready);
+  return page.evaluate(() => {
+    // A corner mark sticks out of its choice by 4 points on purpose.
+    const TOLERANCE = 4.5;
+    const overflows = [];
+    for (const element of document.querySelectorAll('[data-testid] div')) {
+      const isScrollable = getComputedStyle(element).overflowX === 'auto';
+      if (
+        !isScrollable &&
+        element.clientWidth > 0 &&
+        element.scrollWidth > element.clientWidth + TOLERANCE
+      ) {
+        overflows.push(
+          `${element.closest('[data-testid]').dataset.testid}: ${element.textContent.slice(0, 60)}`,
+        );
+      }
+    }
+    return [...new Set(overflows)];
+  });
+}
