@@ -1,0 +1,131 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { colors } from '../../../../config/theme';
+import { getCell } from '../../../../domain/widgets/shapes/cells';
+import {
+  getFrontView,
+  getSideView,
+  listHiddenCubes,
+} from '../../../../domain/widgets/shapes/cubes';
+import {
+  type CubeStackConfig,
+  cubeStackModel,
+} from '../../../../domain/widgets/shapes/cubeStack';
+import { CanvasText } from '../CanvasText';
+import { Block } from '../numbers/Block';
+import { useWidget, type WidgetProps } from '../useWidget';
+import { CANVAS_WIDTH, WidgetCanvas } from '../WidgetCanvas';
+import { WidgetCard } from '../WidgetCard';
+import { getRowItemX } from './canvasGeometry';
+import { ElevationView } from './ElevationView';
+import { IsometricCubes } from './IsometricCubes';
+import { PointButton } from './PointButton';
+
+const SOLID_HEIGHT = 172;
+const PLAN_TOP = SOLID_HEIGHT + 8;
+const PLAN_CELL_SIZE = 54;
+const PLAN_CELL_INSET = 2;
+const VIEW_MARGIN = 32;
+const VIEW_BASELINE_Y = SOLID_HEIGHT - 24;
+
+export function CubeStackWidget({
+  config,
+}: WidgetProps<CubeStackConfig>): ReactNode {
+  const { t } = useTranslation('shapeWidgets');
+  const widget = useWidget(cubeStackModel, config);
+  const heights = widget.state;
+  const columnCount = heights[0].length;
+  const stacks = heights.flat().map((height, index) => {
+    const { row, column } = getCell(index, columnCount);
+    return {
+      height,
+      label: t('cubeStack.stack', {
+        row: row + 1,
+        column: column + 1,
+        count: height,
+      }),
+      x: getRowItemX(column, columnCount, PLAN_CELL_SIZE),
+      y: PLAN_TOP + (row + 0.5) * PLAN_CELL_SIZE,
+    };
+  });
+  const blockSize = PLAN_CELL_SIZE - 2 * PLAN_CELL_INSET;
+  return (
+    <WidgetCard widget={widget} instruction={t('cubeStack.instruction')}>
+      <WidgetCanvas
+        height={PLAN_TOP + heights.length * PLAN_CELL_SIZE}
+        label={t('cubeStack.drawing')}
+        overlay={stacks.map(({ x, y, label }, index) => (
+          <PointButton
+            key={index}
+            x={x}
+            y={y}
+            label={label}
+            onPress={() => widget.applyMove(index)}
+          />
+        ))}
+      >
+        <IsometricCubes
+          heights={heights}
+          maxSize={[columnCount, heights.length, config.maxHeight]}
+          height={SOLID_HEIGHT}
+          showFloor
+          outlinedCubes={
+            config.show === 'hidden' ? listHiddenCubes(heights) : []
+          }
+        />
+        {config.show === 'views' && (
+          <>
+            <ElevationView
+              x={VIEW_MARGIN}
+              y={VIEW_BASELINE_Y}
+              heights={getFrontView(heights)}
+              goalHeights={config.challenge.front}
+              tone="purple"
+              caption={t('cubeStack.front')}
+            />
+            <ElevationView
+              x={CANVAS_WIDTH - VIEW_MARGIN}
+              y={VIEW_BASELINE_Y}
+              heights={getSideView(heights)}
+              goalHeights={config.challenge.side}
+              tone="blue"
+              caption={t('cubeStack.side')}
+            />
+          </>
+        )}
+        {stacks.map(({ x, y, height }, index) => (
+          <Block
+            key={index}
+            x={x - blockSize / 2}
+            y={y - blockSize / 2}
+            width={blockSize}
+            height={blockSize}
+            radius={10}
+            tone={height === 0 ? 'gray' : 'amber'}
+            label={height}
+            labelSize={22}
+          />
+        ))}
+        {heights.length > 1 &&
+          [
+            { stack: stacks[0], text: t('cubeStack.back') },
+            {
+              stack: stacks[stacks.length - columnCount],
+              text: t('cubeStack.front'),
+            },
+          ].map(({ stack, text }) => (
+            <CanvasText
+              key={text}
+              x={stack.x - PLAN_CELL_SIZE / 2 - 8}
+              y={stack.y}
+              size={14}
+              anchor="end"
+              color={colors.textSecondary}
+            >
+              {text}
+            </CanvasText>
+          ))}
+      </WidgetCanvas>
+    </WidgetCard>
+  );
+}
