@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { getProblem, listTrackProblems } from '../../src/catalog/problems';
 import { getConceptSummary } from '../../src/catalog/concepts';
-import { getSpokenText } from '../../src/domain/richText/spokenText';
 import {
   answerMissionProblems,
   checkAnswer,
@@ -16,6 +15,7 @@ import {
   renderHome,
   tapControl,
 } from '../support/renderApp';
+import { getByRichText } from '../support/richTextQueries';
 
 test('acceptance check 1: a fresh install reaches Home with 0/5 and a streak of 0', async () => {
   await renderApp();
@@ -54,12 +54,8 @@ describe('a hint followed by an incorrect answer', () => {
     await tapControl('Hint');
     await checkAnswer(getMistakenAnswer(problem));
 
-    expect(
-      screen.getByLabelText(getSpokenText(problem.hint)),
-    ).toBeOnTheScreen();
-    expect(
-      screen.getByLabelText(getSpokenText(problem.solutionSteps[0])),
-    ).toBeOnTheScreen();
+    expect(getByRichText(problem.hint)).toBeOnTheScreen();
+    expect(getByRichText(problem.solutionSteps[0])).toBeOnTheScreen();
     expect(
       screen.getByLabelText(
         `${getConceptSummary(problem.concept).title}, Learn the idea`,

@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { getSpokenText } from '../../../src/domain/richText/spokenText';
 import {
   checkAnswer,
   enterAnswer,
@@ -12,6 +11,7 @@ import {
   readStoredRecords,
   tapControl,
 } from '../../support/renderApp';
+import { getByRichText } from '../../support/richTextQueries';
 
 const problem = findProblem(
   'amc8-1-5',
@@ -49,9 +49,7 @@ describe('after an incorrect answer', () => {
 
   test('the feedback names the mistake', () => {
     expect(
-      screen.getByLabelText(
-        getSpokenText(problem.incorrectAnswerFeedback[mistakenAnswer]),
-      ),
+      getByRichText(problem.incorrectAnswerFeedback[mistakenAnswer]),
     ).toBeOnTheScreen();
   });
 
