@@ -4,7 +4,10 @@ import {
   PHRASE_NAMESPACES,
 } from '../../src/components/lessons/widgets/spokenEquation';
 import { NUMBER_WIDGET_MODELS } from '../../src/domain/widgets/numbers/registry';
+import { SHAPE_WIDGET_MODELS } from '../../src/domain/widgets/shapes/registry';
 import { widgetConfigSchema } from '../../src/domain/widgets/widgetConfig';
+
+const MODELS = { ...NUMBER_WIDGET_MODELS, ...SHAPE_WIDGET_MODELS };
 
 export function buildWidgetConfig(parameters, goals = {}) {
   return widgetConfigSchema.parse({
@@ -20,7 +23,7 @@ export function createControlMoves(values) {
 
 /** Returns the state, the spoken equation and the challenge status after `moves`. */
 export function applyMoves(config, moves = []) {
-  const model = NUMBER_WIDGET_MODELS[config.type];
+  const model = MODELS[config.type];
   const state = moves.reduce(
     (previousState, move) => model.applyMove(config, previousState, move),
     model.createInitialState(config),
