@@ -13,9 +13,7 @@ test('a mission completed on a fresh install is kept across a reload', async ({
   await tapControl(page, 'Practice Level 3');
   await tapControl(page, 'Start mission');
   await finishProblems(page, 5);
-  await expect(
-    page.getByLabel('New badge, Today’s mission done'),
-  ).toBeVisible();
+  await expect(page.getByLabel('New badge, Daily mission')).toBeVisible();
 
   await page.reload();
 

@@ -37,9 +37,7 @@ test('acceptance check 2: finishing a mission gives its score, a streak and the 
 
   expect(screen.getByLabelText('3/5 correct')).toBeOnTheScreen();
   expect(screen.getByLabelText('1 day streak')).toBeOnTheScreen();
-  expect(
-    screen.getByLabelText('New badge, Today’s mission done'),
-  ).toBeOnTheScreen();
+  expect(screen.getByLabelText('New badge, Daily mission')).toBeOnTheScreen();
   expect(await readStoredRecords(storage, 'missions')).toMatchObject([
     { status: 'done' },
   ]);

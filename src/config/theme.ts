@@ -115,6 +115,8 @@ export const spacing = {
   xxl: 32,
 } as const;
 
+export const cardPaddings = { phone: spacing.lg, tablet: spacing.xl } as const;
+
 export const radii = {
   sm: 10,
   md: 14,

@@ -1,6 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
-import { borderWidths, colors, radii, spacing } from '../../config/theme';
+import {
+  borderWidths,
+  cardPaddings,
+  colors,
+  radii,
+  spacing,
+} from '../../config/theme';
 import { useScreenMetrics } from '../../hooks/useScreenMetrics';
 import { SpringPressable, type SpringPressableProps } from './SpringPressable';
 
@@ -39,11 +45,16 @@ export function Card({
   style,
   ...viewProps
 }: CardProps): ReactElement {
-  const { cardPadding } = useScreenMetrics();
+  const { isTablet } = useScreenMetrics();
   return (
     <View
       {...viewProps}
-      style={[styles.card, TONE_STYLES[tone], { padding: cardPadding }, style]}
+      style={[
+        styles.card,
+        TONE_STYLES[tone],
+        isTablet && styles.tabletCard,
+        style,
+      ]}
     />
   );
 }
@@ -53,7 +64,7 @@ export function PressableCard({
   style,
   ...pressableProps
 }: PressableCardProps): ReactElement {
-  const { cardPadding } = useScreenMetrics();
+  const { isTablet } = useScreenMetrics();
   return (
     <SpringPressable
       {...pressableProps}
@@ -61,7 +72,7 @@ export function PressableCard({
         styles.card,
         styles.pressable,
         TONE_STYLES[tone],
-        { padding: cardPadding },
+        isTablet && styles.tabletCard,
         style,
       ]}
     />
@@ -71,8 +82,10 @@ export function PressableCard({
 const styles = StyleSheet.create({
   card: {
     gap: spacing.md,
+    padding: cardPaddings.phone,
     borderRadius: radii.card,
     borderWidth: borderWidths.regular,
   },
+  tabletCard: { padding: cardPaddings.tablet },
   pressable: { borderBottomWidth: borderWidths.pressableBottom },
 });

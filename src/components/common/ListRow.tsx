@@ -52,7 +52,11 @@ function RowContent({
             {overline}
           </Typography>
         )}
-        <Typography variant="subheading" numberOfLines={titleLineCount}>
+        {/* An excerpt can contain math symbols, which the heading font lacks. */}
+        <Typography
+          variant={titleLineCount === undefined ? 'subheading' : 'bodyBold'}
+          numberOfLines={titleLineCount}
+        >
           {title}
         </Typography>
         {subtitle !== undefined && (

@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import {
+  cardPaddings,
   MAX_FONT_SCALE,
   sizes,
   spacing,
@@ -40,7 +41,7 @@ function calculateMetrics(
     textScale,
     gutter,
     gap: isTablet ? spacing.lg : spacing.md,
-    cardPadding: isTablet ? spacing.xl : spacing.lg,
+    cardPadding: isTablet ? cardPaddings.tablet : cardPaddings.phone,
     paneWidth: isTwoPane
       ? (Math.min(availableWidth, sizes.twoPaneMaxWidth) - spacing.xl) / 2
       : Math.min(availableWidth, sizes.columnMaxWidth),

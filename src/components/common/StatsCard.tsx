@@ -42,7 +42,7 @@ export function StatsCard({ statistics }: StatsCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  card: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   statistic: { flexGrow: 1, alignItems: 'center' },
   value: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

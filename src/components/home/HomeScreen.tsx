@@ -25,10 +25,11 @@ export function HomeScreen(): ReactElement {
           <MissionCard competitionId={track.competitionId} />
           <ResumeMockTestCards />
           <NextLessonCard />
+          {isTwoPane && <WeekCard />}
         </View>
         <View style={{ gap }}>
           <DestinationGrid track={track} />
-          <WeekCard />
+          {!isTwoPane && <WeekCard />}
         </View>
       </Grid>
     </HeroScreen>

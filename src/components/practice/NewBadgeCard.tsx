@@ -22,7 +22,7 @@ export function NewBadgeCard({ period }: NewBadgeCardProps): ReactElement {
       title={t(`summary.badges.${period}`)}
       leading={
         <EnterTransition effect="scale" delayMs={BADGE_DELAY_MS}>
-          <Artwork name={`badge-${period}`} size={60} />
+          <Artwork name={`badge-${period}`} size={56} />
         </EnterTransition>
       }
       onPress={() => navigation.navigate('Badges')}

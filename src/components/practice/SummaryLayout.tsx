@@ -34,10 +34,14 @@ export function SummaryLayout({
   actions,
   children,
 }: SummaryLayoutProps): ReactElement {
-  const { windowHeight, isTwoPane, gap } = useScreenMetrics();
+  const { windowHeight, isTwoPane, gap, textScale, layoutScale } =
+    useScreenMetrics();
   const mascotSize = Math.max(
     MIN_MASCOT_SIZE,
-    Math.min(MAX_MASCOT_SIZE, windowHeight - RESERVED_HEIGHT),
+    Math.min(
+      MAX_MASCOT_SIZE,
+      windowHeight - (RESERVED_HEIGHT * textScale) / layoutScale,
+    ),
   );
   return (
     <Screen

@@ -21,7 +21,7 @@ import { Typography } from '../common/Typography';
 import { FigureView } from '../richText/FigureView';
 import { RichText } from '../richText/RichText';
 
-const LETTER_TILE_SIZE = 30;
+export const LETTER_TILE_SIZE = 30;
 
 export type ChoiceMark = 'correct' | 'incorrect' | 'crossedOut';
 

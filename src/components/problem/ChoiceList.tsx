@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { spacing } from '../../config/theme';
 import { useHaptics } from '../../hooks/useHaptics';
 import { getPlainText } from '../../domain/richText/plainText';
 import {
@@ -13,10 +14,14 @@ import {
   type RichTextSource,
 } from '../../types/content';
 import { Grid } from '../common/Grid';
-import { ChoiceButton, type ChoiceMark } from './ChoiceButton';
+import {
+  ChoiceButton,
+  LETTER_TILE_SIZE,
+  type ChoiceMark,
+} from './ChoiceButton';
 
-/** The letter tile, padding and gap of one choice, on a phone. */
-const CHOICE_FRAME_WIDTH = 74;
+/** The borders, padding and gaps of one choice. */
+const CHOICE_FRAME_WIDTH = 44;
 const AVERAGE_CHARACTER_WIDTH = 11;
 
 /** The mark of each choice letter that has one. */
@@ -40,7 +45,8 @@ function countTextColumns(
     ...choices.map(choice => getPlainText(choice).length),
   );
   const choiceWidth =
-    CHOICE_FRAME_WIDTH * metrics.layoutScale +
+    CHOICE_FRAME_WIDTH +
+    LETTER_TILE_SIZE * metrics.layoutScale +
     maxLength * AVERAGE_CHARACTER_WIDTH * metrics.textScale;
   const columnCounts = metrics.isTablet ? [5, 3, 2] : [2];
   return (
@@ -68,7 +74,10 @@ export function ChoiceList({
 
   return (
     <View role="radiogroup">
-      <Grid columnCount={choiceFigures ? pictureColumnCount : textColumnCount}>
+      <Grid
+        gap={spacing.sm}
+        columnCount={choiceFigures ? pictureColumnCount : textColumnCount}
+      >
         {CHOICE_LETTERS.map((letter, choiceIndex) => (
           <ChoiceButton
             key={letter}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import DeleteIcon from 'lucide-react-native/icons/delete';
-import { colors, radii, sizes, spacing } from '../../config/theme';
+import { colors, radii, spacing } from '../../config/theme';
 import { applyKeypadKey, BACKSPACE_KEY } from '../../domain/numericEntry';
 import { useHaptics } from '../../hooks/useHaptics';
 import { useScreenMetrics } from '../../hooks/useScreenMetrics';
@@ -10,6 +10,8 @@ import { PressableCard } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Typography } from '../common/Typography';
 import { TypesetNumber } from './TypesetNumber';
+
+const KEY_HEIGHT = 50;
 
 const KEY_ROWS = [
   ['7', '8', '9', BACKSPACE_KEY],
@@ -76,8 +78,7 @@ export function Keypad({ entry, onChange }: KeypadProps): ReactElement {
   const { windowHeight, layoutScale } = useScreenMetrics();
   const isShortScreen = windowHeight <= SHORT_SCREEN_MAX_HEIGHT;
   const keyRows = isShortScreen ? SHORT_SCREEN_KEY_ROWS : KEY_ROWS;
-  const keyHeight =
-    (isShortScreen ? sizes.touchTarget : sizes.buttonHeight) * layoutScale;
+  const keyHeight = KEY_HEIGHT * layoutScale;
   const columnCount = keyRows[0].length;
 
   const renderKey = (keyValue: string): ReactElement => {
