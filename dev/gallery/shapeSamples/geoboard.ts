@@ -135,7 +135,7 @@ export const GEOBOARD_SAMPLES: WidgetSample[] = [
       rows: 5,
       points: [[2, 4]],
       challenge: {
-        prompt: 'Move the dot to (4, 2).',
+        prompt: 'Move the dot to $(4, 2)$.',
         success: 'Go across first, then up.',
         x: 4,
         y: 2,
@@ -156,7 +156,7 @@ export const GEOBOARD_SAMPLES: WidgetSample[] = [
         [2, 3],
       ],
       challenge: {
-        prompt: 'Put the midpoint at (1, 0).',
+        prompt: 'Put the midpoint at $(1, 0)$.',
         success: 'The midpoint averages each coordinate.',
         x: 1,
         y: 0,

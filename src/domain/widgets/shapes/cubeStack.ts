@@ -69,7 +69,8 @@ export function getSurfaceEquation(heights: Heights): Equation {
       createChip('purple', front),
       '+',
       createChip('blue', side),
-      `) = ${2 * (top + front + side)}`,
+      ')',
+      `= ${2 * (top + front + side)}`,
     ],
   ];
 }
@@ -120,10 +121,16 @@ export const cubeStackModel: WidgetModel<CubeStackConfig, Heights, number> = {
       case 'views':
         return [
           [
-            createPhrase('shapeWidgets:cubeStack.front'),
-            createChip('purple', getFrontView(heights).join(', ')),
-            createPhrase('shapeWidgets:cubeStack.side'),
-            createChip('blue', getSideView(heights).join(', ')),
+            createChip(
+              'purple',
+              createPhrase('shapeWidgets:cubeStack.front'),
+              getFrontView(heights).join(', '),
+            ),
+            createChip(
+              'blue',
+              createPhrase('shapeWidgets:cubeStack.side'),
+              getSideView(heights).join(', '),
+            ),
           ],
           countRow,
         ];

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { type ControlValues, createControlModel } from '../controls';
-import { createChip, createPhrase, type EquationTerm } from '../equation';
+import { createChip, createPhrase } from '../equation';
 import { createRange } from '../range';
 import { challengeTextShape } from '../widgetModel';
 import { AXES, type Cube, type Heights, listCubes } from './cubes';
@@ -95,10 +95,6 @@ export const cuboidModel = createControlModel<CuboidConfig, DimensionName>({
       '=',
       createChip('green', length * width * height),
     ];
-    const createPaintedTerms = (count: number): EquationTerm[] => [
-      createPhrase('shapeWidgets:cuboid.paintedFaces', { count }),
-      createChip(PAINTED_TONES[count], countPaintedCubes(dimensions, count)),
-    ];
     switch (show) {
       case 'volume':
         return [volumeRow];
@@ -108,10 +104,13 @@ export const cuboidModel = createControlModel<CuboidConfig, DimensionName>({
           volumeRow,
         ];
       case 'painted':
-        return [
-          [3, 2].flatMap(createPaintedTerms),
-          [1, 0].flatMap(createPaintedTerms),
-        ];
+        return [3, 2, 1, 0].map(count => [
+          createChip(
+            PAINTED_TONES[count],
+            countPaintedCubes(dimensions, count),
+          ),
+          createPhrase('shapeWidgets:cuboid.paintedFaces', { count }),
+        ]);
     }
   },
 });

@@ -72,13 +72,13 @@ function getWallEquation(numbers: number[]): Equation {
   const [first, second, third, fourth] = numbers;
   const addends =
     numbers.length === 3
-      ? [first, createChip('blue', `${second} + ${second}`), third]
-      : [first, createChip('blue', `3 × (${second} + ${third})`), fourth];
+      ? [first, createChip('purple', `${second} + ${second}`), third]
+      : [first, createChip('purple', `3 × (${second} + ${third})`), fourth];
   return [
     [
       ...joinTerms(addends, '+'),
       '=',
-      createChip('amber', calculateWallTop(numbers)),
+      createChip('green', calculateWallTop(numbers)),
     ],
   ];
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { colors } from '../../../../config/theme';
+import type { WidgetTone } from '../../../../domain/widgets/equation';
 import { getCell } from '../../../../domain/widgets/shapes/cells';
 import {
   getFrontView,
@@ -28,6 +29,13 @@ const PLAN_CELL_INSET = 2;
 const VIEW_MARGIN = 32;
 const VIEW_BASELINE_Y = SOLID_HEIGHT - 24;
 
+function getStackTone(height: number, hasHiddenCube: boolean): WidgetTone {
+  if (height === 0) {
+    return 'gray';
+  }
+  return hasHiddenCube ? 'pink' : 'amber';
+}
+
 export function CubeStackWidget({
   config,
 }: WidgetProps<CubeStackConfig>): ReactNode {
@@ -35,10 +43,15 @@ export function CubeStackWidget({
   const widget = useWidget(cubeStackModel, config);
   const heights = widget.state;
   const columnCount = heights[0].length;
+  const hiddenCubes = config.show === 'hidden' ? listHiddenCubes(heights) : [];
   const stacks = heights.flat().map((height, index) => {
     const { row, column } = getCell(index, columnCount);
     return {
       height,
+      tone: getStackTone(
+        height,
+        hiddenCubes.some(cube => cube[0] === column && cube[1] === row),
+      ),
       label: t('cubeStack.stack', {
         row: row + 1,
         column: column + 1,
@@ -69,9 +82,6 @@ export function CubeStackWidget({
           maxSize={[columnCount, heights.length, config.maxHeight]}
           height={SOLID_HEIGHT}
           showFloor
-          outlinedCubes={
-            config.show === 'hidden' ? listHiddenCubes(heights) : []
-          }
         />
         {config.show === 'views' && (
           <>
@@ -93,7 +103,7 @@ export function CubeStackWidget({
             />
           </>
         )}
-        {stacks.map(({ x, y, height }, index) => (
+        {stacks.map(({ x, y, height, tone }, index) => (
           <Block
             key={index}
             x={x - blockSize / 2}
@@ -101,7 +111,7 @@ export function CubeStackWidget({
             width={blockSize}
             height={blockSize}
             radius={10}
-            tone={height === 0 ? 'gray' : 'amber'}
+            tone={tone}
             label={height}
             labelSize={22}
           />

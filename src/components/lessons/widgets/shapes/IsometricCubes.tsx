@@ -12,7 +12,7 @@ import {
   listCubes,
 } from '../../../../domain/widgets/shapes/cubes';
 import { CANVAS_WIDTH, type CanvasPoint } from '../WidgetCanvas';
-import { WIDGET_SHADES, WIDGET_TONES } from '../widgetTones';
+import { WIDGET_SHADES } from '../widgetTones';
 import { formatPolygonPoints } from './canvasGeometry';
 import { OutlinedPolygon } from './OutlinedPolygon';
 
@@ -50,8 +50,6 @@ interface IsometricCubesProps {
   maxSize: Cube;
   height: number;
   showFloor?: boolean;
-  /** Cubes that are outlined through those in front of them. */
-  outlinedCubes?: Cube[];
   /** By default each face has the tone of its direction. */
   getTone?(cube: Cube): WidgetTone;
 }
@@ -61,7 +59,6 @@ export function IsometricCubes({
   maxSize,
   height,
   showFloor = false,
-  outlinedCubes = [],
   getTone,
 }: IsometricCubesProps): ReactNode {
   const [maxColumns, maxRows, maxLevels] = maxSize;
@@ -118,18 +115,6 @@ export function IsometricCubes({
             </G>
           );
         }),
-      )}
-      {outlinedCubes.flatMap(cube =>
-        AXES.map(axis => (
-          <Polygon
-            key={`${cube}:${axis}`}
-            points={formatPolygonPoints(projectFace(cube, axis))}
-            {...WIDGET_SHADES.pink}
-            stroke={WIDGET_TONES.pink.text}
-            strokeWidth={1.5}
-            strokeDasharray="3 3"
-          />
-        )),
       )}
     </>
   );

@@ -11,7 +11,7 @@ import { Segment } from './Segment';
 
 const CENTER_X = CANVAS_WIDTH / 2;
 const LINE_MARGIN = 4;
-const ARM_LENGTH = 128;
+const ARM_LENGTH = 138;
 const PIVOT = { x: CENTER_X, y: ARM_LENGTH + 18 };
 
 /** The distance of each parallel line from the pivot. */

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { colors } from '../../../../config/theme';
 import {
   MARBLE_TONES,
   type MarbleColor,

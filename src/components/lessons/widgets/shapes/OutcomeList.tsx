@@ -75,7 +75,9 @@ export function OutcomeList({
             size={16}
             color={isFound ? text : colors.textSecondary}
           >
-            {formatSymbols(isFound ? outcome : `${outcome[0]}…`)}
+            {formatSymbols(
+              isFound ? outcome : outcome[0].padEnd(outcome.length, '?'),
+            )}
           </CanvasText>
         </G>
       );

@@ -89,8 +89,10 @@ export function completeParallelogram([a, b, c]: Point[]): Point[] {
 }
 
 export const parallelogramMode = createBaseHeightMode({
-  requirement: triangleMode.requirement,
-  isValid: triangleMode.isValid,
+  requirement: `${triangleMode.requirement}, with the fourth vertex on the grid`,
+  isValid: (points, config) =>
+    triangleMode.isValid(points, config) &&
+    completeParallelogram(points).every(([x]) => x <= config.columns),
   listVertices: completeParallelogram,
   getBaseTerms: base => [createChip('blue', base)],
 });

@@ -21,7 +21,7 @@ export const POLYGON_NAMES = [
 ] as const;
 type PolygonName = (typeof POLYGON_NAMES)[number];
 
-export interface Angle {
+interface Angle {
   previous: Point;
   vertex: Point;
   next: Point;

@@ -8,7 +8,7 @@ const MAX_GRID_HEIGHT = 270;
 /** Leaves room for the handles and labels on the border. */
 const HANDLE_MARGIN = 26;
 
-export interface GeoboardLayout {
+interface GeoboardLayout {
   canvasHeight: number;
   cellSize: number;
   /** The props of `GridLines`. */
