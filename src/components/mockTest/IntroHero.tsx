@@ -9,7 +9,7 @@ import { Artwork } from '../common/Artwork';
 import { Pill } from '../common/Pill';
 import { Typography } from '../common/Typography';
 
-const MAX_EMBLEM_SIZE = 150;
+const MAX_EMBLEM_SIZE = 130;
 const EMBLEM_TO_WINDOW_RATIO = 0.34;
 
 interface IntroHeroProps {
@@ -45,5 +45,10 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.xs,
     paddingBottom: spacing.sm,
   },
-  titles: { flex: 1, alignItems: 'flex-start', gap: spacing.sm },
+  titles: {
+    flex: 1,
+    alignItems: 'flex-start',
+    gap: spacing.sm,
+    paddingBottom: spacing.sm,
+  },
 });

@@ -1,14 +1,18 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { getProblem } from '../../catalog/problems';
-import { useScreenMetrics } from '../../hooks/useScreenMetrics';
+import {
+  ScreenMetricsContext,
+  useScreenMetrics,
+} from '../../hooks/useScreenMetrics';
 import type { AnswerSheet, MockTestSession } from '../../store/MockTestSession';
 import { Card } from '../common/Card';
+import { ScreenScrollView } from '../common/ScreenScrollView';
 import { ScrollPanes } from '../common/ScrollPanes';
 import { AnswerInput } from '../problem/AnswerInput';
 import type { ChoiceMarks } from '../problem/ChoiceList';
 import { ProblemCard } from '../problem/ProblemCard';
+import { AnswerTools, CrossOutPrompt } from './AnswerTools';
 import { QuestionGrid, QuestionGridHeading } from './QuestionGrid';
-import { CrossOutPrompt, QuestionTools } from './QuestionTools';
 
 interface QuestionPanesProps {
   session: MockTestSession;
@@ -19,7 +23,12 @@ export function QuestionPanes({
   session,
   answerSheet,
 }: QuestionPanesProps): ReactElement {
-  const { isTwoPane, paneWidth, cardPadding } = useScreenMetrics();
+  const metrics = useScreenMetrics();
+  // The choices share their pane with the grid, so they keep their one-pane layout.
+  const inputMetrics = useMemo(
+    () => ({ ...metrics, isTwoPane: false }),
+    [metrics],
+  );
   const [isCrossingOut, setCrossingOut] = useState(false);
   const questionIndex = answerSheet.currentQuestionIndex;
   const problem = getProblem(answerSheet.problemIds[questionIndex]);
@@ -35,42 +44,54 @@ export function QuestionPanes({
     ? session.toggleCrossedOutChoice
     : session.selectChoice;
 
+  const input = (
+    <AnswerInput
+      problem={problem}
+      answer={answer ?? ''}
+      marks={marks}
+      onChange={hasChoices ? handleChoice : session.typeEntry}
+    />
+  );
+  const tools = isCrossingOut ? (
+    <CrossOutPrompt onDone={() => setCrossingOut(false)} />
+  ) : (
+    <AnswerTools
+      answer={answer}
+      onCrossOut={hasChoices ? () => setCrossingOut(true) : undefined}
+      onClear={session.clearAnswer}
+    />
+  );
+
+  if (!metrics.isTwoPane) {
+    return (
+      <ScreenScrollView>
+        <ProblemCard problem={problem} />
+        {input}
+        {tools}
+      </ScreenScrollView>
+    );
+  }
   return (
     <ScrollPanes
       primary={
         <>
           <ProblemCard problem={problem} />
-          {isCrossingOut ? (
-            <CrossOutPrompt onDone={() => setCrossingOut(false)} />
-          ) : (
-            <QuestionTools
-              answer={answer}
-              isFlagged={answerSheet.flags[questionIndex]}
-              onToggleFlag={session.toggleFlag}
-              onCrossOut={hasChoices ? () => setCrossingOut(true) : undefined}
-              onClear={session.clearAnswer}
-            />
-          )}
+          {tools}
         </>
       }
       secondary={
         <>
-          <AnswerInput
-            problem={problem}
-            answer={answer ?? ''}
-            marks={marks}
-            onChange={hasChoices ? handleChoice : session.typeEntry}
-          />
-          {isTwoPane && (
-            <Card>
-              <QuestionGridHeading answerSheet={answerSheet} />
-              <QuestionGrid
-                answerSheet={answerSheet}
-                width={paneWidth - 2 * cardPadding}
-                onOpenQuestion={session.openQuestion}
-              />
-            </Card>
-          )}
+          <ScreenMetricsContext value={inputMetrics}>
+            {input}
+          </ScreenMetricsContext>
+          <Card>
+            <QuestionGridHeading answerSheet={answerSheet} />
+            <QuestionGrid
+              answerSheet={answerSheet}
+              width={metrics.paneWidth - 2 * metrics.cardPadding}
+              onOpenQuestion={session.openQuestion}
+            />
+          </Card>
         </>
       }
     />

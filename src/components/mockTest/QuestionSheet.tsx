@@ -34,7 +34,8 @@ export function QuestionSheet({
   const gutterStyle = { paddingHorizontal: gutter };
   const sheetStyle = {
     width: paneWidth + 2 * gutter,
-    marginTop: insets.top + sizes.touchTarget,
+    // The countdown stays in view above the sheet.
+    marginTop: insets.top + sizes.buttonHeight + spacing.sm,
     paddingTop: gutter,
     paddingBottom: Math.max(insets.bottom, gap),
   };

@@ -2,10 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import ChevronLeftIcon from 'lucide-react-native/icons/chevron-left';
+import FlagIcon from 'lucide-react-native/icons/flag';
 import LayoutGridIcon from 'lucide-react-native/icons/layout-grid';
 import { colors, radii, sizes, spacing } from '../../config/theme';
 import { countAnswered } from '../../domain/mockTest/answers';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
+import { useHaptics } from '../../hooks/useHaptics';
 import { useScreenMetrics } from '../../hooks/useScreenMetrics';
 import type { AnswerSheet, MockTestSession } from '../../store/MockTestSession';
 import { Button } from '../common/Button';
@@ -14,6 +16,9 @@ import { Icon } from '../common/Icon';
 import { SaveErrorNotice } from '../common/Notice';
 import { ScreenFooter } from '../common/ScreenFooter';
 import { Typography } from '../common/Typography';
+
+/** The window width, in units of unscaled text, that the answered count needs. */
+const ANSWERED_COUNT_MIN_WIDTH = 355;
 
 interface FinishButtonProps {
   onPress(): void;
@@ -48,12 +53,16 @@ export function RunnerFooter({
   onSubmit,
 }: RunnerFooterProps): ReactElement {
   const { t } = useTranslation(['mockTest', 'common']);
-  const { isTwoPane } = useScreenMetrics();
-  const { answers, currentQuestionIndex } = answerSheet;
+  const haptics = useHaptics();
+  const { isTablet, isTwoPane, windowWidth, textScale } = useScreenMetrics();
+  const { answers, flags, currentQuestionIndex } = answerSheet;
   const answeredCount = countAnswered(answers);
   const total = answers.length;
   const isFirst = currentQuestionIndex === 0;
   const isLast = currentQuestionIndex === total - 1;
+  const isFlagged = flags[currentQuestionIndex];
+  const isCountVisible = windowWidth / textScale >= ANSWERED_COUNT_MIN_WIDTH;
+  const buttonStyle = [styles.compactButton, isTablet && styles.tabletButton];
 
   return (
     <ScreenFooter>
@@ -75,9 +84,25 @@ export function RunnerFooter({
           label={t('runner.previous')}
           disabled={isFirst}
           onPress={() => session.openQuestion(currentQuestionIndex - 1)}
-          style={[styles.compactButton, isFirst && styles.disabled]}
+          style={[buttonStyle, isFirst && styles.disabled]}
         >
           <Icon glyph={ChevronLeftIcon} color={colors.primary} />
+        </PressableCard>
+        <PressableCard
+          role="switch"
+          label={t('runner.flag')}
+          aria-checked={isFlagged}
+          onPress={() => {
+            haptics.playSelection();
+            session.toggleFlag();
+          }}
+          style={[buttonStyle, isFlagged && styles.flagged]}
+        >
+          <Icon
+            glyph={FlagIcon}
+            color={isFlagged ? colors.text : colors.primary}
+            fill={isFlagged ? colors.text : undefined}
+          />
         </PressableCard>
         {isTwoPane ? (
           <Button
@@ -90,16 +115,18 @@ export function RunnerFooter({
           <PressableCard
             label={t('grid.open', { answeredCount, total })}
             onPress={onOpenSheet}
-            style={styles.compactButton}
+            style={buttonStyle}
           >
             <Icon glyph={LayoutGridIcon} size={20} color={colors.primary} />
-            <Typography
-              variant="bodyBold"
-              color={colors.primary}
-              maxFontScale={1.2}
-            >
-              {t('common:ratio', { value: answeredCount, total })}
-            </Typography>
+            {isCountVisible && (
+              <Typography
+                variant="bodyBold"
+                color={colors.primary}
+                maxFontScale={1.2}
+              >
+                {t('common:ratio', { value: answeredCount, total })}
+              </Typography>
+            )}
           </PressableCard>
         )}
         {isLast ? (
@@ -125,10 +152,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    minWidth: sizes.buttonHeight,
+    minWidth: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
     paddingVertical: 0,
     borderRadius: radii.button,
     borderColor: colors.borderStrong,
   },
+  tabletButton: { paddingHorizontal: spacing.lg },
+  flagged: { borderColor: colors.accentBorder, backgroundColor: colors.accent },
   disabled: { opacity: 0.35 },
 });

@@ -142,9 +142,7 @@ export function gradeMockAttempt(
 }
 
 /** Groups the questions of a weighted test by their points. Positions start at 1. */
-export function listPointTiers({
-  weightsByIndex = [],
-}: ScoringRule): {
+export function listPointTiers({ weightsByIndex = [] }: ScoringRule): {
   points: number;
   firstPosition: number;
   lastPosition: number;
