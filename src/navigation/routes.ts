@@ -32,8 +32,16 @@ export type RootStackParamList = {
   MockTestIntro: undefined;
   MockTestRunner: { mockAttemptId: string };
   MockTestResult: { mockAttemptId: string };
-  MockTestQuestion: { mockAttemptId: string; questionIndex: number };
-  MockTestRetry: { mockAttemptId: string };
+  MockTestQuestion: {
+    mockAttemptId: string;
+    questionIndex: number;
+    /** The questions that Previous and Next move through. Defaults to all. */
+    questionIndexes?: number[];
+    /** True while the result's "Show answers" switch is on. */
+    showsAllKeys?: boolean;
+  };
+  /** Serves the test's remaining misses, or only `questionIndex`. */
+  MockTestRetry: { mockAttemptId: string; questionIndex?: number };
   MockTestHistory: undefined;
 
   Progress: undefined;

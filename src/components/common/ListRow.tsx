@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import ChevronDownIcon from 'lucide-react-native/icons/chevron-down';
 import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
 import { colors, sizes, spacing } from '../../config/theme';
 import { useScreenMetrics } from '../../hooks/useScreenMetrics';
@@ -17,8 +18,12 @@ interface ListRowProps {
   titleLineCount?: number;
   leading?: ReactNode;
   trailing?: ReactNode;
-  /** What `leading` and `trailing` tell a sighted user, for screen readers. */
+  /** Shown under the subtitle. */
+  detail?: ReactNode;
+  /** What `leading`, `trailing` and `detail` tell a sighted user, for screen readers. */
   statusLabel?: string;
+  /** Set for a row that opens its content in place. */
+  isExpanded?: boolean;
 }
 
 interface ListRowCardProps extends ListRowProps {
@@ -41,6 +46,8 @@ function RowContent({
   titleLineCount,
   leading,
   trailing,
+  detail,
+  isExpanded,
 }: ListRowProps): ReactElement {
   const { isSingleColumn } = useScreenMetrics();
   return (
@@ -64,12 +71,17 @@ function RowContent({
             {subtitle}
           </Typography>
         )}
+        {detail}
         {isSingleColumn && (
           <View style={styles.stackedTrailing}>{trailing}</View>
         )}
       </View>
       {!isSingleColumn && trailing}
-      <Icon glyph={ChevronRightIcon} size={20} color={colors.iconMuted} />
+      <Icon
+        glyph={isExpanded ? ChevronDownIcon : ChevronRightIcon}
+        size={20}
+        color={colors.iconMuted}
+      />
     </>
   );
 }
@@ -79,6 +91,7 @@ export function ListRow(props: ListRowProps): ReactElement {
   return (
     <SpringPressable
       label={buildLabel(props)}
+      aria-expanded={props.isExpanded}
       onPress={() => props.onPress()}
       style={styles.row}
     >
@@ -97,6 +110,7 @@ export function ListRowCard({
     <PressableCard
       tone={tone}
       label={buildLabel(rowProps)}
+      aria-expanded={rowProps.isExpanded}
       onPress={() => rowProps.onPress()}
       style={[styles.row, { padding: gap }]}
     >
