@@ -4,6 +4,7 @@ import { getProblem, listTrackProblems } from '../../src/catalog/problems';
 import { getTrack } from '../../src/catalog/tracks';
 import { compareChronologically } from '../../src/domain/localDate';
 import { createMockAttempt } from '../../src/domain/mockTest/assembly';
+import { replaceItem } from '../../src/domain/mockTest/replaceItem';
 import { applyRetry } from '../../src/domain/mockTest/retries';
 import {
   gradeMockAttempt,
@@ -11,7 +12,11 @@ import {
 } from '../../src/domain/mockTest/scoring';
 import { calculateTargetSeconds } from '../../src/domain/mockTestReview/targets';
 import type { UserRecords } from '../../src/storage/userRecords';
-import type { Problem, Skill } from '../../src/types/content';
+import {
+  CHOICE_LETTERS,
+  type Problem,
+  type Skill,
+} from '../../src/types/content';
 import type { Attempt, QuestionResult } from '../../src/types/records';
 import { deriveMissedItems } from './practiceHistory';
 
@@ -115,6 +120,25 @@ export function buildSampleMockTest({
       createAttemptId: questionIndex => `${id}-${questionIndex}`,
     },
   );
+}
+
+/** Stores another key for a missed multiple-choice question, as if a content update had since corrected it. */
+export function changeStoredKey(
+  { mockAttempt, attempts }: GradedMockAttempt,
+  questionIndex: number,
+): GradedMockAttempt {
+  const result = mockAttempt.questionResults[questionIndex];
+  const [expectedAnswer] = CHOICE_LETTERS.filter(
+    letter =>
+      letter !== result.expectedAnswer &&
+      letter !== mockAttempt.answers[questionIndex],
+  );
+  const questionResults = replaceItem(
+    mockAttempt.questionResults,
+    questionIndex,
+    { ...result, expectedAnswer },
+  );
+  return { mockAttempt: { ...mockAttempt, questionResults }, attempts };
 }
 
 /** Retries the first `fixedCount` misses correctly, soon after the test. */

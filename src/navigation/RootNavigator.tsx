@@ -5,6 +5,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { HomeScreen } from '../components/home/HomeScreen';
 import { MockTestIntroScreen } from '../components/mockTest/MockTestIntroScreen';
 import { MockTestRunnerScreen } from '../components/mockTest/MockTestRunnerScreen';
+import { MockTestHistoryScreen } from '../components/mockTestHistory/MockTestHistoryScreen';
+import { MockTestQuestionScreen } from '../components/mockTestResult/MockTestQuestionScreen';
+import { MockTestResultScreen } from '../components/mockTestResult/MockTestResultScreen';
+import { MockTestRetryScreen } from '../components/mockTestResult/MockTestRetryScreen';
 import { OnboardingScreen } from '../components/onboarding/OnboardingScreen';
 import { ConceptPracticeScreen } from '../components/practice/ConceptPracticeScreen';
 import { DeckPracticeScreen } from '../components/practice/DeckPracticeScreen';
@@ -57,6 +61,22 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen
               name="MockTestRunner"
               component={MockTestRunnerScreen}
+            />
+            <Stack.Screen
+              name="MockTestResult"
+              component={MockTestResultScreen}
+            />
+            <Stack.Screen
+              name="MockTestQuestion"
+              component={MockTestQuestionScreen}
+            />
+            <Stack.Screen
+              name="MockTestRetry"
+              component={MockTestRetryScreen}
+            />
+            <Stack.Screen
+              name="MockTestHistory"
+              component={MockTestHistoryScreen}
             />
           </>
         ) : (

@@ -128,7 +128,7 @@ export function ScoreTrendCard({
             score: best.score,
             maxScore: best.maxScore,
           })}
-          subtitle={t('trend.bestSubtitle', {
+          subtitle={t('testLabel', {
             mockLabel: getTrack(best.trackId).mockLabel,
             date: formatDate(getSubmissionDate(best), 'shortWithYear'),
           })}

@@ -9,7 +9,7 @@ import {
 } from '../../domain/mockTestReview/skillTrends';
 import { IconTile } from '../common/IconTile';
 import { Typography } from '../common/Typography';
-import { SummaryRow } from './SummaryRow';
+import { SummaryRow } from '../common/SummaryRow';
 
 const TREND_APPEARANCES = [
   { trend: 'improving', icon: TrendingUpIcon, tone: tones.correct },

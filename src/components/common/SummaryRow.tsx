@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../config/theme';
-import { Typography } from '../common/Typography';
+import { Typography } from './Typography';
 
 interface SummaryRowProps {
   title: string;

@@ -1,0 +1,83 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../config/theme';
+import {
+  filterQuestions,
+  isKeyVisible,
+  QUESTION_FILTERS,
+  type QuestionFilter,
+} from '../../domain/mockTestReview/questions';
+import type { MockTestResult } from '../../hooks/useMockTestResult';
+import { Card } from '../common/Card';
+import { EmptyState } from '../common/EmptyState';
+import { FilterChips } from '../common/FilterChips';
+import { RowList } from '../common/RowList';
+import { SwitchRow } from '../common/SwitchRow';
+import { QuestionRow } from './QuestionRow';
+
+interface QuestionsTabProps {
+  result: MockTestResult;
+}
+
+export function QuestionsTab({ result }: QuestionsTabProps): ReactElement {
+  const { review, showsAllKeys, setShowsAllKeys, openQuestion } = result;
+  const { t } = useTranslation('mockTestResult');
+  const [filter, setFilter] = useState<QuestionFilter>('all');
+  const questions = filterQuestions(review.questions, filter);
+  const filterOptions = QUESTION_FILTERS.map(value => ({
+    value,
+    label: t('table.filter', {
+      title: t(`table.filters.${value}`),
+      count: filterQuestions(review.questions, value).length,
+    }),
+  }));
+  return (
+    <>
+      <FilterChips
+        wrapsOnTablet
+        options={filterOptions}
+        selectedValue={filter}
+        onSelect={setFilter}
+      />
+      {review.misses.untriedCount > 0 && questions.length > 0 && (
+        <Card style={styles.card}>
+          <SwitchRow
+            title={t('table.showAnswers')}
+            subtitle={t('table.showAnswersNote')}
+            isOn={showsAllKeys}
+            onChange={setShowsAllKeys}
+          />
+        </Card>
+      )}
+      {filter !== 'all' && questions.length === 0 ? (
+        <EmptyState
+          pose="resting"
+          title={t(`table.empty.${filter}`)}
+          message={t('table.empty.message')}
+          action={{
+            label: t('table.empty.action'),
+            onPress: () => setFilter('all'),
+          }}
+        />
+      ) : (
+        <Card style={styles.card}>
+          <RowList>
+            {questions.map(question => (
+              <QuestionRow
+                key={question.questionIndex}
+                question={question}
+                isKeyVisible={isKeyVisible(question, showsAllKeys)}
+                onPress={() => openQuestion(question, questions)}
+              />
+            ))}
+          </RowList>
+        </Card>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.sm },
+});
