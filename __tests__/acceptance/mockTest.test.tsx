@@ -51,7 +51,9 @@ test('acceptance check 8: questions 1, 11 and 21 of a Kangaroo test score 12 of 
   expect(await readSubmittedTests(storage)).toMatchObject([
     { score: 12, maxScore: 120 },
   ]);
-  expect(screen.getByRole('heading', { name: /12 of 120/ })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('heading', { name: 'Score: 12 of 120' }),
+  ).toBeOnTheScreen();
 });
 
 test('acceptance check 9: an AMC 8 test with 2 seconds left submits itself, shows its Result and enters History', async () => {
@@ -59,7 +61,9 @@ test('acceptance check 9: an AMC 8 test with 2 seconds left submits itself, show
 
   await advanceTime(2000);
 
-  expect(screen.getByRole('heading', { name: /0 of 25/ })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('heading', { name: 'Score: 0 of 25' }),
+  ).toBeOnTheScreen();
   await tapControl('Close');
   await tapControl(/^Mock test/);
   await tapControl('Mock history');

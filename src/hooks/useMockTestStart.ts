@@ -1,31 +1,47 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
+import { selectUnfinishedMockAttempts } from '../store/mockTestSelectors';
 import { startMockTest } from '../store/mockTestThunks';
+import type { Track } from '../types/content';
+import type { UnfinishedMockAttempt } from '../types/records';
 import { useRootNavigation } from './useRootNavigation';
 import { useSave } from './useSave';
+import { useAppSelector } from './useStore';
 
 interface MockTestStart {
+  /** Those of every track that shares this test, such as the four AMC 8 bands. */
+  unfinishedAttempts: UnfinishedMockAttempt[];
   startTest(): Promise<void>;
   resumeTest(mockAttemptId: string): void;
   hasSaveFailed: boolean;
 }
 
 /** Replaces the current screen with the runner. A double tap starts one test. */
-export function useMockTestStart(trackId: string): MockTestStart {
+export function useMockTestStart(track: Track): MockTestStart {
   const navigation = useRootNavigation();
   const { save, hasSaveFailed } = useSave();
   const isStartingRef = useRef(false);
+  const storedAttempts = useAppSelector(selectUnfinishedMockAttempts);
+  // Keeps a new test from showing as unfinished during the screen transition.
+  const [attemptsBeforeStart, setAttemptsBeforeStart] = useState<
+    UnfinishedMockAttempt[] | null
+  >(null);
+  const unfinishedAttempts = (attemptsBeforeStart ?? storedAttempts).filter(
+    ({ trackId }) => track.mockSourceTrackIds.includes(trackId),
+  );
 
   async function startTest(): Promise<void> {
     if (isStartingRef.current) {
       return;
     }
     isStartingRef.current = true;
-    const result = await save(startMockTest(trackId));
-    if (!result.saved) {
-      isStartingRef.current = false;
-    } else if (navigation.isFocused()) {
+    setAttemptsBeforeStart(storedAttempts);
+    const result = await save(startMockTest(track.id));
+    if (result.saved && navigation.isFocused()) {
       navigation.replace('MockTestRunner', { mockAttemptId: result.value });
+      return;
     }
+    isStartingRef.current = false;
+    setAttemptsBeforeStart(null);
   }
 
   function resumeTest(mockAttemptId: string): void {
@@ -35,5 +51,5 @@ export function useMockTestStart(trackId: string): MockTestStart {
     }
   }
 
-  return { startTest, resumeTest, hasSaveFailed };
+  return { unfinishedAttempts, startTest, resumeTest, hasSaveFailed };
 }

@@ -10,7 +10,6 @@ import { useScreenMetrics } from '../../hooks/useScreenMetrics';
 import { useAppSelector } from '../../hooks/useStore';
 import { formatDuration } from '../../i18n/formatters';
 import type { ScreenProps } from '../../navigation/routes';
-import { selectUnfinishedMockAttempts } from '../../store/mockTestSelectors';
 import { selectActiveTrack } from '../../store/settingsSelectors';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
@@ -35,14 +34,11 @@ export function MockTestIntroScreen({
   const { t } = useTranslation(['mockTest', 'common']);
   const { isTwoPane, gap } = useScreenMetrics();
   const track = useAppSelector(selectActiveTrack);
-  // Tracks that share a test, such as the AMC 8 bands, each keep their own unfinished one.
-  const unfinishedAttempts = useAppSelector(
-    selectUnfinishedMockAttempts,
-  ).filter(({ trackId }) => track.mockSourceTrackIds.includes(trackId));
+  const { unfinishedAttempts, startTest, resumeTest, hasSaveFailed } =
+    useMockTestStart(track);
   const trackAttempt = unfinishedAttempts.find(
     ({ trackId }) => trackId === track.id,
   );
-  const { startTest, resumeTest, hasSaveFailed } = useMockTestStart(track.id);
   const [isDialogVisible, setDialogVisible] = useState(false);
 
   const header = (
@@ -120,7 +116,10 @@ export function MockTestIntroScreen({
               onPress={() => resumeTest(mockAttempt.id)}
             />
           ))}
-          <PastScores trackId={track.id} />
+          <PastScores
+            trackId={track.id}
+            hasUnfinishedTest={unfinishedAttempts.length > 0}
+          />
         </View>
         <RulesCard track={track} />
       </Grid>

@@ -32,6 +32,7 @@ interface ScoreCardProps {
 
 interface PastScoresProps {
   trackId: string;
+  hasUnfinishedTest: boolean;
 }
 
 function ScoreCard({
@@ -72,7 +73,10 @@ function ScoreCard({
 }
 
 /** The last and best comparable scores, or encouragement before the first, and the link to History. */
-export function PastScores({ trackId }: PastScoresProps): ReactElement {
+export function PastScores({
+  trackId,
+  hasUnfinishedTest,
+}: PastScoresProps): ReactElement {
   const { t } = useTranslation('mockTest');
   const navigation = useRootNavigation();
   const { isSingleColumn } = useScreenMetrics();
@@ -84,7 +88,7 @@ export function PastScores({ trackId }: PastScoresProps): ReactElement {
   );
   return (
     <>
-      {lastAttempt && bestAttempt ? (
+      {lastAttempt && bestAttempt && (
         <Grid columnCount={isSingleColumn ? 1 : 2}>
           <ScoreCard
             title={t('scores.last')}
@@ -99,7 +103,8 @@ export function PastScores({ trackId }: PastScoresProps): ReactElement {
             mockAttempt={bestAttempt}
           />
         </Grid>
-      ) : (
+      )}
+      {lastAttempt === undefined && !hasUnfinishedTest && (
         <QuinCallout>
           <Typography variant="subheading">{t('scores.firstTitle')}</Typography>
           <Typography variant="caption">{t('scores.firstMessage')}</Typography>
