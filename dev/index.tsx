@@ -4,6 +4,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { App } from '../App';
 import { AppProviders } from '../src/components/startup/AppProviders';
 import type { Adapters } from '../src/platform/adapters';
+import { LessonGallery } from './gallery/LessonGallery';
 import { MathGallery } from './gallery/MathGallery';
 import { ProblemGallery } from './gallery/ProblemGallery';
 import { WidgetGallery } from './gallery/WidgetGallery';
@@ -15,6 +16,7 @@ const GALLERIES = new Map<
   string | null,
   ComponentType<{ params: URLSearchParams }>
 >([
+  ['lessons', LessonGallery],
   ['math', MathGallery],
   ['problems', ProblemGallery],
   ['widgets', WidgetGallery],

@@ -32,13 +32,25 @@ function createMissionScenario(
 export const scenarios: Record<string, Scenario> = {
   'first-day': { buildRecords: () => createOnboardedRecords('amc8-1-5') },
   regular: {
-    buildRecords: currentDate =>
-      buildPracticeHistory(currentDate, {
+    buildRecords: currentDate => ({
+      ...buildPracticeHistory(currentDate, {
         trackIds: ['amc8-1-5', 'amc8-1-5', 'moems-e'],
         dayCount: 45,
         streakLength: 12,
         answeredTodayCount: 2,
       }),
+      lessonCompletions: [
+        'money',
+        'ratios',
+        'bar-models',
+        'averages',
+        'perimeter',
+        'casework',
+      ].map(conceptId => ({
+        conceptId,
+        completedAt: currentDate.toISOString(),
+      })),
+    }),
   },
   'figure-problem': createMissionScenario(
     'amc8-1-5',

@@ -9,18 +9,26 @@ export async function checkChoice(page: Page, letter: string): Promise<void> {
   await tapControl(page, 'Check');
 }
 
+export function waitForDoubleTapGuard(page: Page): Promise<void> {
+  return page.waitForTimeout(READING_DELAY_MS);
+}
+
+export async function leaveFeedback(page: Page): Promise<void> {
+  const nextButton = page.getByRole('button', {
+    name: /^(Next problem|Finish)$/,
+  });
+  await nextButton.waitFor();
+  await waitForDoubleTapGuard(page);
+  await nextButton.click();
+}
+
 /** Answers the next `problemCount` multiple-choice problems with C, and moves on from each. */
 export async function finishProblems(
   page: Page,
   problemCount: number,
 ): Promise<void> {
-  const nextButton = page.getByRole('button', {
-    name: /^(Next problem|Finish)$/,
-  });
   for (let problemIndex = 0; problemIndex < problemCount; problemIndex += 1) {
     await checkChoice(page, 'C');
-    await nextButton.waitFor();
-    await page.waitForTimeout(READING_DELAY_MS);
-    await nextButton.click();
+    await leaveFeedback(page);
   }
 }

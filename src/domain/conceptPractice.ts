@@ -1,4 +1,5 @@
 import type { GradeRange, ProblemSummary } from '../types/content';
+import { getMeanGrade } from './lessons';
 import { compareChronologically } from './localDate';
 import { getProblemStatus, type ProblemStatuses } from './problemStatus';
 
@@ -14,10 +15,6 @@ interface ConceptPracticeOptions {
   activeTrackId: string;
   statuses: ProblemStatuses;
   getGradeRange(trackId: string): GradeRange;
-}
-
-function getMeanGrade({ minGrade, maxGrade }: GradeRange): number {
-  return (minGrade + maxGrade) / 2;
 }
 
 /**

@@ -1,4 +1,5 @@
 import type { ConceptSummary, GradeRange, Track } from '../types/content';
+import { hasCommonGrade } from './lessons';
 
 /**
  * Returns the track to suggest when the deck of `track` is finished: the next
@@ -27,11 +28,7 @@ export function suggestFirstLessonId(
   grades: GradeRange,
   completedLessonIds: ReadonlySet<string>,
 ): string {
-  const lessons = concepts.filter(
-    concept =>
-      concept.minGrade <= grades.maxGrade &&
-      concept.maxGrade >= grades.minGrade,
-  );
+  const lessons = concepts.filter(concept => hasCommonGrade(concept, grades));
   const lesson =
     lessons.find(({ id }) => !completedLessonIds.has(id)) ?? lessons.at(0);
   if (lesson === undefined) {

@@ -3,6 +3,10 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { HomeScreen } from '../components/home/HomeScreen';
+import { LessonScreen } from '../components/lessons/LessonScreen';
+import { LessonLibraryScreen } from '../components/lessons/library/LessonLibraryScreen';
+import { LessonSearchScreen } from '../components/lessons/library/LessonSearchScreen';
+import { SkillLessonsScreen } from '../components/lessons/library/SkillLessonsScreen';
 import { MockTestIntroScreen } from '../components/mockTest/MockTestIntroScreen';
 import { MockTestRunnerScreen } from '../components/mockTest/MockTestRunnerScreen';
 import { MockTestHistoryScreen } from '../components/mockTestHistory/MockTestHistoryScreen';
@@ -54,6 +58,13 @@ export function RootNavigator(): ReactElement {
             />
             <Stack.Screen name="ProblemSet" component={ProblemSetScreen} />
             <Stack.Screen name="Review" component={ReviewScreen} />
+            <Stack.Screen
+              name="LessonLibrary"
+              component={LessonLibraryScreen}
+            />
+            <Stack.Screen name="LessonSearch" component={LessonSearchScreen} />
+            <Stack.Screen name="SkillLessons" component={SkillLessonsScreen} />
+            <Stack.Screen name="Lesson" component={LessonScreen} />
             <Stack.Screen
               name="MockTestIntro"
               component={MockTestIntroScreen}

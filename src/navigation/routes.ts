@@ -5,6 +5,8 @@ import type {
 import type { CompetitionId, Skill } from '../types/content';
 import type { LocalDate } from '../types/records';
 
+export type LessonScope = 'track' | 'all';
+
 export type RootStackParamList = {
   Onboarding: undefined;
   TrackPicker: undefined;
@@ -25,7 +27,8 @@ export type RootStackParamList = {
   Review: undefined;
 
   LessonLibrary: undefined;
-  SkillLessons: { skill: Skill; scope: 'track' | 'all' };
+  LessonSearch: undefined;
+  SkillLessons: { skill: Skill; scope: LessonScope };
   /** With `problemId`, the lesson leads with "In your problem". */
   Lesson: { conceptId: string; problemId?: string };
 

@@ -1,9 +1,6 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { getProblem } from '../../catalog/problems';
-import {
-  ScreenMetricsContext,
-  useScreenMetrics,
-} from '../../hooks/useScreenMetrics';
+import { useScreenMetrics } from '../../hooks/useScreenMetrics';
 import type { AnswerSheet, MockTestSession } from '../../store/MockTestSession';
 import { Card } from '../common/Card';
 import { ScreenScrollView } from '../common/ScreenScrollView';
@@ -24,11 +21,6 @@ export function QuestionPanes({
   answerSheet,
 }: QuestionPanesProps): ReactElement {
   const metrics = useScreenMetrics();
-  // The choices share their pane with the grid, so they keep their one-pane layout.
-  const inputMetrics = useMemo(
-    () => ({ ...metrics, isTwoPane: false }),
-    [metrics],
-  );
   const [isCrossingOut, setCrossingOut] = useState(false);
   const questionIndex = answerSheet.currentQuestionIndex;
   const problem = getProblem(answerSheet.problemIds[questionIndex]);
@@ -73,17 +65,11 @@ export function QuestionPanes({
   }
   return (
     <ScrollPanes
-      primary={
-        <>
-          <ProblemCard problem={problem} />
-          {tools}
-        </>
-      }
+      primary={<ProblemCard problem={problem} />}
       secondary={
         <>
-          <ScreenMetricsContext value={inputMetrics}>
-            {input}
-          </ScreenMetricsContext>
+          {input}
+          {tools}
           <Card>
             <QuestionGridHeading answerSheet={answerSheet} />
             <QuestionGrid

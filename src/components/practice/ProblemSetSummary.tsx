@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getConceptSummary } from '../../catalog/concepts';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectActiveTrack } from '../../store/settingsSelectors';
 import { Button } from '../common/Button';
 import { StatsCard } from '../common/StatsCard';
-import { ConceptAccuracyCard } from './ConceptAccuracyCard';
+import { ConceptAccuracyCard } from '../lessons/ConceptAccuracyCard';
 import { SummaryLayout } from './SummaryLayout';
 
 interface ProblemSetSummaryProps {
@@ -55,7 +56,12 @@ export function ProblemSetSummary({
           },
         ]}
       />
-      {conceptId !== undefined && <ConceptAccuracyCard conceptId={conceptId} />}
+      {conceptId !== undefined && (
+        <ConceptAccuracyCard
+          conceptId={conceptId}
+          title={getConceptSummary(conceptId).title}
+        />
+      )}
     </SummaryLayout>
   );
 }

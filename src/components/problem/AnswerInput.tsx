@@ -12,6 +12,7 @@ interface AnswerInputProps {
   answer: string;
   /** Keyed by answer. */
   marks?: ChoiceMarks;
+  hasStackedChoices?: boolean;
   /** The input is read-only without it. */
   onChange?(answer: string): void;
 }
@@ -21,6 +22,7 @@ export function AnswerInput({
   problem,
   answer,
   marks,
+  hasStackedChoices,
   onChange,
 }: AnswerInputProps): ReactElement | null {
   if (problem.choices !== undefined) {
@@ -30,6 +32,7 @@ export function AnswerInput({
         choiceFigures={problem.choiceFigures}
         selectedLetter={answer}
         marks={marks}
+        isStacked={hasStackedChoices}
         onSelect={onChange}
       />
     );

@@ -32,6 +32,8 @@ interface ChoiceListProps {
   choiceFigures?: readonly FigureId[];
   selectedLetter: string;
   marks?: ChoiceMarks;
+  /** Gives each text choice a row of its own. */
+  isStacked?: boolean;
   /** The choices are read-only without it. */
   onSelect?(letter: ChoiceLetter): void;
 }
@@ -59,14 +61,13 @@ export function ChoiceList({
   choiceFigures,
   selectedLetter,
   marks,
+  isStacked = false,
   onSelect,
 }: ChoiceListProps): ReactElement {
   const haptics = useHaptics();
   const metrics = useScreenMetrics();
   const pictureColumnCount = metrics.isTablet ? 3 : 2;
-  // Selectable choices have the second pane to themselves.
-  const textColumnCount =
-    metrics.isTwoPane && onSelect ? 1 : countTextColumns(choices, metrics);
+  const textColumnCount = isStacked ? 1 : countTextColumns(choices, metrics);
   const selectLetter = (letter: ChoiceLetter): void => {
     haptics.playSelection();
     onSelect?.(letter);

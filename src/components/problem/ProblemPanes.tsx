@@ -4,6 +4,7 @@ import { AccessibilityInfo, type ScrollView } from 'react-native';
 import LightbulbIcon from 'lucide-react-native/icons/lightbulb';
 import { getSpokenText } from '../../domain/richText/spokenText';
 import type { ProblemAttempt } from '../../hooks/useProblemAttempt';
+import { useScreenMetrics } from '../../hooks/useScreenMetrics';
 import type { Problem } from '../../types/content';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
@@ -44,6 +45,7 @@ export function ProblemPanes({
   onRequestSolution,
 }: ProblemPanesProps): ReactElement {
   const { t } = useTranslation('practice');
+  const { isTwoPane } = useScreenMetrics();
   const scrollRef = useRef<ScrollView>(null);
   const { answer, outcome, visibleStepCount } = attempt;
   const isAnswering = outcome === null;
@@ -58,6 +60,7 @@ export function ProblemPanes({
       problem={problem}
       answer={answer}
       marks={buildMarks(problem, attempt)}
+      hasStackedChoices={isTwoPane && isAnswering}
       onChange={isAnswering ? attempt.changeAnswer : undefined}
     />
   );

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import { getConceptSummary } from '../../catalog/concepts';
 import type { MissedProblems } from '../../hooks/useMissedProblems';
 import { useScreenMetrics } from '../../hooks/useScreenMetrics';
-import { useScrollContentStyle } from '../common/contentFrame';
+import { CardList } from '../common/CardList';
 import { FilterChips } from '../common/FilterChips';
 import { ConceptChip } from '../problem/ConceptChip';
 import { MissedProblemRow } from './MissedProblemRow';
-import { spacing } from '../../config/theme';
 
 interface MissedProblemListProps {
   missedProblems: MissedProblems;
@@ -20,9 +19,7 @@ export function MissedProblemList({
   const { items, totalCount, conceptCounts, conceptFilter, setConceptFilter } =
     missedProblems;
   const { t } = useTranslation(['practice', 'common']);
-  const { isTwoPane, paneWidth, gap } = useScreenMetrics();
-  const contentStyle = useScrollContentStyle();
-  const columnCount = isTwoPane ? 2 : 1;
+  const { gap } = useScreenMetrics();
   const filterOptions = [
     {
       value: null,
@@ -38,16 +35,10 @@ export function MissedProblemList({
   ];
 
   return (
-    <FlatList
-      // FlatList cannot change its column count while it is mounted.
-      key={columnCount}
-      data={items}
-      keyExtractor={item => item.problemId}
-      numColumns={columnCount}
-      columnWrapperStyle={isTwoPane ? { gap: spacing.xl } : undefined}
-      contentContainerStyle={[contentStyle, { gap }]}
-      windowSize={5}
-      ListHeaderComponent={
+    <CardList
+      items={items}
+      getKey={item => item.problemId}
+      header={
         <View style={{ gap }}>
           <FilterChips
             options={filterOptions}
@@ -59,11 +50,7 @@ export function MissedProblemList({
           )}
         </View>
       }
-      renderItem={({ item }) => (
-        <View style={isTwoPane && { width: paneWidth }}>
-          <MissedProblemRow item={item} />
-        </View>
-      )}
+      renderCard={item => <MissedProblemRow item={item} />}
     />
   );
 }
