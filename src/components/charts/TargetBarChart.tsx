@@ -5,12 +5,14 @@ import { colors } from '../../config/theme';
 import { ChartLabel } from './ChartLabel';
 import { useChartScale } from './useChartMetrics';
 
-const CHART_HEIGHT = 176;
-const TOP_MARGIN = 28;
+const CHART_HEIGHT = 186;
+const TOP_MARGIN = 36;
 const BOTTOM_MARGIN = 20;
 /** Room for half of the first or last axis label. */
 const SIDE_MARGIN = 4;
 const VALUE_LABEL_HALF_WIDTH = 20;
+/** The height above a bar that its marker and value label take. */
+const LABEL_ZONE_HEIGHT = 30;
 const MIN_BAR_HEIGHT = 4;
 const MAX_BAR_WIDTH = 36;
 const BAR_WIDTH_RATIO = 0.76;
@@ -91,6 +93,12 @@ export function TargetBarChart({
     const centerX = getX(index + 0.5);
     const topY = Math.min(getY(bar.value), plotBottom - MIN_BAR_HEIGHT * scale);
     const position = index + 1;
+    const targetY = getY(bar.target);
+    const defaultLabelY = topY - (bar.marker ? 14 : 6) * scale;
+    const isTargetNear = topY - targetY < LABEL_ZONE_HEIGHT * scale;
+    const labelY = isTargetNear
+      ? Math.min(defaultLabelY, targetY - 5 * scale)
+      : defaultLabelY;
     return (
       <Fragment key={position}>
         <Rect
@@ -115,7 +123,7 @@ export function TargetBarChart({
             isValue
             text={bar.valueLabel}
             x={Math.min(Math.max(centerX, labelMargin), width - labelMargin)}
-            y={topY - (bar.marker ? 14 : 6) * scale}
+            y={labelY}
           />
         )}
         {(isShortSeries ||

@@ -9,6 +9,8 @@ const CHART_HEIGHT = 156;
 const VALUE_AXIS_WIDTH = 26;
 const TOP_MARGIN = 28;
 const BOTTOM_MARGIN = 26;
+/** From a point to the baseline of its label. */
+const LABEL_OFFSETS = { above: 14, below: 23 };
 
 interface TrendPoint {
   id: string;
@@ -63,6 +65,16 @@ export function TrendChart({
     .map(({ value }, index) => `${getX(index)},${getY(value)}`)
     .join(' ');
 
+  // A steep rise to either neighbor would cross a label above the point.
+  const getLabelY = (index: number): number => {
+    const y = getY(points[index].value);
+    const neighbors = points.slice(Math.max(0, index - 1), index + 2);
+    const rise = y - getY(Math.max(...neighbors.map(({ value }) => value)));
+    const belowY = y + LABEL_OFFSETS.below * scale;
+    const isBelow = rise > columnWidth / 2 && belowY < plotBottom;
+    return isBelow ? belowY : y - LABEL_OFFSETS.above * scale;
+  };
+
   return (
     <View>
       <View aria-hidden>
@@ -111,7 +123,7 @@ export function TrendChart({
                 isValue
                 text={point.valueLabel}
                 x={getX(index)}
-                y={getY(point.value) - 14 * scale}
+                y={getLabelY(index)}
               />
               <ChartLabel
                 text={point.axisLabel}

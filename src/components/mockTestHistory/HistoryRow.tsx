@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { getTrack } from '../../catalog/tracks';
 import { colors } from '../../config/theme';
 import { getSubmissionDate } from '../../domain/mockTestReview/history';
@@ -45,12 +46,12 @@ export const HistoryRow = memo(function UnmemoizedHistoryRow({
       })}
       leading={<Artwork name={`emblem-${competitionId}`} size={48} />}
       trailing={
-        <Typography variant="heading">
-          {score}
+        <View style={styles.score}>
+          <Typography variant="heading">{score}</Typography>
           <Typography variant="captionBold" color={colors.textSecondary}>
             {t('history.maxScore', { maxScore })}
           </Typography>
-        </Typography>
+        </View>
       }
       statusLabel={t('common:valueOfTotal', { value: score, total: maxScore })}
       onPress={() =>
@@ -58,4 +59,8 @@ export const HistoryRow = memo(function UnmemoizedHistoryRow({
       }
     />
   );
+});
+
+const styles = StyleSheet.create({
+  score: { flexDirection: 'row', alignItems: 'baseline' },
 });

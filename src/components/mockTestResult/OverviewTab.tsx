@@ -52,6 +52,8 @@ export function OverviewTab({ result }: OverviewTabProps): ReactElement {
   const { isTwoPane } = useScreenMetrics();
   const { review } = result;
   const messageKind = findMessageKind(review);
+  const hasWeakConcepts =
+    review.resultKind !== 'allBlank' && review.weakConcepts.length > 0;
   const observation = review.observations.at(0);
   return (
     <>
@@ -63,7 +65,7 @@ export function OverviewTab({ result }: OverviewTabProps): ReactElement {
           <Typography>{t(`messages.${messageKind}.message`)}</Typography>
         </Card>
       )}
-      {review.weakConcepts.length > 0 && <WeakConceptsCard result={result} />}
+      {hasWeakConcepts && <WeakConceptsCard result={result} />}
       {observation && <ObservationCard observation={observation} isPrimary />}
       {!isTwoPane && <TierBreakdownCard questions={review.questions} />}
       <StrengthsCard result={result} />

@@ -13,12 +13,13 @@ interface ResultFooterProps {
 
 function getRetryStage({
   untriedCount,
-  missCount,
+  openCount,
+  fixedCount,
 }: MissSummary): 'start' | 'continue' | 'repeat' {
   if (untriedCount === 0) {
     return 'repeat';
   }
-  return untriedCount === missCount ? 'start' : 'continue';
+  return untriedCount === openCount + fixedCount ? 'start' : 'continue';
 }
 
 export function ResultFooter({

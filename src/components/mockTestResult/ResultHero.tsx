@@ -17,7 +17,7 @@ import { Typography } from '../common/Typography';
 const SCORE_FONT_SIZE = 60;
 const SCORE_LINE_HEIGHT = 73;
 const MAX_MASCOT_SIZE = 140;
-const MASCOT_TO_PANE_RATIO = 0.38;
+const MASCOT_TO_PANE_RATIO = 0.36;
 
 interface HeroAppearance {
   pose: QuinPose;
@@ -65,23 +65,27 @@ export function ResultHero({ review }: ResultHeroProps): ReactElement {
   return (
     <View style={styles.hero}>
       <EnterTransition style={styles.texts}>
-        <Typography
-          variant="display"
+        <View
+          accessible
           role="heading"
           aria-label={t('hero.score', { score, maxScore })}
-          color={colors.textInverse}
-          style={scoreStyle}
+          style={styles.score}
         >
-          {score}
+          <Typography
+            variant="display"
+            color={colors.textInverse}
+            style={scoreStyle}
+          >
+            {score}
+          </Typography>
           <Typography
             variant="heading"
             color={colors.textInverseSecondary}
             maxFontScale={1}
-            style={{ lineHeight: scoreStyle.lineHeight }}
           >
-            {` ${t('hero.maxScore', { maxScore })}`}
+            {t('hero.maxScore', { maxScore })}
           </Typography>
-        </Typography>
+        </View>
         <Pill
           tone={tone}
           icon={icon}
@@ -107,6 +111,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.xs,
   },
   texts: { flex: 1, alignItems: 'flex-start', paddingBottom: spacing.lg },
+  score: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
   // The artwork has a margin under the feet, which stand on the first card.
-  mascot: { marginBottom: -spacing.sm },
+  mascot: { marginBottom: -spacing.xs },
 });

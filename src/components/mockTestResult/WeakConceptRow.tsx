@@ -14,6 +14,7 @@ import { SkillTile } from '../common/SkillTile';
 import { Typography } from '../common/Typography';
 import { ConceptLinks } from './ConceptLinks';
 import { formatPositions } from './questionText';
+import { RecurrenceBadge } from './RecurrenceBadge';
 
 interface WeakConceptRowProps {
   weakConcept: WeakConcept;
@@ -76,19 +77,21 @@ export function WeakConceptRow({
           count: missedQuestions.length,
           positions: formatPositions(missedQuestions),
         })}
-        leading={<SkillTile skill={skill} />}
+        leading={
+          <View>
+            <SkillTile skill={skill} />
+            {recurrenceCount > 0 && (
+              <View style={styles.badge}>
+                <RecurrenceBadge />
+              </View>
+            )}
+          </View>
+        }
         trailing={
           <Pill
             tone={tones.correct}
             label={t('weakConcepts.gain', { points: lostPoints })}
           />
-        }
-        detail={
-          recurrenceLabel && (
-            <Typography variant="captionBold" color={colors.incorrectText}>
-              {recurrenceLabel}
-            </Typography>
-          )
         }
         statusLabel={[t('points', { count: lostPoints }), recurrenceLabel]
           .filter(Boolean)
@@ -107,6 +110,7 @@ export function WeakConceptRow({
 }
 
 const styles = StyleSheet.create({
+  badge: { position: 'absolute', right: -spacing.xs, bottom: -spacing.xs },
   details: {
     gap: spacing.sm,
     marginTop: spacing.sm,

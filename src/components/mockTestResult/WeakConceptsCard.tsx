@@ -1,13 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../config/theme';
 import { isUnattempted } from '../../domain/mockTestReview/questions';
 import type { MockTestResult } from '../../hooks/useMockTestResult';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
-import { RowList } from '../common/RowList';
+import { Divider, RowList } from '../common/RowList';
 import { Typography } from '../common/Typography';
+import { RecurrenceBadge } from './RecurrenceBadge';
 import { WeakConceptRow } from './WeakConceptRow';
 
 const INITIAL_CONCEPT_COUNT = 3;
@@ -44,20 +45,33 @@ export function WeakConceptsCard({
             onOpenQuestion={openQuestion}
           />
         ))}
-        {extraCount > 0 && (
-          <Button
-            variant="plain"
-            size="small"
-            label={
-              showsAll
-                ? t('weakConcepts.showFewer')
-                : t('weakConcepts.showMore', { count: extraCount })
-            }
-            onPress={() => setShowsAll(!showsAll)}
-            style={styles.toggle}
-          />
-        )}
       </RowList>
+      {visibleConcepts.some(({ recurrenceCount }) => recurrenceCount > 0) && (
+        <View aria-hidden style={styles.legend}>
+          <RecurrenceBadge />
+          <Typography
+            variant="caption"
+            color={colors.textSecondary}
+            style={styles.legendText}
+          >
+            {t('weakConcepts.recurring')}
+          </Typography>
+        </View>
+      )}
+      {extraCount > 0 && <Divider />}
+      {extraCount > 0 && (
+        <Button
+          variant="plain"
+          size="small"
+          label={
+            showsAll
+              ? t('weakConcepts.showFewer')
+              : t('weakConcepts.showMore', { count: extraCount })
+          }
+          onPress={() => setShowsAll(!showsAll)}
+          style={styles.toggle}
+        />
+      )}
       {unattemptedCount > 0 && (showsAll || extraCount <= 0) && (
         <Typography variant="caption" color={colors.textSecondary}>
           {t('weakConcepts.unattempted', { count: unattemptedCount })}
@@ -69,5 +83,7 @@ export function WeakConceptsCard({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
+  legend: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  legendText: { flex: 1 },
   toggle: { marginVertical: -spacing.sm },
 });

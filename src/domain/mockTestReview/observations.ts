@@ -5,6 +5,8 @@ const MAX_EASY_DIFFICULTY = 2;
 /** Ratios of a question's time to its target. */
 const RUSHED_TIME_RATIO = 0.5;
 const SLOW_TIME_RATIO = 2;
+/** A minute of work is not a rush, however generous the target is. */
+const RUSHED_LIMIT_SECONDS = 60;
 /** The ratio of the test's duration that an early finish leaves unused. */
 const EARLY_FINISH_RATIO = 0.1;
 
@@ -28,7 +30,8 @@ function isRushed(question: ReviewQuestion): boolean {
   return (
     question.outcome === 'incorrect' &&
     question.difficulty <= MAX_EASY_DIFFICULTY &&
-    question.elapsedSeconds < question.targetSeconds * RUSHED_TIME_RATIO
+    question.elapsedSeconds < question.targetSeconds * RUSHED_TIME_RATIO &&
+    question.elapsedSeconds < RUSHED_LIMIT_SECONDS
   );
 }
 

@@ -5,7 +5,7 @@ import { calculateTargetSeconds } from './targets';
 
 const MS_PER_SECOND = 1000;
 /** A blank question that was open for less time than this was not worked on. */
-const MIN_WORKING_SECONDS = 10;
+const MIN_WORKING_SECONDS = 20;
 
 export const QUESTION_FILTERS = [
   'all',

@@ -2,7 +2,6 @@ import { SKILLS, type Skill } from '../../types/content';
 import type { QuestionResult, SubmittedMockAttempt } from '../../types/records';
 import {
   getCorrectRatio,
-  isStrongTally,
   tallyQuestions,
   type QuestionTally,
 } from './breakdowns';
@@ -11,6 +10,7 @@ export const MIN_TREND_TEST_COUNT = 3;
 /** The questions that each half of the tests needs before the halves are compared. */
 const MIN_HALF_QUESTION_COUNT = 3;
 const MIN_IMPROVEMENT_RATIO = 0.25;
+const MAX_LOSS_CORRECT_RATIO = 0.6;
 
 export type SkillTrend = 'improving' | 'persistentLoss';
 
@@ -40,7 +40,9 @@ function hasPersistentLoss(tests: ResultsByTest): boolean {
   return (
     recentTests.every(results =>
       results.some(({ outcome }) => outcome !== 'correct'),
-    ) && !isStrongTally(tallyQuestions(recentTests.flat()))
+    ) &&
+    getCorrectRatio(tallyQuestions(recentTests.flat())) <=
+      MAX_LOSS_CORRECT_RATIO
   );
 }
 

@@ -77,8 +77,8 @@ export function rankWeakConcepts(
 }
 
 /**
- * Returns `taggedIds`, then the concepts within `grades` that build on
- * `concept`. Its prerequisites are left out, because they are listed separately.
+ * Returns the closest first: `taggedIds`, then the concepts within `grades` that
+ * build on `concept`, then those of its skill. Its prerequisites are left out.
  */
 export function listRelatedConceptIds(
   concept: ConceptSummary,
@@ -86,15 +86,15 @@ export function listRelatedConceptIds(
   concepts: readonly ConceptSummary[],
   grades: GradeRange,
 ): string[] {
-  const dependentIds = concepts
-    .filter(
-      ({ prerequisiteIds, minGrade, maxGrade }) =>
-        prerequisiteIds.includes(concept.id) &&
-        minGrade <= grades.maxGrade &&
-        maxGrade >= grades.minGrade,
-    )
-    .map(({ id }) => id);
-  return [...new Set([...taggedIds, ...dependentIds])].filter(
+  const candidates = concepts.filter(
+    ({ minGrade, maxGrade }) =>
+      minGrade <= grades.maxGrade && maxGrade >= grades.minGrade,
+  );
+  const neighborIds = [
+    ...candidates.filter(other => other.prerequisiteIds.includes(concept.id)),
+    ...candidates.filter(other => other.skill === concept.skill),
+  ].map(({ id }) => id);
+  return [...new Set([...taggedIds, ...neighborIds])].filter(
     id => id !== concept.id && !concept.prerequisiteIds.includes(id),
   );
 }
