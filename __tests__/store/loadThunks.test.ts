@@ -3,9 +3,10 @@ import {
   loadRecords,
 } from '../../src/store/loadThunks';
 import { completeLesson } from '../../src/store/practiceThunks';
+import { resetRecords } from '../../src/store/resetThunks';
 import { selectLoadState } from '../../src/store/sessionSelectors';
 import { selectSettings } from '../../src/store/settingsSelectors';
-import { resetRecords, updateSettings } from '../../src/store/settingsThunks';
+import { updateSettings } from '../../src/store/settingsThunks';
 import { buildHistory } from '../support/records';
 import { createStorage, launchStore, listRecords } from '../support/testStore';
 

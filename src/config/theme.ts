@@ -20,6 +20,7 @@ export const colors = {
   accentShade: '#FFE29A',
   accentTint: '#FFF0D1',
   streak: '#F2711C',
+  ribbon: '#FF5D73',
 
   correctIcon: '#12A06F',
   correctText: '#087553',

@@ -7,7 +7,11 @@ import {
   getWeekStart,
 } from './localDate';
 
-const BADGE_PERIODS: readonly BadgePeriod[] = ['daily', 'weekly', 'monthly'];
+export const BADGE_PERIODS: readonly BadgePeriod[] = [
+  'daily',
+  'weekly',
+  'monthly',
+];
 
 const REQUIRED_DAY_COUNTS: Record<BadgePeriod, number> = {
   daily: 1,
@@ -28,7 +32,7 @@ interface CalendarPeriod {
   includesDate(date: LocalDate): boolean;
 }
 
-function getCalendarPeriod(
+export function getCalendarPeriod(
   period: BadgePeriod,
   date: LocalDate,
 ): CalendarPeriod {

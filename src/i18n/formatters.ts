@@ -54,3 +54,12 @@ export function formatGradeRange({ minGrade, maxGrade }: GradeRange): string {
     ? i18next.t('grade', { grade: minGrade })
     : i18next.t('gradeRange', { minGrade, maxGrade });
 }
+
+/** Formats `timeHHmm` as, for example, `4:00 PM`. */
+export function formatTimeOfDay(timeHHmm: string): string {
+  return new Date(`1970-01-01T${timeHHmm}:00Z`).toLocaleTimeString('en-US', {
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZone: 'UTC',
+  });
+}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { BadgesScreen } from '../components/badges/BadgesScreen';
 import { HomeScreen } from '../components/home/HomeScreen';
 import { LessonScreen } from '../components/lessons/LessonScreen';
 import { LessonLibraryScreen } from '../components/lessons/library/LessonLibraryScreen';
@@ -19,9 +20,14 @@ import { DeckPracticeScreen } from '../components/practice/DeckPracticeScreen';
 import { MissionScreen } from '../components/practice/MissionScreen';
 import { MissionSummaryScreen } from '../components/practice/MissionSummaryScreen';
 import { ProblemSetScreen } from '../components/practice/ProblemSetScreen';
+import { ProgressScreen } from '../components/progress/ProgressScreen';
 import { ReviewScreen } from '../components/review/ReviewScreen';
+import { AboutScreen } from '../components/settings/AboutScreen';
+import { LicensesScreen } from '../components/settings/LicensesScreen';
+import { SettingsScreen } from '../components/settings/SettingsScreen';
 import { TrackPickerScreen } from '../components/tracks/TrackPickerScreen';
 import { colors } from '../config/theme';
+import { useReminderReconciliation } from '../hooks/useReminderReconciliation';
 import { useAppSelector } from '../hooks/useStore';
 import { useTodayRefresh } from '../hooks/useTodayRefresh';
 import { selectSettings } from '../store/settingsSelectors';
@@ -32,6 +38,7 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 export function RootNavigator(): ReactElement {
   const isOnboarded = useAppSelector(state => selectSettings(state).onboarded);
   const isMotionReduced = useReducedMotion();
+  useReminderReconciliation();
   useTodayRefresh();
 
   return (
@@ -89,6 +96,11 @@ export function RootNavigator(): ReactElement {
               name="MockTestHistory"
               component={MockTestHistoryScreen}
             />
+            <Stack.Screen name="Progress" component={ProgressScreen} />
+            <Stack.Screen name="Badges" component={BadgesScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="About" component={AboutScreen} />
+            <Stack.Screen name="Licenses" component={LicensesScreen} />
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />

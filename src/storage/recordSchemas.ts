@@ -64,6 +64,8 @@ export const settingsSchema = z.object({
   notificationId: z.string().optional(),
   /** The device's UTC offset when the reminder was scheduled. */
   reminderUtcOffsetMinutes: z.number().optional(),
+  /** True while the reminder is off because the system denies notifications. */
+  reminderPermissionDenied: z.boolean().optional(),
 });
 
 // Every array has one element for each question.

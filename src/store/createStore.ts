@@ -24,6 +24,7 @@ export function createAppStore({
     clock,
     notifier,
     storageQueue: createSerialQueue(),
+    reminderQueue: createSerialQueue(),
   };
   const store = configureStore({
     reducer: { records: reduceRecords, session: sessionSlice.reducer },

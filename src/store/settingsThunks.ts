@@ -1,14 +1,12 @@
 import { getTrack } from '../catalog/tracks';
 import { needsRedraw, redrawMission } from '../domain/missions';
 import { settingsSchema } from '../storage/recordSchemas';
-import { beginReset, finishPendingReset } from '../storage/reset';
 import type { Settings } from '../types/records';
 import { selectDecks } from './deckSelectors';
 import { createDeckSource } from './deckSource';
-import { recordsReset, settingsUpdated, trackChosen } from './events';
+import { settingsUpdated, trackChosen } from './events';
 import { selectMission } from './missionSelectors';
-import { selectLoadState, selectToday } from './sessionSelectors';
-import { loadStateChanged } from './sessionSlice';
+import { selectToday } from './sessionSelectors';
 import { selectSettings } from './settingsSelectors';
 import { runTransaction } from './transaction';
 import type { SaveThunk } from './types';
@@ -49,47 +47,4 @@ export function updateSettings(patch: SettingsPatch): SaveThunk {
     });
     return { event: settingsUpdated(settings), value: undefined };
   });
-}
-
-function deleteRecords(): SaveThunk {
-  return (dispatch, getState, { storage, storageQueue }) =>
-    storageQueue.enqueue(async () => {
-      if (selectLoadState(getState()).status !== 'ready') {
-        return { saved: false };
-      }
-      try {
-        await beginReset(storage);
-      } catch {
-        return { saved: false };
-      }
-      try {
-        await finishPendingReset(storage);
-      } catch {
-        // The next load finishes the reset and would delete anything saved
-        // before then, so writes stop until it has run.
-        dispatch(loadStateChanged({ status: 'failed' }));
-        return { saved: false };
-      }
-      dispatch(recordsReset());
-      return { saved: true, value: undefined };
-    });
-}
-
-/**
- * Cancels the reminder, then deletes every record. The reminder goes first
- * because its id is deleted too, and outside the storage queue so that a slow
- * notifier delays no other save.
- */
-export function resetRecords(): SaveThunk {
-  return async (dispatch, getState, { notifier }) => {
-    const { notificationId } = selectSettings(getState());
-    if (notificationId !== undefined) {
-      try {
-        await notifier.cancel(notificationId);
-      } catch {
-        return { saved: false };
-      }
-    }
-    return dispatch(deleteRecords());
-  };
 }

@@ -18,6 +18,8 @@ export type StoreAdapters = Pick<Adapters, 'storage' | 'clock' | 'notifier'>;
 export interface ThunkServices extends StoreAdapters {
   /** Every storage operation runs in this queue. */
   storageQueue: SerialQueue;
+  /** Every notifier call runs in this queue, so that a slow one delays no other save. */
+  reminderQueue: SerialQueue;
 }
 
 export type AppDispatch = ThunkDispatch<

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { compileAppInfo } from '../compile/compileAppInfo';
 import { compileArt } from '../compile/compileArt';
 import { compileCatalog } from '../compile/compileCatalog';
 import { serializeCatalog } from '../compile/serializeCatalog';
@@ -21,6 +22,7 @@ function buildContent(): void {
   writeOutputFiles(OUTPUT_DIRECTORY, [
     ...serializeCatalog(catalog),
     compileArt(),
+    ...compileAppInfo(),
   ]);
   console.log(
     `Compiled ${catalog.index.problems.length} problems and ${catalog.concepts.length} lessons.`,

@@ -76,7 +76,7 @@ function createModule(
  * Returns `data` as a JSON file for tools, and as a module for the app. An imported JSON file
  * is evaluated at launch; the module keeps a string, and parses it when `loadData` is called.
  */
-function serializeData(
+export function serializeData(
   name: string,
   dataType: DataType,
   data: unknown,
