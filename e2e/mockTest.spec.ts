@@ -43,7 +43,7 @@ test('a mock test is taken across a reload and then reviewed', async ({
 
   await test.step('reveal the solution of a blank', async () => {
     await tapControl(page, 'Questions', 'tab');
-    await tapControl(page, 'Blank · 23', 'radio');
+    await tapControl(page, 'Blank 23', 'radio');
     await tapControl(page, /^3 · .*answer hidden/);
     await tapControl(page, 'Show solution');
     await expect(page.getByRole('heading', { name: 'Solution' })).toBeVisible();

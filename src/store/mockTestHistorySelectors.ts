@@ -30,6 +30,13 @@ export function listMockLabels(
   return [...new Set(mockLabels.reverse())];
 }
 
+/** Keeps the tests that can be compared with the last of `mockAttempts`. */
+export function filterByLatestFormat(
+  mockAttempts: readonly SubmittedMockAttempt[],
+): SubmittedMockAttempt[] {
+  return filterByMockLabel(mockAttempts, listMockLabels(mockAttempts)[0]);
+}
+
 /** The submitted tests drawn from the same tracks as a test of `trackId`, oldest first. */
 export const selectComparableMockAttempts = createSelector(
   [

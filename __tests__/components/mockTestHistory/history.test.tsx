@@ -85,6 +85,15 @@ test('a graph of mixed formats plots percent and claims no change', async () => 
   expect(screen.queryByText(/ since /)).toBeNull();
 });
 
+test('the skills view of mixed formats follows only the latest one', async () => {
+  await renderHistory(...mockTests);
+  await tapControl('All', 'radio');
+
+  await tapControl('Skills', 'tab');
+
+  expect(screen.getByText('AMC 8 · Last 2 tests')).toBeOnTheScreen();
+});
+
 test('the skills view names what keeps costing points', async () => {
   const responses = { 1: BLANK, 2: BLANK, 3: BLANK, 4: BLANK, 5: INCORRECT };
   await renderHistory(

@@ -32,9 +32,9 @@ async function showAnswers() {
 }
 
 test.each([
-  ['Missed · 2', [4, 9]],
-  ['Blank · 1', [25]],
-  ['Flagged · 1', [7]],
+  ['Missed 2', [4, 9]],
+  ['Blank 1', [25]],
+  ['Flagged 1', [7]],
 ])(
   'the filter "%s" lists questions %j',
   async (filterLabel, expectedPositions) => {
@@ -123,7 +123,7 @@ test('a question retried from its review returns there as fixed', async () => {
 test('Next stays within the filter', async () => {
   await renderResult(mockTest);
   await tapControl('Questions', 'tab');
-  await tapControl('Missed · 2', 'radio');
+  await tapControl('Missed 2', 'radio');
   await tapControl(/^4 · /);
 
   await tapControl('Next');

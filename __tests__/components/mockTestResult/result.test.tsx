@@ -93,6 +93,15 @@ test('a weak concept links to its prerequisites', async () => {
   ).toBeOnTheScreen();
 });
 
+test('a weak concept opens its lesson at the missed problem', async () => {
+  await renderResult(buildMockTest({ 4: INCORRECT }));
+
+  await tapControl(/Question 4, 1 point$/);
+  await tapControl('Lesson');
+
+  expect(screen.getByText('In your problem')).toBeOnTheScreen();
+});
+
 test('a weak concept starts its practice', async () => {
   await renderResult(buildMockTest({ 4: INCORRECT }));
 

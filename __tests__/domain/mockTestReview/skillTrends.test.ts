@@ -19,6 +19,7 @@ test.each([
   ['2/4 1/4 2/4', 'persistentLoss'],
   ['0/1 0/0 0/1 0/1', 'persistentLoss'],
   ['0/4 4/4', null],
+  ['3/4 3/4 4/4', null],
   ['0/1 0/1 1/1', null],
   ['3/4 3/4 3/4', null],
   ['1/4 4/4 1/4', null],

@@ -16,7 +16,10 @@ import {
 } from '../../domain/mockTestReview/scores';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { formatAccuracy, formatDate } from '../../i18n/formatters';
-import { listMockLabels } from '../../store/mockTestHistorySelectors';
+import {
+  filterByLatestFormat,
+  listMockLabels,
+} from '../../store/mockTestHistorySelectors';
 import type { SubmittedMockAttempt } from '../../types/records';
 import { countTrendColumns, TrendChart } from '../charts/TrendChart';
 import { useChartScale, useChartWidth } from '../charts/useChartMetrics';
@@ -48,7 +51,7 @@ export function ScoreTrendCard({
   const { startIndex, endIndex } = getPageRange(testCount, pageSize, pageIndex);
   const first = mockAttempts[startIndex];
   const last = mockAttempts[endIndex - 1];
-  const best = findBestAttempt(mockAttempts);
+  const best = findBestAttempt(filterByLatestFormat(mockAttempts));
   const isMixed = listMockLabels(mockAttempts).length > 1;
   const openResult = (mockAttemptId: string): void =>
     navigation.navigate('MockTestResult', { mockAttemptId });

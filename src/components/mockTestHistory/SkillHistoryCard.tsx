@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { getTrack } from '../../catalog/tracks';
 import {
   colors,
   radii,
@@ -20,6 +21,7 @@ import {
 } from '../../domain/mockTestReview/skillTrends';
 import { useScreenMetrics } from '../../hooks/useScreenMetrics';
 import { formatDate } from '../../i18n/formatters';
+import { filterByLatestFormat } from '../../store/mockTestHistorySelectors';
 import type { SubmittedMockAttempt } from '../../types/records';
 import { MAX_CHART_FONT_SCALE } from '../charts/useChartMetrics';
 import { Card } from '../common/Card';
@@ -44,7 +46,7 @@ interface SkillRowProps {
 }
 
 interface SkillHistoryCardProps {
-  /** Oldest first. */
+  /** At least one, oldest first. */
   mockAttempts: readonly SubmittedMockAttempt[];
 }
 
@@ -63,7 +65,7 @@ function TableRow({ label, children }: TableRowProps): ReactElement {
   const { paneWidth, textScale } = useScreenMetrics();
   const isInline = paneWidth / textScale >= MIN_INLINE_PANE_WIDTH;
   return (
-    <View style={isInline && styles.inlineRow}>
+    <View style={isInline ? styles.inlineRow : styles.stackedRow}>
       <View style={isInline && { width: LABEL_WIDTH * textScale }}>
         {label !== undefined && (
           <Typography variant="captionBold">{label}</Typography>
@@ -116,18 +118,27 @@ function SkillRow({ history, dates }: SkillRowProps): ReactElement {
   );
 }
 
-/** A table of skills against the latest tests, under the trends that it shows. */
+/** A table of skills against the latest comparable tests, under the trends that it shows. */
 export function SkillHistoryCard({
   mockAttempts,
 }: SkillHistoryCardProps): ReactElement {
   const { t } = useTranslation('mockTestResult');
-  const recentAttempts = mockAttempts.slice(-MAX_TEST_COUNT);
+  const recentAttempts =
+    filterByLatestFormat(mockAttempts).slice(-MAX_TEST_COUNT);
+  const { mockLabel } = getTrack(recentAttempts[0].trackId);
   const histories = listSkillHistories(recentAttempts);
   const dates = recentAttempts.map(mockAttempt =>
     formatDate(getSubmissionDate(mockAttempt), 'short'),
   );
   return (
     <Card>
+      <Typography
+        variant="overline"
+        role="heading"
+        color={colors.textSecondary}
+      >
+        {t('skills.scope', { mockLabel, count: dates.length })}
+      </Typography>
       <SkillTrendSummary histories={histories} testCount={dates.length} />
       <Divider />
       <Typography variant="subheading" role="heading">
@@ -161,6 +172,7 @@ export function SkillHistoryCard({
 const styles = StyleSheet.create({
   table: { gap: spacing.xs },
   inlineRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  stackedRow: { paddingBottom: spacing.xs },
   cells: { flexDirection: 'row', gap: spacing.xs },
   fill: { flex: 1 },
   cell: {

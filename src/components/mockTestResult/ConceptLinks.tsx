@@ -37,7 +37,7 @@ function LessonGroup({
     return null;
   }
   return (
-    <View>
+    <View style={styles.group}>
       <Typography
         variant="overline"
         role="heading"
@@ -108,4 +108,5 @@ export function ConceptLinks({ questions }: ConceptLinksProps): ReactElement {
 
 const styles = StyleSheet.create({
   links: { gap: spacing.md },
+  group: { gap: spacing.xs },
 });

@@ -6,7 +6,7 @@ import EraserIcon from 'lucide-react-native/icons/eraser';
 import FlagIcon from 'lucide-react-native/icons/flag';
 import HourglassIcon from 'lucide-react-native/icons/hourglass';
 import ZapIcon from 'lucide-react-native/icons/zap';
-import { spacing, tones } from '../../config/theme';
+import { tones } from '../../config/theme';
 import type { Observation } from '../../domain/mockTestReview/observations';
 import { formatDuration } from '../../i18n/formatters';
 import { Card } from '../common/Card';

@@ -65,7 +65,7 @@ export function QuestionRow({
       : t('table.spoken.hiddenKey'),
     t('points', { count: question.points }),
     time,
-    isFlagged && t('table.filters.flagged'),
+    isFlagged && t('pace.notes.flagged'),
     isFixed && t('table.fixed'),
     hasChanged && t('table.changed'),
   ];

@@ -27,8 +27,7 @@ export function QuestionsTab({ result }: QuestionsTabProps): ReactElement {
   const questions = filterQuestions(review.questions, filter);
   const filterOptions = QUESTION_FILTERS.map(value => ({
     value,
-    label: t('table.filter', {
-      title: t(`table.filters.${value}`),
+    label: t(`table.filters.${value}`, {
       count: filterQuestions(review.questions, value).length,
     }),
   }));
@@ -79,5 +78,5 @@ export function QuestionsTab({ result }: QuestionsTabProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.sm },
+  card: { paddingVertical: spacing.md },
 });

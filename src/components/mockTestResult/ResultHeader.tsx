@@ -34,7 +34,7 @@ export function ResultHeader({
       />
       <View style={styles.titles}>
         <Typography
-          variant="button"
+          variant={isInverse ? 'subheading' : 'heading'}
           role="heading"
           color={isInverse ? colors.textInverse : colors.text}
           maxFontScale={MAX_HEADER_FONT_SCALE}

@@ -10,9 +10,11 @@ export const MIN_TREND_TEST_COUNT = 3;
 /** The questions that each half of the tests needs before the halves are compared. */
 const MIN_HALF_QUESTION_COUNT = 3;
 const MIN_IMPROVEMENT_RATIO = 0.25;
+/** One more correct answer than the earlier rate predicts can be luck. */
+const MIN_EXTRA_CORRECT_COUNT = 2;
 const MAX_LOSS_CORRECT_RATIO = 0.6;
 
-export type SkillTrend = 'improving' | 'persistentLoss';
+type SkillTrend = 'improving' | 'persistentLoss';
 
 export interface SkillHistory {
   skill: Skill;
@@ -28,10 +30,13 @@ function isImproving(tests: ResultsByTest): boolean {
   const halfLength = Math.floor(tests.length / 2);
   const earlier = tallyQuestions(tests.slice(0, halfLength).flat());
   const later = tallyQuestions(tests.slice(-halfLength).flat());
+  const improvementRatio = getCorrectRatio(later) - getCorrectRatio(earlier);
+  const predictedCount = getCorrectRatio(earlier) * later.questionCount;
   return (
     Math.min(earlier.questionCount, later.questionCount) >=
       MIN_HALF_QUESTION_COUNT &&
-    getCorrectRatio(later) - getCorrectRatio(earlier) >= MIN_IMPROVEMENT_RATIO
+    improvementRatio >= MIN_IMPROVEMENT_RATIO &&
+    later.correctCount - predictedCount >= MIN_EXTRA_CORRECT_COUNT
   );
 }
 
