@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { compileCatalog } from '../../scripts/content/compile/compileCatalog';
+import { decodeFigureSet } from '../../src/catalog/figureSets';
 import { serializeCatalog } from '../../scripts/content/compile/serializeCatalog';
 import { writeOutputFiles } from '../../scripts/content/compile/writeOutputFiles';
 import {
@@ -38,9 +39,10 @@ test('a figure is replaced by its id in the group of its track', () => {
   const catalog = compileProblem({ figure: FIGURE });
   const [problem] = catalog.problemsByTrackId[TRACK_ID];
 
-  expect(catalog.figureGroups[TRACK_ID][problem.figure].altText).toBe(
-    FIGURE.altText,
-  );
+  expect(
+    decodeFigureSet(catalog.figureGroups[TRACK_ID][problem.id])[problem.figure]
+      .altText,
+  ).toBe(FIGURE.altText);
 });
 
 test('a picture choice takes its altText from its description', () => {
@@ -48,7 +50,10 @@ test('a picture choice takes its altText from its description', () => {
   const [problem] = catalog.problemsByTrackId[TRACK_ID];
 
   expect(
-    problem.choiceFigures.map(id => catalog.figureGroups[TRACK_ID][id].altText),
+    problem.choiceFigures.map(
+      id =>
+        decodeFigureSet(catalog.figureGroups[TRACK_ID][problem.id])[id].altText,
+    ),
   ).toEqual(problem.choices);
 });
 

@@ -19,5 +19,11 @@ export interface StoredFigure extends RenderedFigure {
   altText: string;
 }
 
-/** The figures of one track, or of one skill's lessons. Each id starts with the group's name and a slash. */
-export type FigureGroup = Record<FigureId, StoredFigure>;
+/** The figures of one problem or lesson. Each id is `<group name>/<owner id>/<role>`. */
+export type FigureSet = Record<FigureId, StoredFigure>;
+
+/**
+ * The figure sets of one track, or of one skill's lessons, keyed by owner id. Each is
+ * JSON, deflated and in base64, which takes a third of the space in the bundle.
+ */
+export type FigureGroup = Record<string, string>;

@@ -17,25 +17,17 @@ const PATTERN_TILES = {
   crosshatch: `<path d="M0 0h8v8H0z" fill="${colors.correctTint}"/><path d="M0 0l8 8M0 8l8-8" stroke="${colors.correctText}" stroke-width="0.9"/>`,
 };
 
-let compositionCount = 0;
-
-/**
- * Returns the complete `<svg>` of `figure`, defining only the patterns and objects that it uses.
- * Pattern ids are unique to each call: in a browser all figures share one id namespace,
- * and a pattern whose first definition is on a hidden screen paints nothing.
- */
+/** Returns the complete `<svg>` of `figure`, defining only the patterns and objects that it uses. */
 export function composeFigureSvg(
   figure: RenderedFigure,
   getObjectMarkup: (name: string) => string,
 ): string {
   const { markup, width, height, objectNames } = figure;
-  compositionCount += 1;
-  const idSuffix = `-${compositionCount}`;
   const patterns = Object.entries(PATTERN_TILES)
     .filter(([name]) => markup.includes(`url(#${name})`))
     .map(
       ([name, tile]) =>
-        `<pattern id="${name}${idSuffix}" width="8" height="8" patternUnits="userSpaceOnUse">${tile}</pattern>`,
+        `<pattern id="${name}" width="8" height="8" patternUnits="userSpaceOnUse">${tile}</pattern>`,
     );
   const objects = objectNames.map(
     name => `<g id="o-${name}">${getObjectMarkup(name)}</g>`,
@@ -47,7 +39,7 @@ export function composeFigureSvg(
     definitions && `<defs>${definitions}</defs>`,
     `<g fill="${colors.text}" stroke-width="${FIGURE_DEFAULTS.strokeWidth}" stroke-linecap="round" stroke-linejoin="round"`,
     ` font-family="${fonts.bold}" font-size="${FIGURE_DEFAULTS.fontSize}" text-anchor="middle">`,
-    markup.replace(/url\(#\w+/g, reference => reference + idSuffix),
+    markup,
     '</g></svg>',
   ].join('');
 }

@@ -95,7 +95,7 @@ export function compileCatalog(content: Content): CompiledCatalog {
   const { competitions, tracks, curriculum } = content;
   const getConceptSummary = createIdLookup('conceptId', () => curriculum);
   const trackIds = tracks.map(track => track.id);
-  const figures = new FigureCollector([...trackIds, ...SKILLS]);
+  const figures = new FigureCollector();
 
   const problemsByTrackId: Record<string, Problem[]> = {};
   for (const trackId of trackIds) {
@@ -125,7 +125,7 @@ export function compileCatalog(content: Content): CompiledCatalog {
     },
     concepts,
     problemsByTrackId,
-    figureGroups: figures.groups,
+    figureGroups: figures.encodeGroups([...trackIds, ...SKILLS]),
     objectMarkupByName: Object.fromEntries(
       figures.listObjectNames().map(name => [name, getObjectMarkup(name)]),
     ),

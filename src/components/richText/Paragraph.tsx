@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { spacing } from '../../config/theme';
-import { memoizeByString } from '../../domain/richText/memoize';
+import { memoizeByString } from '../../domain/memoize';
 import {
   isFormulaSpan,
   parseSpans,

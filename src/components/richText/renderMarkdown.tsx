@@ -8,7 +8,7 @@ import {
 } from 'react-native-markdown-display';
 import { spacing } from '../../config/theme';
 import { tokenizeBlocks } from '../../domain/richText/markdown';
-import { memoizeByString } from '../../domain/richText/memoize';
+import { memoizeByString } from '../../domain/memoize';
 import { Heading } from './Heading';
 import { ListItem } from './ListItem';
 import { Paragraph } from './Paragraph';

@@ -2,7 +2,7 @@ import katex from 'katex';
 import { assertSupportedMathMl, parseMathMl } from './mathMl';
 import type { MathNode } from './mathNodes';
 import { buildMathTree } from './mathTree';
-import { memoizeByString } from './memoize';
+import { memoizeByString } from '../memoize';
 import { isFormulaSpan, listSpans, type Span } from './spans';
 import { createSymbol } from './symbols';
 

@@ -1,7 +1,7 @@
 import MarkdownIt from 'markdown-it';
 import type Token from 'markdown-it/lib/token';
 import { addMathRules } from './mathPlugin';
-import { memoizeByString } from './memoize';
+import { memoizeByString } from '../memoize';
 
 const LIST_MARKER = /\d+[.)]|[-+*]/;
 

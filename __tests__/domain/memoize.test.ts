@@ -1,4 +1,4 @@
-import { memoizeByString } from '../../../src/domain/richText/memoize';
+import { memoizeByString } from '../../src/domain/memoize';
 
 test('returns the cached result for a repeated key', () => {
   const wrapKey = memoizeByString(key => ({ key }));
