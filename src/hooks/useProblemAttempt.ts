@@ -9,7 +9,7 @@ import { useHaptics } from './useHaptics';
 /** `skipped`: the student opened the solution without answering. */
 export type AttemptOutcome = 'correct' | 'incorrect' | 'skipped';
 
-export type Submission = Omit<AnswerInput, 'mode' | 'mission'>;
+type Submission = Omit<AnswerInput, 'mode' | 'mission'>;
 export type SubmissionHandler = (
   submission: Submission,
 ) => Promise<SaveResult<{ correct: boolean }>>;
