@@ -36,7 +36,7 @@ test('the solved total includes a correct retry', async () => {
   await openProgress({
     attempts: [...attempts, { ...attempts[0], id: 'retry', correct: true }],
   });
-  expect(screen.getByLabelText('2 problems solved')).toBeOnTheScreen();
+  expect(screen.getByLabelText('2 correct answers')).toBeOnTheScreen();
 });
 
 describe('accuracy', () => {

@@ -8,6 +8,7 @@ import {
   type BadgeStatus,
 } from '../../domain/badgeCollection';
 import { getMonthStart, listWeekStarts } from '../../domain/calendar';
+import { useScreenMetrics } from '../../hooks/useScreenMetrics';
 import type { LocalDate } from '../../types/records';
 import { Card } from '../common/Card';
 import { Divider } from '../common/RowList';
@@ -16,6 +17,8 @@ import { BadgeArtwork } from './BadgeArtwork';
 import { BadgeRow } from './BadgeRow';
 import { formatBadgePeriod, formatBadgeProgress } from './badgeText';
 import { DailyBadgeStrip } from './DailyBadgeStrip';
+
+const WEEKLY_BADGE_TO_PANE_RATIO = 0.115;
 
 interface BadgeMonthCardProps {
   collection: BadgeCollection;
@@ -35,6 +38,8 @@ function WeekRow({
   onSelect,
 }: WeekRowProps): ReactElement {
   const { t } = useTranslation('progress');
+  const { paneWidth, layoutScale } = useScreenMetrics();
+  const badgeSize = (paneWidth * WEEKLY_BADGE_TO_PANE_RATIO) / layoutScale;
   const status = getBadgeStatus(collection, 'weekly', weekStart);
   const isEarned = status.earnedAt !== undefined;
   const label = [
@@ -56,7 +61,7 @@ function WeekRow({
         />
       </View>
       <View style={[styles.weeklyBadge, isEarned && styles.earnedWeeklyBadge]}>
-        <BadgeArtwork period="weekly" isEarned={isEarned} size={40} />
+        <BadgeArtwork period="weekly" isEarned={isEarned} size={badgeSize} />
       </View>
     </SpringPressable>
   );

@@ -23,7 +23,7 @@ export function BadgesLinkCard(): ReactElement {
               key={period}
               period={period}
               isEarned={badges.some(badge => badge.period === period)}
-              size={48}
+              size={44}
             />
           ))}
         </View>

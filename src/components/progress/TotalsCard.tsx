@@ -15,6 +15,8 @@ import { GradientCard } from '../common/GradientCard';
 import { Quin, type QuinPose } from '../common/Quin';
 import { Typography } from '../common/Typography';
 
+const MAX_TOTAL_FONT_SCALE = 1.3;
+
 interface HeadlineProps {
   title: string;
   titleVariant: 'display' | 'heading';
@@ -43,7 +45,7 @@ function Headline({
         <Typography
           variant={titleVariant}
           color={colors.textInverse}
-          maxFontScale={1.3}
+          maxFontScale={MAX_TOTAL_FONT_SCALE}
         >
           {title}
         </Typography>
@@ -57,14 +59,18 @@ function Headline({
 function Total({ value, label }: TotalProps): ReactElement {
   return (
     <View accessible aria-label={`${value} ${label}`} style={styles.total}>
-      <Typography variant="heading" color={colors.textInverse}>
+      <Typography
+        variant="heading"
+        color={colors.textInverse}
+        maxFontScale={MAX_TOTAL_FONT_SCALE}
+      >
         {value}
       </Typography>
       <Typography
         variant="caption"
         color={colors.textInverseSecondary}
         align="center"
-        maxFontScale={1.3}
+        maxFontScale={MAX_TOTAL_FONT_SCALE}
       >
         {label}
       </Typography>

@@ -49,7 +49,11 @@ function LicenseList(): ReactElement {
             />
             {isExpanded &&
               paragraphs.map((paragraph, paragraphIndex) => (
-                <Typography key={paragraphIndex} variant="caption">
+                <Typography
+                  key={paragraphIndex}
+                  variant="caption"
+                  style={styles.paragraph}
+                >
                   {paragraph}
                 </Typography>
               ))}
@@ -71,5 +75,6 @@ export function LicensesScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   list: { gap: spacing.sm },
+  paragraph: { paddingHorizontal: spacing.xs },
   card: { paddingVertical: spacing.md },
 });
