@@ -36,4 +36,5 @@ body,
   height: 100%;
   margin: 0;
   overflow: hidden;
+  text-rendering: geometricPrecision;
 }

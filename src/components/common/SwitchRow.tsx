@@ -46,8 +46,8 @@ export function SwitchRow({
       <View aria-hidden style={styles.indicator}>
         <Switch
           value={isOn}
-          thumbColor={colors.surface}
-          trackColor={{ false: colors.iconMuted, true: colors.correctIcon }}
+          thumbColor={isOn ? colors.correctIcon : colors.surface}
+          trackColor={{ false: colors.iconMuted, true: colors.correctTint }}
           ios_backgroundColor={colors.iconMuted}
         />
       </View>

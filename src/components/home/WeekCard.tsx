@@ -53,7 +53,10 @@ export function WeekCard(): ReactElement {
             {subtitle}
           </Typography>
         </View>
-        <Artwork name={isEarned ? 'badge-weekly' : 'badge-locked'} size={44} />
+        <Artwork
+          name={isEarned ? 'badge-weekly' : 'badge-weekly-locked'}
+          size={44}
+        />
       </View>
       <View style={styles.row}>
         {weekDates.map(date =>
