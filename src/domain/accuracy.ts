@@ -34,13 +34,15 @@ export function tallyAttempts<GroupId>(
   getGroupId: (attempt: Attempt) => GroupId,
 ): Tallies<GroupId> {
   const tallies = new Map<GroupId, Tally>();
-  index.firstAttempts.forEach(attempt => {
-    const groupId = getGroupId(attempt);
-    const tally = getTally(tallies, groupId);
-    tally.attemptCount += 1;
-    tally.correctCount += attempt.correct ? 1 : 0;
-    tallies.set(groupId, tally);
-  });
+  for (const modeAttempts of Object.values(index.firstAttempts)) {
+    modeAttempts.forEach(attempt => {
+      const groupId = getGroupId(attempt);
+      const tally = getTally(tallies, groupId);
+      tally.attemptCount += 1;
+      tally.correctCount += attempt.correct ? 1 : 0;
+      tallies.set(groupId, tally);
+    });
+  }
   return tallies;
 }
 

@@ -1,7 +1,8 @@
 import type { ConceptSummary } from '../types/content';
+import { memoizeByString } from './memoize';
 
 /** Splits `text` into lowercase words, without accents, punctuation or a plural "s". */
-function listSearchTerms(text: string): string[] {
+const listSearchTerms = memoizeByString((text): string[] => {
   const words =
     text
       .normalize('NFKD')
@@ -9,7 +10,7 @@ function listSearchTerms(text: string): string[] {
       .replace(/[\u0300-\u036f'’]/g, '')
       .match(/[a-z0-9]+/g) ?? [];
   return words.map(word => word.replace(/(...)s$/, '$1'));
-}
+});
 
 function matchesAllTerms(text: string, queryTerms: readonly string[]): boolean {
   const textTerms = listSearchTerms(text);

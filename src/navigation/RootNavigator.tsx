@@ -35,6 +35,7 @@ import type { RootStackParamList } from './routes';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+/** Metro inlines each import at its use, so `getComponent` evaluates a screen's modules when it first opens. */
 export function RootNavigator(): ReactElement {
   const isOnboarded = useAppSelector(state => selectSettings(state).onboarded);
   const isMotionReduced = useReducedMotion();
@@ -52,63 +53,78 @@ export function RootNavigator(): ReactElement {
       >
         {isOnboarded ? (
           <>
-            <Stack.Screen name="Home" component={HomeScreen} />
-            <Stack.Screen name="Mission" component={MissionScreen} />
+            <Stack.Screen name="Home" getComponent={() => HomeScreen} />
+            <Stack.Screen name="Mission" getComponent={() => MissionScreen} />
             <Stack.Screen
               name="MissionSummary"
-              component={MissionSummaryScreen}
+              getComponent={() => MissionSummaryScreen}
             />
-            <Stack.Screen name="DeckPractice" component={DeckPracticeScreen} />
+            <Stack.Screen
+              name="DeckPractice"
+              getComponent={() => DeckPracticeScreen}
+            />
             <Stack.Screen
               name="ConceptPractice"
-              component={ConceptPracticeScreen}
+              getComponent={() => ConceptPracticeScreen}
             />
-            <Stack.Screen name="ProblemSet" component={ProblemSetScreen} />
-            <Stack.Screen name="Review" component={ReviewScreen} />
+            <Stack.Screen
+              name="ProblemSet"
+              getComponent={() => ProblemSetScreen}
+            />
+            <Stack.Screen name="Review" getComponent={() => ReviewScreen} />
             <Stack.Screen
               name="LessonLibrary"
-              component={LessonLibraryScreen}
+              getComponent={() => LessonLibraryScreen}
             />
-            <Stack.Screen name="LessonSearch" component={LessonSearchScreen} />
-            <Stack.Screen name="SkillLessons" component={SkillLessonsScreen} />
-            <Stack.Screen name="Lesson" component={LessonScreen} />
+            <Stack.Screen
+              name="LessonSearch"
+              getComponent={() => LessonSearchScreen}
+            />
+            <Stack.Screen
+              name="SkillLessons"
+              getComponent={() => SkillLessonsScreen}
+            />
+            <Stack.Screen name="Lesson" getComponent={() => LessonScreen} />
             <Stack.Screen
               name="MockTestIntro"
-              component={MockTestIntroScreen}
+              getComponent={() => MockTestIntroScreen}
             />
             <Stack.Screen
               name="MockTestRunner"
-              component={MockTestRunnerScreen}
+              getComponent={() => MockTestRunnerScreen}
             />
             <Stack.Screen
               name="MockTestResult"
-              component={MockTestResultScreen}
+              getComponent={() => MockTestResultScreen}
             />
             <Stack.Screen
               name="MockTestQuestion"
-              component={MockTestQuestionScreen}
+              getComponent={() => MockTestQuestionScreen}
             />
             <Stack.Screen
               name="MockTestRetry"
-              component={MockTestRetryScreen}
+              getComponent={() => MockTestRetryScreen}
             />
             <Stack.Screen
               name="MockTestHistory"
-              component={MockTestHistoryScreen}
+              getComponent={() => MockTestHistoryScreen}
             />
-            <Stack.Screen name="Progress" component={ProgressScreen} />
-            <Stack.Screen name="Badges" component={BadgesScreen} />
-            <Stack.Screen name="Settings" component={SettingsScreen} />
-            <Stack.Screen name="About" component={AboutScreen} />
-            <Stack.Screen name="Licenses" component={LicensesScreen} />
+            <Stack.Screen name="Progress" getComponent={() => ProgressScreen} />
+            <Stack.Screen name="Badges" getComponent={() => BadgesScreen} />
+            <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+            <Stack.Screen name="About" getComponent={() => AboutScreen} />
+            <Stack.Screen name="Licenses" getComponent={() => LicensesScreen} />
           </>
         ) : (
-          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+          <Stack.Screen
+            name="Onboarding"
+            getComponent={() => OnboardingScreen}
+          />
         )}
         {/* The key closes the picker when onboarding ends. */}
         <Stack.Screen
           name="TrackPicker"
-          component={TrackPickerScreen}
+          getComponent={() => TrackPickerScreen}
           navigationKey={String(isOnboarded)}
         />
       </Stack.Navigator>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import {
   borderWidths,
   colors,
@@ -27,45 +27,55 @@ export function FilterChips<Value extends string | number | null>({
 }: FilterChipsProps<Value>): ReactElement {
   const haptics = useHaptics();
   const { isTablet } = useScreenMetrics();
-  const isWrapped = isTablet && wrapsOnTablet;
+
+  function renderChip({
+    value,
+    label,
+  }: (typeof options)[number]): ReactElement {
+    const isSelected = value === selectedValue;
+    return (
+      <SpringPressable
+        key={String(value)}
+        role="radio"
+        label={label}
+        aria-checked={isSelected}
+        onPress={() => {
+          haptics.playSelection();
+          onSelect(value);
+        }}
+        style={[styles.chip, isSelected && styles.selectedChip]}
+      >
+        <Typography
+          variant="subheading"
+          color={isSelected ? colors.textInverse : colors.text}
+          maxFontScale={1.3}
+        >
+          {label}
+        </Typography>
+      </SpringPressable>
+    );
+  }
+
+  if (isTablet && wrapsOnTablet) {
+    return (
+      <View role="radiogroup" style={[styles.row, styles.wrappedRow]}>
+        {options.map(renderChip)}
+      </View>
+    );
+  }
+  // Virtualized, because Review has an option for each concept.
   return (
-    <ScrollView
+    <FlatList
       horizontal
-      scrollEnabled={!isWrapped}
+      data={options}
+      keyExtractor={({ value }) => String(value)}
+      renderItem={({ item }) => renderChip(item)}
+      windowSize={7}
       role="radiogroup"
       showsHorizontalScrollIndicator={false}
       style={[styles.scrollView, !isTablet && styles.fullWidth]}
-      contentContainerStyle={[
-        styles.row,
-        !isTablet && styles.fullWidthRow,
-        isWrapped && styles.wrappedRow,
-      ]}
-    >
-      {options.map(({ value, label }) => {
-        const isSelected = value === selectedValue;
-        return (
-          <SpringPressable
-            key={String(value)}
-            role="radio"
-            label={label}
-            aria-checked={isSelected}
-            onPress={() => {
-              haptics.playSelection();
-              onSelect(value);
-            }}
-            style={[styles.chip, isSelected && styles.selectedChip]}
-          >
-            <Typography
-              variant="subheading"
-              color={isSelected ? colors.textInverse : colors.text}
-              maxFontScale={1.3}
-            >
-              {label}
-            </Typography>
-          </SpringPressable>
-        );
-      })}
-    </ScrollView>
+      contentContainerStyle={[styles.row, !isTablet && styles.fullWidthRow]}
+    />
   );
 }
 
@@ -73,7 +83,7 @@ const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 0 },
   fullWidth: { marginHorizontal: -spacing.lg },
   row: { gap: spacing.sm },
-  wrappedRow: { flex: 1, flexWrap: 'wrap' },
+  wrappedRow: { flexDirection: 'row', flexWrap: 'wrap' },
   fullWidthRow: { paddingHorizontal: spacing.lg },
   chip: {
     minWidth: sizes.touchTarget,
