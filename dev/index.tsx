@@ -4,6 +4,9 @@ import { NavigationContainer } from '@react-navigation/native';
 import { App } from '../App';
 import { AppProviders } from '../src/components/startup/AppProviders';
 import type { Adapters } from '../src/platform/adapters';
+import { HomeBenchmark } from './benchmark/HomeBenchmark';
+import { LoadBenchmark } from './benchmark/LoadBenchmark';
+import { MathBenchmark } from './benchmark/MathBenchmark';
 import { LessonGallery } from './gallery/LessonGallery';
 import { MathGallery } from './gallery/MathGallery';
 import { ProblemGallery } from './gallery/ProblemGallery';
@@ -16,6 +19,9 @@ const GALLERIES = new Map<
   string | null,
   ComponentType<{ params: URLSearchParams }>
 >([
+  ['bench-home', HomeBenchmark],
+  ['bench-load', LoadBenchmark],
+  ['bench-math', MathBenchmark],
   ['lessons', LessonGallery],
   ['math', MathGallery],
   ['problems', ProblemGallery],
