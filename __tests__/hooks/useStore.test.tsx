@@ -13,8 +13,10 @@ import { launchStore } from '../support/testStore';
 
 const Stack = createNativeStackNavigator();
 const selectReminderTime = jest.fn(state => selectSettings(state).reminderTime);
+const recordRender = jest.fn();
 
 function ReminderScreen() {
+  recordRender();
   return <Text>{useFocusedSelector(selectReminderTime)}</Text>;
 }
 
@@ -46,6 +48,13 @@ test('a covered screen does not run its selector', async () => {
   selectReminderTime.mockClear();
   await act(() => store.dispatch(updateSettings({ reminderTime: '07:15' })));
   expect(selectReminderTime).not.toHaveBeenCalled();
+});
+
+test('losing focus does not render a screen again', async () => {
+  const { navigation } = await renderStack();
+  recordRender.mockClear();
+  act(() => navigation.navigate('Other'));
+  expect(recordRender).not.toHaveBeenCalled();
 });
 
 test('a screen is current again when it regains focus', async () => {
