@@ -1,0 +1,519 @@
+import {
+  calculateCellPerimeter,
+  hasCell,
+  haveSameShape,
+  listAdjacentCells,
+  listOrientations,
+  listRotations,
+  reflectCells,
+} from '../support/cells';
+import {
+  calculateSum,
+  getOnlyElement,
+  listDistinct,
+  listRange,
+  sortNumbers,
+} from '../support/collections';
+import {
+  listCombinations,
+  listCompositions,
+  listTuples,
+} from '../support/combinatorics';
+import { findChoiceLetter, requireFigure } from '../support/figures';
+import { calculateDistance, intersectLines } from '../support/geometry';
+import { isCloseTo } from '../support/numbers';
+import { declareInspection, type Solvers } from '../support/solver';
+import {
+  findObjectLetter,
+  getGridRows,
+  getPanels,
+  listGridCells,
+  listShapes,
+} from './support/figureData';
+import { areEqual, countOccurrences, getCommonValue } from './support/values';
+
+function listEdges(polygon) {
+  return polygon.map((vertex, index) => [
+    vertex,
+    polygon[(index + 1) % polygon.length],
+  ]);
+}
+
+/** Returns 1 when the point is left of the directed line, -1 when it is right of it, and 0 when it is on it. */
+function getLineSide([x, y], [[startX, startY], [endX, endY]]) {
+  return Math.sign(
+    (endX - startX) * (y - startY) - (endY - startY) * (x - startX),
+  );
+}
+
+/** Returns the part of the convex `polygon` that is left of the directed `line`. */
+function clipPolygon(polygon, line) {
+  return listEdges(polygon).flatMap(([start, end]) => {
+    const vertices = getLineSide(start, line) >= 0 ? [start] : [];
+    if (getLineSide(start, line) * getLineSide(end, line) < 0) {
+      vertices.push(intersectLines([start, end], line));
+    }
+    return vertices;
+  });
+}
+
+/** Applies the even-odd rule to a point that is not on the boundary of `polygon`. */
+function isInsidePolygon([x, y], polygon) {
+  const horizontalLine = [
+    [x, y],
+    [x + 1, y],
+  ];
+  const crossings = listEdges(polygon)
+    .filter(
+      ([start, end]) =>
+        Math.min(start[1], end[1]) <= y && y < Math.max(start[1], end[1]),
+    )
+    .filter(edge => intersectLines(edge, horizontalLine)[0] > x);
+  return crossings.length % 2 === 1;
+}
+
+function isSquare(corners) {
+  const distances = sortNumbers(
+    listCombinations(corners, 2).map(pair => calculateDistance(...pair)),
+  );
+  const side = distances[0];
+  const diagonal = side * Math.SQRT2;
+  return [side, side, side, side, diagonal, diagonal].every((expected, index) =>
+    isCloseTo(distances[index], expected),
+  );
+}
+
+/** Returns every rotation and translation of `piece` that lies inside `region`. */
+function listPlacements(piece, region) {
+  return listRotations(piece)
+    .flatMap(cells => {
+      const [anchorRow, anchorColumn] = cells[0];
+      return region.map(([targetRow, targetColumn]) =>
+        cells.map(([row, column]) => [
+          row - anchorRow + targetRow,
+          column - anchorColumn + targetColumn,
+        ]),
+      );
+    })
+    .filter(cells => cells.every(cell => hasCell(region, cell)));
+}
+
+function listDominoTilings(cells) {
+  if (cells.length === 0) {
+    return [[]];
+  }
+  return listAdjacentCells(cells[0])
+    .filter(neighbor => hasCell(cells, neighbor))
+    .flatMap(neighbor => {
+      const domino = [cells[0], neighbor];
+      const remainingCells = cells.filter(cell => !hasCell(domino, cell));
+      return listDominoTilings(remainingCells).map(tiling => [
+        domino,
+        ...tiling,
+      ]);
+    });
+}
+
+/** Returns the `[x, y, level]` position of each cube in `figure`. */
+function listCubePositions(figure) {
+  const { heights, cubes } = requireFigure(figure, 'cubes');
+  const towerCubes = heights.flatMap((row, rowIndex) =>
+    row.flatMap((height, x) =>
+      listRange(0, height - 1).map(level => [
+        x,
+        heights.length - 1 - rowIndex,
+        level,
+      ]),
+    ),
+  );
+  return listDistinct([...towerCubes, ...cubes.map(cube => cube.slice(0, 3))]);
+}
+
+/** Turns `movingLayers` over onto `fixedLayers`. Layers are listed from the top. */
+function foldLayers(movingLayers, fixedLayers) {
+  return [...movingLayers].reverse().concat(fixedLayers);
+}
+
+export const solvers: Solvers = {
+  'kangaroo-2-0061': ({ choiceFigures }) =>
+    findChoiceLetter(choiceFigures, choice => {
+      const { polygon } = getOnlyElement(listShapes(choice, 'polygon'));
+      return polygon.length !== listShapes(choice, 'circle').length;
+    }),
+
+  'kangaroo-2-0062': declareInspection(
+    'D',
+    'A shows four sides and C is curved. The sides of B diverge and those of E are parallel, so each needs a fourth side. Only the sides of D meet inside the envelope.',
+  ),
+
+  'kangaroo-2-0063': ({ figure }) => {
+    const [left, bottom, width, height] = getOnlyElement(
+      listShapes(figure, 'rect'),
+    ).rect;
+    const square = [
+      [left, bottom],
+      [left + width, bottom],
+      [left + width, bottom + height],
+      [left, bottom + height],
+    ];
+    const triangle = listShapes(figure, 'circle').map(({ circle }) => circle);
+    return listEdges(square).reduce(clipPolygon, triangle).length;
+  },
+
+  'kangaroo-2-0064': ({ figure }) => {
+    const expectedSideCounts = sortNumbers(
+      listShapes(figure, 'polygon').map(({ polygon }) => polygon.length),
+    );
+    // A diagonal divides the sides between two pieces and adds one side to each.
+    const listCuts = sideCount =>
+      listCompositions(sideCount, 2, 2).map(parts =>
+        parts.map(part => part + 1),
+      );
+    return getOnlyElement(
+      listRange(4, 15).filter(sideCount =>
+        listCuts(sideCount).some(([keptPiece, recutPiece]) =>
+          listCuts(recutPiece).some(pieces =>
+            areEqual(sortNumbers([keptPiece, ...pieces]), expectedSideCounts),
+          ),
+        ),
+      ),
+    );
+  },
+
+  'kangaroo-2-0065': ({ figure }) => {
+    const listCenters = fill =>
+      listShapes(figure, 'circle')
+        .filter(shape => shape.fill === fill)
+        .map(({ circle }) => circle);
+    const pegTriples = listCombinations(listCenters('black'), 3);
+    return listCenters('white').filter(hole =>
+      pegTriples.some(pegs => isSquare([...pegs, hole])),
+    ).length;
+  },
+
+  'kangaroo-2-0066': ({ figure, choiceFigures }) => {
+    const rotatedPieces = [...'abcd'].flatMap(symbol =>
+      listRotations(listGridCells(figure, symbol)),
+    );
+    return findChoiceLetter(
+      choiceFigures,
+      choice =>
+        !rotatedPieces.some(piece =>
+          haveSameShape(piece, listGridCells(choice)),
+        ),
+    );
+  },
+
+  'kangaroo-2-0067': ({ figure, choiceFigures }) => {
+    const quilt = listGridCells(figure, 'yh');
+    const holes = listGridCells(figure, 'h');
+    return findChoiceLetter(choiceFigures, choice =>
+      listPlacements(listGridCells(choice), quilt).some(patch =>
+        holes.every(hole => hasCell(patch, hole)),
+      ),
+    );
+  },
+
+  'kangaroo-2-0068': ({ choiceFigures }) =>
+    findChoiceLetter(choiceFigures, choice => {
+      const sideLength = Math.sqrt(listGridCells(choice, '#.').length);
+      const square = listTuples(listRange(0, sideLength - 1), 2);
+      const whitePlacements = listPlacements(
+        listGridCells(choice, '.'),
+        square,
+      );
+      return listPlacements(listGridCells(choice, '#'), square).some(
+        shadedPiece =>
+          whitePlacements.some(whitePiece =>
+            whitePiece.every(cell => !hasCell(shadedPiece, cell)),
+          ),
+      );
+    }),
+
+  'kangaroo-2-0069': ({ figure }) => {
+    const [cardPanel, stickerPanel] = getPanels(figure);
+    const card = listGridCells(cardPanel, '.');
+    const placements = listPlacements(listGridCells(stickerPanel), card);
+    return listRange(1, placements.length).find(stickerCount =>
+      listCombinations(placements, stickerCount).some(
+        stickers => listDistinct(stickers.flat()).length === card.length,
+      ),
+    );
+  },
+
+  'kangaroo-2-0070': ({ figure }) => {
+    const shadedTileCount = 2;
+    const [picture] = getPanels(figure);
+    const rows = getGridRows(picture);
+    const countSolidTiles = (tiling, symbol) =>
+      tiling.filter(tile =>
+        tile.every(([row, column]) => rows[row][column] === symbol),
+      ).length;
+    return getCommonValue(
+      listDominoTilings(listGridCells(picture, '#.'))
+        .filter(tiling => countSolidTiles(tiling, '#') === shadedTileCount)
+        .map(tiling => countSolidTiles(tiling, '.')),
+    );
+  },
+
+  'kangaroo-2-0071': ({ figure, choiceFigures }) => {
+    const listFeaturePoints = mitten => [
+      ...getOnlyElement(listShapes(mitten, 'curve')).curve,
+      getOnlyElement(listShapes(mitten, 'star')).at,
+      getOnlyElement(listShapes(mitten, 'circle')).circle,
+    ];
+    const [left, , width] = listShapes(figure, 'rect')[0].rect;
+    const axisX = left + width / 2;
+    const mirroredPoints = listFeaturePoints(figure).map(([x, y]) => [
+      2 * axisX - x,
+      y,
+    ]);
+    return findChoiceLetter(choiceFigures, choice =>
+      listFeaturePoints(choice).every((point, index) =>
+        isCloseTo(calculateDistance(point, mirroredPoints[index]), 0),
+      ),
+    );
+  },
+
+  'kangaroo-2-0072': ({ figure }) => {
+    const appleCount = 6;
+    const pearCount = 4;
+    const lineLabel = getOnlyElement(
+      listShapes(figure, 'text').filter(({ at: [mirrorX] }) => {
+        const leftFruits = listShapes(figure, 'object')
+          .filter(({ at: [x] }) => x < mirrorX)
+          .map(({ object }) => object);
+        const visibleFruits = [...leftFruits, ...leftFruits];
+        return (
+          countOccurrences(visibleFruits, 'red-apple') === appleCount &&
+          countOccurrences(visibleFruits, 'pear') === pearCount
+        );
+      }),
+    );
+    return Number(lineLabel.text);
+  },
+
+  'kangaroo-2-0073': ({ figure }) => {
+    const { legend } = requireFigure(figure, 'grid');
+    const removedSymbol = getOnlyElement(
+      Object.keys(legend).filter(symbol => {
+        const cells = listGridCells(figure, '#abcde'.replace(symbol, ''));
+        return listRotations(reflectCells(cells)).some(reflection =>
+          haveSameShape(reflection, cells),
+        );
+      }),
+    );
+    return Number(legend[removedSymbol].text);
+  },
+
+  'kangaroo-2-0074': ({ figure }) => {
+    const [before, after] = getPanels(figure);
+    const afterRows = getGridRows(after);
+    const lastIndex = afterRows.length - 1;
+    const reflections = [
+      ([row, column]) => [row, lastIndex - column],
+      ([row, column]) => [lastIndex - row, column],
+      ([row, column]) => [column, row],
+      ([row, column]) => [lastIndex - column, lastIndex - row],
+    ];
+    const reflectCell = getOnlyElement(
+      reflections.filter(reflection =>
+        [...'os'].every(symbol =>
+          areEqual(
+            listGridCells(before, symbol).map(reflection),
+            listGridCells(after, symbol),
+          ),
+        ),
+      ),
+    );
+    const [crossRow, crossColumn] = reflectCell(
+      getOnlyElement(listGridCells(before, 'x')),
+    );
+    return Number(afterRows[crossRow][crossColumn]);
+  },
+
+  'kangaroo-2-0075': ({ figure }) => {
+    const blackSpotCount = 3;
+    const spots = listShapes(figure, 'circle').map(({ circle }) => circle);
+    return listCombinations(spots, blackSpotCount).filter(blackSpots =>
+      blackSpots.every(([x, y]) =>
+        blackSpots.some(spot => areEqual(spot, [-x, y])),
+      ),
+    ).length;
+  },
+
+  'kangaroo-2-0076': declareInspection(
+    'A',
+    'The right half of the mask has one whole eye away from the fold, and half of the nose and half of the mouth on the fold. Only A has exactly these holes.',
+  ),
+
+  'kangaroo-2-0077': () => {
+    const foldCount = 3;
+    let faces = ['front', 'back'];
+    for (let fold = 0; fold < foldCount; fold += 1) {
+      faces = foldLayers(faces, faces);
+    }
+    const innerFaces = faces.slice(1, -1);
+    return innerFaces.length;
+  },
+
+  'kangaroo-2-0078': ({ figure, choiceFigures }) => {
+    const pictures = listShapes(figure, 'object').map(({ object }) => object);
+    const foldRow = ([left, middle, right]) =>
+      foldLayers([right], foldLayers([left], [middle]));
+    const topRow = pictures.slice(0, 3);
+    const bottomRow = pictures.slice(3);
+    const [, , thirdLayer] = foldLayers(foldRow(topRow), foldRow(bottomRow));
+    return findObjectLetter(choiceFigures, thirdLayer);
+  },
+
+  'kangaroo-2-0079': ({ figure, choiceFigures }) => {
+    const [openPanel, foldedPanel] = getPanels(figure);
+    const [, , sideLength] = getOnlyElement(listShapes(openPanel, 'rect')).rect;
+    const center = sideLength / 2;
+    const foldPoint = ([x, y]) => {
+      const distanceX = Math.abs(x - center);
+      const distanceY = Math.abs(y - center);
+      if (distanceX + distanceY <= center) {
+        return [x, y];
+      }
+      return [
+        center + Math.sign(x - center) * (center - distanceY),
+        center + Math.sign(y - center) * (center - distanceX),
+      ];
+    };
+    const hasFillAt = (panel, fill, point) =>
+      listShapes(panel, 'polygon').some(
+        shape => shape.fill === fill && isInsidePolygon(point, shape.polygon),
+      );
+    // A choice is either a whole square with white holes or a yellow outline.
+    const isRemoved = (choice, point) =>
+      listShapes(choice, 'rect').length > 0
+        ? hasFillAt(choice, 'white', point)
+        : !hasFillAt(choice, 'yellow', point);
+    // The unequal offsets keep every sample off the folds and the cuts.
+    const samples = listTuples(listRange(0, sideLength - 0.5, 0.5), 2).map(
+      ([x, y]) => [x + 0.13, y + 0.29],
+    );
+    return findChoiceLetter(choiceFigures, choice =>
+      samples.every(
+        point =>
+          isRemoved(choice, point) ===
+          hasFillAt(foldedPanel, 'black', foldPoint(point)),
+      ),
+    );
+  },
+
+  'kangaroo-2-0080': ({ choiceFigures }) => {
+    const cubeCount = 6;
+    const floorCubeCount = 4;
+    return findChoiceLetter(choiceFigures, choice => {
+      const levels = listCubePositions(choice).map(([, , level]) => level);
+      return (
+        levels.length === cubeCount &&
+        countOccurrences(levels, 0) === floorCubeCount
+      );
+    });
+  },
+
+  'kangaroo-2-0081': ({ figure }) => {
+    const fills = requireFigure(figure, 'cubes').cubes.map(
+      ([, , , fill]) => fill,
+    );
+    const shadedCount = countOccurrences(fills, 'purple');
+    const whiteCount = listCubePositions(figure).length - shadedCount;
+    return whiteCount - shadedCount;
+  },
+
+  'kangaroo-2-0082': ({ figure, choiceFigures }) => {
+    const cubeCount = 18;
+    const frontRows = getGridRows(getOnlyElement(getPanels(figure)));
+    return findChoiceLetter(
+      choiceFigures,
+      choice =>
+        getGridRows(choice)[0].length === frontRows[0].length &&
+        listGridCells(choice).length * frontRows.length === cubeCount,
+    );
+  },
+
+  'kangaroo-2-0083': ({ figure, choiceFigures }) => {
+    const hole = listGridCells(figure, '.');
+    const axes = [0, 1, 2];
+    return findChoiceLetter(choiceFigures, choice =>
+      axes.some(axis => {
+        const projection = listDistinct(
+          listCubePositions(choice).map(position =>
+            position.filter((_, index) => index !== axis),
+          ),
+        );
+        return listOrientations(projection).some(
+          cells => listPlacements(cells, hole).length > 0,
+        );
+      }),
+    );
+  },
+
+  'kangaroo-2-0084': ({ choiceFigures }) => {
+    const facesPerCube = 6;
+    const paintedFaceCount = 4;
+    const expectedCubeCount = 2;
+    return findChoiceLetter(choiceFigures, choice => {
+      const cubes = listCubePositions(choice);
+      const paintedCounts = cubes.map(cube => {
+        const neighbors = cubes.filter(
+          other =>
+            Math.hypot(...other.map((value, axis) => value - cube[axis])) === 1,
+        );
+        return facesPerCube - neighbors.length;
+      });
+      return (
+        countOccurrences(paintedCounts, paintedFaceCount) === expectedCubeCount
+      );
+    });
+  },
+
+  'kangaroo-2-0085': ({ choiceFigures }) => {
+    const stickCount = 10;
+    return findChoiceLetter(
+      choiceFigures,
+      choice =>
+        calculateCellPerimeter(listGridCells(choice, 'g')) === stickCount,
+    );
+  },
+
+  'kangaroo-2-0086': ({ figure, choiceFigures }) => {
+    // The sides and the objects are both listed clockwise from the snail.
+    const sideLengths = listShapes(figure, 'length').map(({ label }) =>
+      Number(label),
+    );
+    const destination = getOnlyElement(
+      listShapes(figure, 'object').filter(
+        (_, index) =>
+          calculateSum(sideLengths.slice(0, index)) ===
+          calculateSum(sideLengths) / 2,
+      ),
+    );
+    return findObjectLetter(choiceFigures, destination.object);
+  },
+
+  'kangaroo-2-0087': () => {
+    const ribbonLength = 25;
+    const sideCount = 4;
+    return getOnlyElement(
+      listRange(1, ribbonLength).filter(
+        usedLength => ribbonLength - usedLength === usedLength / sideCount,
+      ),
+    );
+  },
+
+  'kangaroo-2-0088': () => {
+    const photoPerimeter = 20;
+    const margin = 1;
+    return getCommonValue(
+      listCompositions(photoPerimeter / 2, 2).map(photoSides => {
+        const cardSides = photoSides.map(side => side + 2 * margin);
+        return 2 * calculateSum(cardSides);
+      }),
+    );
+  },
+};
