@@ -11,8 +11,8 @@ import {
   getGridRows,
   listGridCells,
   listSceneObjects,
-} from './support/figureData';
-import { areEqual, getCommonValue } from './support/values';
+} from '../support/figureData';
+import { areEqual, getCommonValue } from '../support/values';
 import type { Solvers } from '../support/solver';
 
 const CANDIDATES = listRange(1, 30);

@@ -17,8 +17,8 @@ import {
   intersectLines,
 } from '../support/geometry';
 import { isCloseTo } from '../support/numbers';
-import { listGridCells, listShapes } from './support/figureData';
-import { areEqual, getCommonValue } from './support/values';
+import { listGridCells, listShapes } from '../support/figureData';
+import { areEqual, getCommonValue } from '../support/values';
 import type { Solvers } from '../support/solver';
 
 function isOnSegment(point, [start, end]) {

@@ -1,6 +1,6 @@
 import { getOnlyElement, listRange } from '../support/collections';
 import { findChoiceLetter } from '../support/figures';
-import { listGridCells } from './support/figureData';
+import { listGridCells } from '../support/figureData';
 import type { Solvers } from '../support/solver';
 
 export const solvers: Solvers = {

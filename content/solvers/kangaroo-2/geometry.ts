@@ -29,8 +29,8 @@ import {
   getPanels,
   listGridCells,
   listShapes,
-} from './support/figureData';
-import { areEqual, countOccurrences, getCommonValue } from './support/values';
+} from '../support/figureData';
+import { areEqual, countOccurrences, getCommonValue } from '../support/values';
 
 function listEdges(polygon) {
   return polygon.map((vertex, index) => [

@@ -22,14 +22,14 @@ import {
   listSceneObjects,
   listShapes,
   readGridNumbers,
-} from './support/figureData';
+} from '../support/figureData';
 import {
   areEqual,
   countOccurrences,
   findUniqueMaximum,
   getCommonValue,
   listColumns,
-} from './support/values';
+} from '../support/values';
 import type { Solvers } from '../support/solver';
 
 /** Arrow symbols in the clockwise order of `listAdjacentCells`. */

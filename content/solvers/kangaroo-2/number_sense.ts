@@ -22,14 +22,14 @@ import {
   listSceneObjects,
   listSceneTokens,
   readGridNumbers,
-} from './support/figureData';
+} from '../support/figureData';
 import {
   areEqual,
   countOccurrences,
   findUniqueMaximum,
   getCommonValue,
   listColumns,
-} from './support/values';
+} from '../support/values';
 import type { Solvers } from '../support/solver';
 
 const INCHES_PER_FOOT = 12;

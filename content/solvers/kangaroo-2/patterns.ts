@@ -15,13 +15,13 @@ import {
   listSceneNumbers,
   listSceneObjects,
   listSceneTokens,
-} from './support/figureData';
+} from '../support/figureData';
 import {
   areEqual,
   countOccurrences,
   findUniqueMaximum,
   getCommonValue,
-} from './support/values';
+} from '../support/values';
 import type { Solvers } from '../support/solver';
 
 /** Returns the term at `termIndex` of the shortest repeating pattern that starts with `terms`. */

@@ -5,8 +5,8 @@ import {
   listGridCells,
   listSceneFills,
   listSceneNumbers,
-} from './support/figureData';
-import { countOccurrences, findUniqueMaximum } from './support/values';
+} from '../support/figureData';
+import { countOccurrences, findUniqueMaximum } from '../support/values';
 import type { Solvers } from '../support/solver';
 
 export const solvers: Solvers = {

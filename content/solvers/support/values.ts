@@ -1,4 +1,4 @@
-import { getOnlyElement, listDistinct } from '../../support/collections';
+import { getOnlyElement, listDistinct } from './collections';
 
 /** Compares `left` and `right` by JSON representation. */
 export function areEqual(left, right) {

@@ -1,6 +1,6 @@
-import { parseCells } from '../../support/cells';
-import { getOnlyElement } from '../../support/collections';
-import { findChoiceLetter, requireFigure } from '../../support/figures';
+import { parseCells } from './cells';
+import { getOnlyElement } from './collections';
+import { findChoiceLetter, requireFigure } from './figures';
 
 export function getPanels(figure) {
   return requireFigure(figure, 'panels').panels;
