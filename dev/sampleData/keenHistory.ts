@@ -51,8 +51,7 @@ export function buildKeenHistory(
   yearCount: number,
 ): UserRecords {
   const trackIds = TRACKS.filter(
-    ({ id, maxGrade }) =>
-      maxGrade >= CURRENT_GRADE - yearCount && listTrackProblems(id).length > 0,
+    ({ maxGrade }) => maxGrade >= CURRENT_GRADE - yearCount,
   ).map(({ id }) => id);
   const dayCount = yearCount * DAYS_PER_YEAR;
   const practiceRecords = buildPracticeHistory(currentDate, {
