@@ -38,7 +38,7 @@ async function walkSteps(
   page: Page,
   steps: readonly ExampleStep[],
 ): Promise<void> {
-  await tapControl(page, 'See an example');
+  await tapControl(page, 'Example', 'tab');
   await waitForDoubleTapGuard(page);
   for (const step of steps) {
     await selectOption(page, step, true);

@@ -39,7 +39,7 @@ export function CardList<Item>({
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       renderItem={({ item }) => (
-        <View style={isTwoPane && { width: paneWidth }}>
+        <View style={isTwoPane && [styles.cell, { width: paneWidth }]}>
           {renderCard(item)}
         </View>
       )}
@@ -48,5 +48,7 @@ export function CardList<Item>({
 }
 
 const styles = StyleSheet.create({
+  // A row direction stretches the card to the height of its neighbor.
+  cell: { flexDirection: 'row' },
   columns: { gap: spacing.xl },
 });

@@ -112,7 +112,7 @@ export function ListRowCard({
       label={buildLabel(rowProps)}
       aria-expanded={rowProps.isExpanded}
       onPress={() => rowProps.onPress()}
-      style={[styles.row, { padding: gap }]}
+      style={[styles.row, styles.card, { padding: gap }]}
     >
       <RowContent {...rowProps} />
     </PressableCard>
@@ -126,6 +126,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
   },
+  card: { width: '100%' },
   texts: { flex: 1, paddingLeft: spacing.xs },
   stackedTrailing: { alignItems: 'flex-start' },
 });

@@ -13,7 +13,7 @@ interface LessonFooterProps {
   lesson: Lesson;
 }
 
-/** Give each tab its own `key`, so that a double tap does not act on the next tab. */
+/** The footer of the Example and Practice tabs. Give each tab its own `key`, so that a double tap does not act on the next tab. */
 export function LessonFooter({
   conceptId,
   lesson,
@@ -27,12 +27,6 @@ export function LessonFooter({
   );
   return (
     <ScreenFooter>
-      {lesson.tab === 'idea' && (
-        <Button
-          label={t('idea.seeExample')}
-          onPress={() => lesson.selectTab('example')}
-        />
-      )}
       {lesson.tab === 'example' && (
         <>
           {lesson.hasSaveFailed && <SaveErrorNotice />}

@@ -27,10 +27,18 @@ export function LessonScreen({ route }: ScreenProps<'Lesson'>): ReactElement {
   return (
     <Screen
       header={<LessonHeader concept={concept} lesson={lesson} />}
-      footer={<LessonFooter key={tab} conceptId={conceptId} lesson={lesson} />}
+      footer={
+        tab !== 'idea' && (
+          <LessonFooter key={tab} conceptId={conceptId} lesson={lesson} />
+        )
+      }
     >
       {tab === 'idea' && (
-        <IdeaTab content={content} skill={concept.skill}>
+        <IdeaTab
+          content={content}
+          skill={concept.skill}
+          onOpenExample={() => lesson.selectTab('example')}
+        >
           {problemId !== undefined && (
             <SourceProblemCard problemId={problemId} />
           )}

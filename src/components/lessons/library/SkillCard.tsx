@@ -30,6 +30,7 @@ export function SkillCard({ skill, scope }: SkillCardProps): ReactElement {
   const finishedCount = concepts.filter(({ id }) =>
     completedLessonIds.has(id),
   ).length;
+  const nextLesson = concepts.find(({ id }) => !completedLessonIds.has(id));
   const hasLessons = concepts.length > 0;
   const title = t(`common:skills.${skill}`);
   const subtitle = hasLessons
@@ -56,6 +57,15 @@ export function SkillCard({ skill, scope }: SkillCardProps): ReactElement {
         <Typography variant="caption" color={colors.textSecondary}>
           {subtitle}
         </Typography>
+        {isTablet && nextLesson && (
+          <Typography
+            variant="captionBold"
+            color={skillColors[skill].text}
+            style={styles.nextLesson}
+          >
+            {t('library.nextLesson', { title: nextLesson.title })}
+          </Typography>
+        )}
       </View>
       <MeterBar
         ratio={hasLessons ? finishedCount / concepts.length : 0}
@@ -67,5 +77,6 @@ export function SkillCard({ skill, scope }: SkillCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
+  nextLesson: { marginTop: spacing.sm },
   phoneCard: { gap: spacing.sm, padding: spacing.md },
 });
