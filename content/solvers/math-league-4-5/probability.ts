@@ -1,0 +1,126 @@
+import {
+  calculateSum,
+  getOnlyElement,
+  listRange,
+} from '../support/collections';
+import {
+  calculateProbability,
+  listCartesianProduct,
+  listCombinations,
+  listTuples,
+} from '../support/combinatorics';
+import { getPanels, listSceneNumbers } from '../support/figureData';
+import { calculateGcd, isCloseTo } from '../support/numbers';
+import type { Solvers } from '../support/solver';
+import { findUniqueMaximum, getCommonValue } from '../support/values';
+
+export const solvers: Solvers = {
+  'math-league-4-5-0102': ({ figure, choices }) => {
+    const totals = listCombinations(listSceneNumbers(figure), 2).map(
+      calculateSum,
+    );
+    return getOnlyElement(
+      choices.map(Number).filter(total => !totals.includes(total)),
+    );
+  },
+
+  'math-league-4-5-0103': ({ choices }) => {
+    const tickets = listRange(1, 500);
+    return findUniqueMaximum(choices, choice => {
+      const luckyNumbers = choice.split(' and ').map(Number);
+      return calculateProbability(tickets, ticket =>
+        luckyNumbers.every(divisor => ticket % divisor === 0),
+      );
+    });
+  },
+
+  'math-league-4-5-0104': () => {
+    const frogCount = 5;
+    const mouseCount = 7;
+    const changedCount = 3;
+    const animals = [
+      ...Array(frogCount + changedCount).fill('frog'),
+      ...Array(mouseCount - changedCount).fill('mouse'),
+    ];
+    return calculateProbability(animals, animal => animal === 'frog');
+  },
+
+  'math-league-4-5-0105': () => {
+    const avaPosition = 9;
+    const behindProbability = 5 / 7;
+    return getOnlyElement(
+      listRange(avaPosition, 100).filter(childCount => {
+        const otherPositions = listRange(1, childCount).filter(
+          position => position !== avaPosition,
+        );
+        return isCloseTo(
+          calculateProbability(
+            otherPositions,
+            position => position > avaPosition,
+          ),
+          behindProbability,
+        );
+      }),
+    );
+  },
+
+  'math-league-4-5-0106': () => {
+    const cards = listRange(1, 60);
+    const probability = 3 / 4;
+    // The greatest common divisor with 6 classifies a card by both properties.
+    const listKeptCounts = gcd =>
+      listRange(0, cards.filter(card => calculateGcd(card, 6) === gcd).length);
+    const [bothCounts, evenOnlyCounts, multipleOnlyCounts, neitherCounts] = [
+      6, 2, 3, 1,
+    ].map(listKeptCounts);
+    // Equal probabilities require equally many cards with each single property.
+    const singleCounts = evenOnlyCounts.filter(count =>
+      multipleOnlyCounts.includes(count),
+    );
+    return Math.max(
+      ...listCartesianProduct([
+        bothCounts,
+        singleCounts,
+        neitherCounts,
+      ]).flatMap(([both, single, neither]) => {
+        const total = both + 2 * single + neither;
+        return both + single === probability * total ? [total] : [];
+      }),
+    );
+  },
+
+  'math-league-4-5-0107': () => {
+    const dogAfterCatProbability = 3 / 4;
+    const dogAfterDogProbability = 3 / 5;
+    // In each run of dogs, the first follows a cat and the others follow a dog.
+    return getCommonValue(
+      listTuples(listRange(1, 40), 2)
+        .filter(([cats, dogs]) =>
+          listRange(1, Math.min(cats, dogs)).some(
+            runCount =>
+              isCloseTo(runCount / cats, dogAfterCatProbability) &&
+              isCloseTo((dogs - runCount) / dogs, dogAfterDogProbability),
+          ),
+        )
+        .map(([cats, dogs]) => cats / (cats + dogs)),
+    );
+  },
+
+  'math-league-4-5-0108': ({ figure }) => {
+    const spinners = getPanels(figure).map(({ sectors }) =>
+      sectors.map(({ text }) => Number(text)),
+    );
+    return calculateProbability(
+      listCartesianProduct(spinners),
+      ([pirates, coins]) => coins % pirates === 0,
+    );
+  },
+
+  'math-league-4-5-0109': () => {
+    const penguinCount = 4;
+    return calculateProbability(
+      listTuples(['<', '>'], penguinCount),
+      directions => directions.join('').includes('><'),
+    );
+  },
+};
