@@ -1,7 +1,7 @@
 /**
  * Returns "<test id>: <text>" for each piece of text or drawing that is wider than
- * the box that holds it, inside the elements that have a test id. Content in a
- * horizontal scroll view may be wider than that view.
+ * the box that holds it, inside the elements that have a test id. A formula
+ * that has to scroll sideways counts too.
  */
 export async function listOverflows(page) {
   await page.evaluate(() => document.fonts.ready);
@@ -10,9 +10,7 @@ export async function listOverflows(page) {
     const TOLERANCE = 4.5;
     const overflows = [];
     for (const element of document.querySelectorAll('[data-testid] div')) {
-      const isScrollable = getComputedStyle(element).overflowX === 'auto';
       if (
-        !isScrollable &&
         element.clientWidth > 0 &&
         element.scrollWidth > element.clientWidth + TOLERANCE
       ) {

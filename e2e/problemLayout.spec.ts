@@ -21,3 +21,15 @@ for (const track of TRACKS) {
     expect(await listOverflows(page)).toEqual([]);
   });
 }
+
+test('the overflow check reports a screen that is too narrow', async ({
+  page,
+}) => {
+  const [{ id }] = listTrackProblems(TRACKS[0].id);
+  await page.setViewportSize({ width: 90, height: 568 });
+
+  await page.goto(`/?gallery=problems&solutions&ids=${id}`);
+  await page.getByTestId(id).waitFor();
+
+  expect(await listOverflows(page)).not.toEqual([]);
+});
