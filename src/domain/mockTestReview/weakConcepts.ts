@@ -1,6 +1,7 @@
 import type { ConceptSummary, GradeRange } from '../../types/content';
 import type { SubmittedMockAttempt } from '../../types/records';
 import { calculateAccuracy, getTally, type Tallies } from '../accuracy';
+import { hasCommonGrade } from '../lessons';
 import { isUnattempted, sumMaxPoints, type ReviewQuestion } from './questions';
 
 /** Over a long history, every concept has cost a point at some time. */
@@ -86,10 +87,7 @@ export function listRelatedConceptIds(
   concepts: readonly ConceptSummary[],
   grades: GradeRange,
 ): string[] {
-  const candidates = concepts.filter(
-    ({ minGrade, maxGrade }) =>
-      minGrade <= grades.maxGrade && maxGrade >= grades.minGrade,
-  );
+  const candidates = concepts.filter(other => hasCommonGrade(other, grades));
   const neighborIds = [
     ...candidates.filter(other => other.prerequisiteIds.includes(concept.id)),
     ...candidates.filter(other => other.skill === concept.skill),
