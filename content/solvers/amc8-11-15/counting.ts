@@ -9,7 +9,6 @@ import {
   listCartesianProduct,
   listCombinations,
   listCompositions,
-  listPermutations,
   listSubsets,
   listTuples,
 } from '../support/combinatorics';
@@ -23,18 +22,6 @@ import {
 import type { Solvers } from '../support/solver';
 
 export const solvers: Solvers = {
-  'amc8-11-15-0090': () => {
-    const barCount = 6;
-    const maxStep = 2;
-    return listPermutations(listRange(1, barCount)).filter(
-      tune =>
-        tune[0] === 1 &&
-        tune
-          .slice(1)
-          .every((bar, index) => Math.abs(bar - tune[index]) <= maxStep),
-    ).length;
-  },
-
   'amc8-11-15-0091': ({ figure }) => {
     const panes = listShapes(figure, 'rect').map(
       ({ rect: [left, bottom, width, height] }) => ({
@@ -126,18 +113,6 @@ export const solvers: Solvers = {
       listPlacements(['###']),
       listPlacements(['#', '#']),
     ]).filter(([truck, car]) => !car.some(cell => hasCell(truck, cell))).length;
-  },
-
-  'amc8-11-15-0098': () => {
-    const playerCount = 7;
-    const windowSize = 3;
-    const startIndices = listRange(0, playerCount - windowSize);
-    return listPermutations(listRange(1, playerCount)).filter(lineup =>
-      startIndices.every(
-        index =>
-          calculateSum(lineup.slice(index, index + windowSize)) % 3 === 0,
-      ),
-    ).length;
   },
 
   'amc8-11-15-0099': () => {

@@ -165,16 +165,6 @@ export const solvers: Solvers = {
         calculateSum(listDigits(value)) === calculateSum(listDigits(2 * value)),
     ).length,
 
-  'amc8-16-25-0128': () =>
-    listTuples(listRange(1, 9), 4).filter(digits =>
-      digits.every(
-        (_, index) =>
-          joinDigits([...digits.slice(0, index), ...digits.slice(index + 1)]) %
-            3 !==
-          0,
-      ),
-    ).length,
-
   'amc8-16-25-0129': () => {
     const camperCount = 41;
     const archeryOrBaking = 19;

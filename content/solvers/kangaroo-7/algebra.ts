@@ -348,16 +348,6 @@ export const solvers: Solvers = {
     return Math.abs(anchorX);
   },
 
-  'kangaroo-7-0050': () => {
-    const buildLine = (intercept, slope) => [
-      [0, intercept],
-      [1, intercept + slope],
-    ];
-    const lineP = buildLine(17, -2 / 4);
-    const lineQ = buildLine(3, 2 / 3);
-    return intersectLines(lineP, lineQ)[1];
-  },
-
   'kangaroo-7-0051': () => {
     const squareSide = 58;
     const rowLength = 61;

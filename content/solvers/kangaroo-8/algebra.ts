@@ -45,18 +45,6 @@ function listModes(values) {
 }
 
 export const solvers: Solvers = {
-  'kangaroo-8-0032': () => {
-    const tulip = 3;
-    const sunflower = 22;
-    const end = 9;
-    const flyHalfway = (position, target) => (position + target) / 2;
-    return findRoot(
-      start => [tulip, sunflower, tulip].reduce(flyHalfway, start) - end,
-      -100,
-      100,
-    );
-  },
-
   'kangaroo-8-0033': () => {
     const whistleCount = 5;
     const cleoRank = 8;
@@ -111,25 +99,6 @@ export const solvers: Solvers = {
         height =>
           calculateMean([...towers, height]) === calculateMean(towers) + 1,
       ),
-    );
-  },
-
-  'kangaroo-8-0037': () => {
-    const topCircle = 16;
-    const topSquare = 5;
-    const leftSquare = 17;
-    const [leftCircle, rightCircle] = getOnlyElement(
-      listTuples(listRange(0, 60), 2).filter(
-        ([left, right]) =>
-          calculateMean([topSquare, left, right]) === topCircle &&
-          calculateMean([leftSquare, topCircle, right]) === left,
-      ),
-    );
-    return findRoot(
-      rightSquare =>
-        calculateMean([rightSquare, topCircle, leftCircle]) - rightCircle,
-      -200,
-      200,
     );
   },
 

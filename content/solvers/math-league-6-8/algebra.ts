@@ -57,16 +57,6 @@ export const solvers: Solvers = {
     );
   },
 
-  'math-league-6-8-0159': () => {
-    const camEaten = 5;
-    const wrenEaten = 17;
-    return findRoot(
-      length => length - camEaten - 4 * (length - wrenEaten),
-      wrenEaten,
-      1000,
-    );
-  },
-
   'math-league-6-8-0160': () => {
     const ageGap = 4;
     const ageTotal = 40;
@@ -88,20 +78,6 @@ export const solvers: Solvers = {
       ),
     );
     return cleoAge;
-  },
-
-  'math-league-6-8-0162': () => {
-    const noteCount = 30;
-    const totalSeconds = 27;
-    const tootSeconds = 0.5;
-    const blastSeconds = 2;
-    return getOnlyElement(
-      listRange(0, noteCount).filter(
-        blastCount =>
-          blastCount * blastSeconds + (noteCount - blastCount) * tootSeconds ===
-          totalSeconds,
-      ),
-    );
   },
 
   'math-league-6-8-0163': () =>

@@ -89,13 +89,6 @@ export const solvers: Solvers = {
       ).length;
   },
 
-  'math-league-6-8-0096': () => {
-    const ghostRooms = listRange(100, 999).filter(
-      room => calculateSum(listDigits(room)) % 2 === 0,
-    );
-    return ghostRooms.filter(room => ghostRooms.includes(room + 1)).length;
-  },
-
   'math-league-6-8-0097': () => {
     const floppyCountsBySide = [13, 11];
     const bothCount = 6;
@@ -147,16 +140,6 @@ export const solvers: Solvers = {
     const packedCount = 7;
     return listCombinations(listRange(1, animalCount), packedCount).filter(
       group => group.filter(animal => animal <= bearCount).length >= 2,
-    ).length;
-  },
-
-  'math-league-6-8-0102': () => {
-    const quarterCount = 11;
-    const bankCount = 3;
-    const minCents = 40;
-    const quarterCents = 25;
-    return listCompositions(quarterCount, bankCount, 0).filter(counts =>
-      counts.every(count => count * quarterCents >= minCents),
     ).length;
   },
 };

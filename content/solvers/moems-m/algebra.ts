@@ -59,21 +59,6 @@ export const solvers: Solvers = {
     );
   },
 
-  'moems-m-0115': () => {
-    const insideLength = 400;
-    const outsideLength = 440;
-    const lapCount = 12;
-    const distance = 5000;
-    return getOnlyElement(
-      listRange(0, lapCount).filter(
-        insideCount =>
-          insideCount * insideLength +
-            (lapCount - insideCount) * outsideLength ===
-          distance,
-      ),
-    );
-  },
-
   'moems-m-0116': () => {
     const tileCount = 25;
     const perimeter = 59;

@@ -125,25 +125,6 @@ export const solvers: Solvers = {
     return new Set(numbers).size;
   },
 
-  'moems-m-0080': () => {
-    const eggCount = 200;
-    const crackedCount = 39;
-    const rejectedCount = 46;
-    const errorCount = 19;
-    const uncrackedCount = eggCount - crackedCount;
-    return getOnlyElement(
-      listRange(0, uncrackedCount).filter(acceptedUncracked => {
-        const rejectedUncracked = uncrackedCount - acceptedUncracked;
-        const acceptedCracked =
-          crackedCount - (rejectedCount - rejectedUncracked);
-        return (
-          acceptedCracked >= 0 &&
-          rejectedUncracked + acceptedCracked === errorCount
-        );
-      }),
-    );
-  },
-
   'moems-m-0081': () => {
     const ballCount = 10;
     const fiveStrawBallCount = 4;
