@@ -190,7 +190,7 @@
     - Find a number of sets for which every kind of candle uses whole blocks, then scale to 7 blocks. Try 60 sets.
     - They need 180 tea lights, 120 tapers and 60 pillar candles.
     - Those take $180 \div 60 = 3$ blocks, $120 \div 24 = 5$ blocks and $60 \div 10 = 6$ blocks, or 14 blocks in all.
-    - Rosheen has half that much wax, so she can make $60 \div 2 = 30$ sets.
+    - Seven blocks are half that much wax, so they make $60 \div 2 = 30$ sets.
   conceptApplication: The number of sets is proportional to the wax, so one convenient large order can be scaled down to 7 blocks.
   incorrectAnswerFeedback:
     A: One block makes 4 sets with some wax to spare. The blocks are melted together, so that spare wax is used too.
@@ -407,7 +407,7 @@
   stem: >-
     A library has two 3D printers. One prints a whistle in 12 minutes and the other in
     20 minutes. Each prints one whistle at a time, and a whistle must be finished by the
-    printer that started it. What is the fewest minutes needed to print 30 whistles?
+    printer that started it. What is the least number of minutes needed to print 30 whistles?
   choices: ['220', '225', '228', '240', '300']
   answer: C
   hint: Use the combined rate for a first estimate. Then count how many whistles are really finished at that time.
@@ -428,8 +428,9 @@
   stem: >-
     Rhea's tablet charges from empty to full in 60 minutes when off, or 100 minutes
     while playing video. Today, with a mix of the two, it takes 80 minutes. She then
-    unplugs it and plays video until it is empty. All rates are steady. How many
-    minutes of video does it play in all?
+    unplugs it and plays video until it is empty. The charger always supplies power at one
+    steady rate, and video always uses it at another. How many
+    minutes of video does the tablet play in all?
   choices: ['50', '150', '190', '200', '230']
   answer: D
   hint: The battery starts empty and ends empty. Where does all the charge from those 80 minutes go?

@@ -259,7 +259,7 @@
     - Let the bowl start with $v$ bottles' worth. One bottle lifts a volume of $v + 1$ by 12 points, and two lift $v + 2$ by 20 points. So $2 \times 12(v + 1) = 20(v + 2)$, and $v = 4$.
     - One bottle lifted 5 bottles' worth by 12 points, so the blend is $5 \times 12 = 60$ points above 10%. It is 70% juice.
     - The original punch is 45 points below 55%, a shortage of $4 \times 45 = 180$. Each bottle is 15 points above 55%.
-    - She needs $180 \div 15 = 12$ bottles in all.
+    - It takes $180 \div 15 = 12$ bottles in all.
   conceptApplication: A concentration is juice divided by a growing total, so the way the gains slow down reveals both the starting volume and the blend's strength.
   incorrectAnswerFeedback:
     A: That supposes every further bottle adds 8 points. Each one adds less than the one before.
@@ -271,7 +271,7 @@
   concept: speed-distance-time
   relatedConcepts: [charts-and-graphs]
   stem: >-
-    Zuri walks through an airport with Ben following her. Both walk at the same steady pace, and both keep walking when they ride a moving walkway that runs at a constant speed. The graph shows the distance between them. How many meters long is the walkway?
+    Zuri walks through an airport with Ben following her. Both walk at the same steady pace, and both keep walking when they ride a moving walkway that runs at a constant speed. Ben steps on before Zuri steps off. The graph shows the distance between them. How many meters long is the walkway?
   figure:
     type: lineChart
     points: [[0, 15], [10, 15], [20, 25], [60, 25], [70, 15], [80, 15]]

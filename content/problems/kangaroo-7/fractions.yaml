@@ -45,7 +45,7 @@
   relatedConcepts: [parity, venn-diagrams]
   stem: >-
     All the coins on a table show heads. Aki turns over $\frac{1}{2}$ of all the coins, then
-    Kim turns over $\frac{2}{3}$ of all the coins, and then Yan turns over $\frac{3}{4}$. Now
+    Kim turns over $\frac{2}{3}$ of all the coins, and then Yan turns over $\frac{3}{4}$ of them all. Now
     every coin shows tails. Exactly 15 coins were turned by Kim alone. How many coins are there?
   choices: ['48', '72', '96', '180', '360']
   answer: B

@@ -225,38 +225,6 @@ export const solvers: Solvers = {
     );
   },
 
-  'amc8-16-25-0234': ({ figure }) => {
-    const { points } = requireFigure(figure, 'lineChart');
-    const [zuriEntryTime, initialGap] = points[1];
-    const [endTime] = points[points.length - 1];
-    const walkwaySpeed = calculateSlope(points[1], points[2]);
-    const samples = points.slice(1).flatMap((end, index) => {
-      const [startTime, startGap] = points[index];
-      const slope = calculateSlope(points[index], end);
-      return listRange(startTime, end[0]).map(time => [
-        time,
-        startGap + slope * (time - startTime),
-      ]);
-    });
-    const lengths = listTuples(listRange(1, endTime), 2)
-      .filter(([benDelay, rideDuration]) => {
-        const calculateGain = time =>
-          walkwaySpeed *
-          Math.min(Math.max(time - zuriEntryTime, 0), rideDuration);
-        return samples.every(([time, gap]) =>
-          isCloseTo(
-            initialGap + calculateGain(time) - calculateGain(time - benDelay),
-            gap,
-          ),
-        );
-      })
-      .map(
-        ([benDelay, rideDuration]) =>
-          (initialGap / benDelay + walkwaySpeed) * rideDuration,
-      );
-    return getOnlyElement(lengths);
-  },
-
   'amc8-16-25-0235': () => {
     const lengthBP = 10;
     const lengthCQ = 50;

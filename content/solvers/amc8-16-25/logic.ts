@@ -287,21 +287,4 @@ export const solvers: Solvers = {
       );
     return listRange(1, 60).filter(value => !isWinningPosition(value)).length;
   },
-
-  'amc8-16-25-0167': () => {
-    const cricketCount = 11;
-    const positions = Array(cricketCount).fill(0);
-    const findSharedPoint = () =>
-      positions.find(
-        (position, index) => positions.indexOf(position) !== index,
-      );
-    let elapsedSeconds = 0;
-    while (findSharedPoint() !== undefined) {
-      const point = findSharedPoint();
-      positions[positions.indexOf(point)] -= 1;
-      positions[positions.indexOf(point)] += 1;
-      elapsedSeconds += 1;
-    }
-    return elapsedSeconds;
-  },
 };

@@ -9,16 +9,12 @@ import {
   listCompositions,
   listTuples,
 } from '../support/combinatorics';
-import {
-  listGridCells,
-  listSceneObjects,
-  listShapes,
-} from '../support/figureData';
+import { listGridCells, listShapes } from '../support/figureData';
 import { calculatePolygonArea, intersectLines } from '../support/geometry';
 import { calculateGcd, isCloseTo } from '../support/numbers';
 import { findRoot } from '../support/search';
 import { formatTime, parseTime } from '../support/time';
-import { countOccurrences, getCommonValue } from '../support/values';
+import { getCommonValue } from '../support/values';
 import type { Solvers } from '../support/solver';
 
 /** Returns the linear function whose graph passes through the two given points. */
@@ -149,17 +145,6 @@ export const solvers: Solvers = {
       km => leftOverhang + (trailKm - km) * shortCmPerKm - km * longCmPerKm,
       0,
       trailKm,
-    );
-  },
-
-  'kangaroo-8-0026': ({ figure }) => {
-    const pearShare = 0.4;
-    const fruits = listSceneObjects(figure);
-    const pearCount = countOccurrences(fruits, 'pear');
-    return getOnlyElement(
-      listRange(1, countOccurrences(fruits, 'strawberry')).filter(eatenCount =>
-        isCloseTo(pearCount / (fruits.length - eatenCount), pearShare),
-      ),
     );
   },
 

@@ -1,6 +1,5 @@
 import { hasCell, listAdjacentCells } from '../support/cells';
 import {
-  calculateMean,
   calculateMedian,
   calculateSum,
   getOnlyElement,
@@ -127,27 +126,6 @@ export const solvers: Solvers = {
         )
         .map(path => path.findIndex(cell => areEqual(cell, [1, 1])) + 1),
     );
-  },
-
-  'kangaroo-8-0113': ({ figure }) => {
-    const iterationCount = 200;
-    const { nodes, edges } = requireFigure(figure, 'graph');
-    const names = Object.keys(nodes);
-    const whiteNames = names.filter(name => nodes[name].fill === 'white');
-    const values = Object.fromEntries(
-      names.map(name => [name, Number(nodes[name].text) || 0]),
-    );
-    const listNeighborValues = name =>
-      edges
-        .filter(({ from, to }) => from === name || to === name)
-        .map(({ from, to }) => values[from === name ? to : from]);
-    // Repeated averaging converges to the only solution.
-    for (let iteration = 0; iteration < iterationCount; iteration += 1) {
-      for (const name of whiteNames) {
-        values[name] = calculateMean(listNeighborValues(name));
-      }
-    }
-    return values[names.find(name => nodes[name].text === '?')];
   },
 
   'kangaroo-8-0114': () => {

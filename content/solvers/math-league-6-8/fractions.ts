@@ -330,17 +330,6 @@ export const solvers: Solvers = {
     return metersPerSecond * SECONDS_PER_MINUTE;
   },
 
-  'math-league-6-8-0152': () => {
-    const headStart = 30;
-    const laterLead = 18;
-    const speedRatio = laterLead / headStart;
-    return findRoot(
-      distance => headStart + speedRatio * distance - distance,
-      0,
-      1000,
-    );
-  },
-
   'math-league-6-8-0153': () => {
     const halfDistanceMinutes = 25;
     const halfTimeMinutes = 16;

@@ -9,7 +9,6 @@ import {
   listCartesianProduct,
   listCombinations,
   listPermutations,
-  listSubsets,
   listTuples,
 } from '../support/combinatorics';
 import { getGridRows } from '../support/figureData';
@@ -185,31 +184,6 @@ export const solvers: Solvers = {
         sumDigits(2 * value) === 44 &&
         sumDigits(5 * value) === 20,
     );
-  },
-
-  'moems-m-0136': () => {
-    const dayCount = 30;
-    return listRange(1, dayCount).filter(date => {
-      const nextDate = (date % dayCount) + 1;
-      const isTruthful = date % 2 === 0;
-      return [date > 20, nextDate % 3 === 0].every(
-        statement => statement === isTruthful,
-      );
-    }).length;
-  },
-
-  'moems-m-0137': () => {
-    const dayCount = 30;
-    const gap = 7;
-    // Dates on different weekdays are never `gap` days apart, so each weekday is maximized separately.
-    const maxCounts = listRange(1, gap).map(firstDate =>
-      Math.max(
-        ...listSubsets(listRange(firstDate, dayCount, gap))
-          .filter(dates => dates.every(date => !dates.includes(date + gap)))
-          .map(dates => dates.length),
-      ),
-    );
-    return calculateSum(maxCounts) + 1;
   },
 
   'moems-m-0138': () => {
