@@ -248,7 +248,7 @@
     A: That is just the squares. Count the triangles too.
     B: 4 triangles and 3 squares do match in corners. But that is only 1 more triangle.
     C: That is just the triangles. Count the squares too.
-    D: You found the pairs. Add the 2 extra triangles.
+    D: That is just the shapes in pairs. Some triangles are left over.
 
 - id: kangaroo-1-0067
   difficulty: 1
@@ -424,7 +424,7 @@
   conceptApplication: The sides you can see tell where the hidden part of each paper must be.
   incorrectAnswerFeedback:
     A: The pin goes all the way down. It pokes the papers under the top one too.
-    B: You missed one. Find the hidden corner of the cat paper.
+    B: Check the cat paper too. Find its hidden corner.
     E: Four papers go under the top one. But not all of them get as far as the dot.
 
 - id: kangaroo-1-0071
@@ -500,7 +500,7 @@
   stem: The two sides of Ava's robot should match like in a mirror. She made one mistake. Where is it?
   figure:
     type: geometry
-    altText: A robot with a dashed line down its middle. Its ears point away from the line. Its eyes look toward the line. Both arms bend up. Each pocket has its tall side near the line. Both feet point right.
+    altText: A robot with a dashed line down its middle. On the left side, the ear points left, the eye looks right, the arm bends up, the pocket points left and the foot points right. On the right side, the ear points right, the eye looks left, the arm bends up, the pocket points right and the foot points right.
     shapes:
       - {polygon: [[-2, 7.3], [-3.1, 8], [-2, 8.7]], fill: red}
       - {polygon: [[2, 7.3], [3.1, 8], [2, 8.7]], fill: red}
@@ -530,7 +530,7 @@
     - Check one pair at a time. If a part points at the line, its twin must point at the line too.
     - The ears, arms and pockets all point away from the line. Both eyes look at the line.
     - One foot points at the line, but the other points away. The mistake is in the feet.
-  conceptApplication: A mirror swaps left and right. Two parts that both point right are not mirror twins.
+  conceptApplication: A mirror swaps left and right. If one part points right, its twin must point left.
   incorrectAnswerFeedback:
     B: Both eyes look at the line. That is just what a mirror would show.
     D: One pocket is a flip of the other. So the pockets do match.
@@ -723,11 +723,11 @@
   stem: Jade's string of beads looked the same from both ends. Then it broke into these four bits. Some bits got turned around. Which bead was in the very middle?
   figure:
     type: scene
-    altText: Four bits of string. One has heart, circle, star, square. One has triangle, circle. One has star, circle, triangle, square. One has star, circle, heart.
+    altText: Four bits of string. One has circle, triangle. One has square, star, circle, heart. One has square, triangle, circle, star. One has heart, circle, star.
     rows:
-      - [{group: [red heart, blue circle, yellow star, purple square], in: string}, {group: [green triangle, blue circle], in: string}]
-      - [{group: [yellow star, blue circle, green triangle, purple square], in: string}]
-      - [{group: [yellow star, blue circle, red heart], in: string}]
+      - [{group: [blue circle, green triangle], in: string}, {group: [purple square, yellow star, blue circle, red heart], in: string}]
+      - [{group: [purple square, green triangle, blue circle, yellow star], in: string}]
+      - [{group: [red heart, blue circle, yellow star], in: string}]
   choices: [A circle, A star, A heart, A square, A triangle]
   choiceFigures:
     - {type: scene, size: 64, rows: [[blue circle]]}
@@ -1068,7 +1068,7 @@
   incorrectAnswerFeedback:
     B: That is just the bottom floor. The top blocks need glue too.
     C: Six drops would do for 7 blocks in one line. These blocks touch in more spots.
-    D: You missed one spot. Check all around the block you can't see.
+    D: Some glue is easy to miss. Check all around the block you can't see.
 
 - id: kangaroo-1-0088
   difficulty: 4

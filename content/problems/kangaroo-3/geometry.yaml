@@ -597,7 +597,7 @@
     - A fold works like a mirror, so it lies halfway between a hole and the next one in its row. Use the holes to find the folds.
     - When just one plain square is between two holes, halfway is the middle of that square. There is no printed line there. That rules out two sheets.
     - A fold lays a whole row on another row, so all rows with holes must look alike. That rules out the diagonal and the three corners.
-    - Fold the first column onto the second, then both onto the third. Fold the top half down and punch the thick corner. This makes sheet E.
+    - Fold the first column onto the second, then both onto the third. Fold the top half down and punch the bottom left square. This makes sheet E.
   solutionFigure:
     type: grid
     altText: A sheet with fold lines after column 1, after column 2 and after row 2.

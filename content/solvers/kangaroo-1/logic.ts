@@ -272,20 +272,4 @@ export const solvers: Solvers = {
     });
     return getCommonValue(bottomRows.map(([, middle]) => middle));
   },
-
-  'kangaroo-1-0120': () => {
-    const values = [2, 3, 4, 5, 6];
-    const boxIndexesByRing = [
-      [0, 1],
-      [1, 2, 3],
-      [3, 4],
-    ];
-    const arrangements = listPermutations(values).filter(boxes => {
-      const ringSums = boxIndexesByRing.map(indexes =>
-        calculateSum(indexes.map(index => boxes[index])),
-      );
-      return listDistinct(ringSums).length === 1;
-    });
-    return getCommonValue(arrangements.map(([, , middle]) => middle));
-  },
 };

@@ -332,16 +332,6 @@ export const solvers: Solvers = {
     return Number(afterRows[crossRow][crossColumn]);
   },
 
-  'kangaroo-2-0075': ({ figure }) => {
-    const blackSpotCount = 3;
-    const spots = listShapes(figure, 'circle').map(({ circle }) => circle);
-    return listCombinations(spots, blackSpotCount).filter(blackSpots =>
-      blackSpots.every(([x, y]) =>
-        blackSpots.some(spot => areEqual(spot, [-x, y])),
-      ),
-    ).length;
-  },
-
   'kangaroo-2-0076': declareInspection(
     'A',
     'The right half of the mask has one whole eye away from the fold, and half of the nose and half of the mouth on the fold. Only A has exactly these holes.',
@@ -414,15 +404,6 @@ export const solvers: Solvers = {
         countOccurrences(levels, 0) === floorCubeCount
       );
     });
-  },
-
-  'kangaroo-2-0081': ({ figure }) => {
-    const fills = requireFigure(figure, 'cubes').cubes.map(
-      ([, , , fill]) => fill,
-    );
-    const shadedCount = countOccurrences(fills, 'purple');
-    const whiteCount = listCubePositions(figure).length - shadedCount;
-    return whiteCount - shadedCount;
   },
 
   'kangaroo-2-0082': ({ figure, choiceFigures }) => {
@@ -503,17 +484,6 @@ export const solvers: Solvers = {
       listRange(1, ribbonLength).filter(
         usedLength => ribbonLength - usedLength === usedLength / sideCount,
       ),
-    );
-  },
-
-  'kangaroo-2-0088': () => {
-    const photoPerimeter = 20;
-    const margin = 1;
-    return getCommonValue(
-      listCompositions(photoPerimeter / 2, 2).map(photoSides => {
-        const cardSides = photoSides.map(side => side + 2 * margin);
-        return 2 * calculateSum(cardSides);
-      }),
     );
   },
 };

@@ -2,7 +2,6 @@ import { hasCell, listAdjacentCells } from '../support/cells';
 import {
   calculateSum,
   getOnlyElement,
-  listDistinct,
   listRange,
 } from '../support/collections';
 import {
@@ -21,7 +20,6 @@ import {
   listGridCells,
   listSceneObjects,
   listShapes,
-  readGridNumbers,
 } from '../support/figureData';
 import {
   areEqual,
@@ -277,20 +275,6 @@ export const solvers: Solvers = {
         const filledRow = row.replace('?', getGridRows(choice)[index]);
         return calculateSum([...filledRow].map(Number)) === rowTotal;
       }),
-    );
-  },
-
-  'kangaroo-2-0118': ({ figure }) => {
-    const cells = listTuples([0, 1, 2], 2);
-    return getOnlyElement(
-      listRange(0, 30).filter(replacement =>
-        cells.some(([row, column]) => {
-          const rows = readGridNumbers(figure);
-          rows[row][column] = replacement;
-          const totals = [...rows, ...listColumns(rows)].map(calculateSum);
-          return listDistinct(totals).length === 1;
-        }),
-      ),
     );
   },
 

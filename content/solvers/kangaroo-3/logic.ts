@@ -1,8 +1,4 @@
-import {
-  listPolygons,
-  listPolylines,
-  listRectangles,
-} from '../kangaroo-1/support/drawings';
+import { listPolylines, listRectangles } from '../kangaroo-1/support/drawings';
 import {
   buildAssignment,
   sumAssignedValues,
@@ -37,7 +33,6 @@ import {
   listCartesianProduct,
   listCombinations,
   listPermutations,
-  listTuples,
 } from '../support/combinatorics';
 import {
   findObjectLetter,
@@ -54,7 +49,6 @@ import { listReachableStates } from '../support/search';
 import type { Solvers } from '../support/solver';
 import {
   areEqual,
-  countOccurrences,
   findUniqueMaximum,
   getCommonValue,
   listColumns,
@@ -141,19 +135,6 @@ export const solvers: Solvers = {
     return listDistinct(endCells).length;
   },
 
-  'kangaroo-3-0108': ({ choiceFigures }) =>
-    findChoiceLetter(choiceFigures, choice => {
-      const circleFills = listShapes(choice, 'circle').map(({ fill }) => fill);
-      const hasRoundTop = circleFills.includes('yellow');
-      const xValues = getOnlyElement(listPolygons(choice)).map(([x]) => x);
-      const toothCount = countOccurrences(xValues, Math.max(...xValues)) / 2;
-      return (
-        !hasRoundTop &&
-        toothCount > countOccurrences(circleFills, 'white') &&
-        toothCount % 2 === 0
-      );
-    }),
-
   'kangaroo-3-0109': ({ choiceFigures }) => {
     const pictures = choiceFigures.map(choice => ({
       shape: getCommonValue(listSceneNames(choice)),
@@ -170,20 +151,6 @@ export const solvers: Solvers = {
       assignments.map(assignment => assignment.at(-1)),
     );
     return findChoiceLetter(pictures, picture => picture === leviPicture);
-  },
-
-  'kangaroo-3-0110': ({ figure }) => {
-    const cardCount = 5;
-    const scores = { Kai: 2, Lea: 2, Oz: 1 };
-    const guessRows = readTableRows(figure).slice(1);
-    const layouts = listTuples(['sun', 'droplet'], cardCount).filter(cards =>
-      guessRows.every(
-        ([name, ...guesses]) =>
-          guesses.filter((guess, index) => guess === cards[index]).length ===
-          scores[name],
-      ),
-    );
-    return getCommonValue(layouts.map(cards => countOccurrences(cards, 'sun')));
   },
 
   'kangaroo-3-0111': () => {
@@ -244,22 +211,6 @@ export const solvers: Solvers = {
     return getCommonValue(
       assignments.map(assignment => assignment[findNodeId(figure, 'owl')]),
     );
-  },
-
-  'kangaroo-3-0115': () => {
-    const givenValues = [2, 4];
-    const otherValues = listRange(1, 9).filter(
-      value => !givenValues.includes(value),
-    );
-    const haveEqualSums = lines =>
-      listDistinct(lines.map(calculateSum)).length === 1;
-    const grids = listPermutations(otherValues, 4)
-      .map(([topRight, ...bottomRow]) => [
-        [...givenValues, topRight],
-        bottomRow,
-      ])
-      .filter(rows => haveEqualSums(rows) && haveEqualSums(listColumns(rows)));
-    return getCommonValue(grids.map(([, [bottomLeft]]) => bottomLeft));
   },
 
   'kangaroo-3-0116': () => {

@@ -1,6 +1,5 @@
 import { hasCell, listAdjacentCells, parseCells } from '../support/cells';
 import {
-  calculateMean,
   calculateSum,
   getOnlyElement,
   listRange,
@@ -350,22 +349,6 @@ export const solvers: Solvers = {
       ].map(readJigsawSides);
       const hasDentForEveryKnob = calculateSum(pieces.flat()) === 0;
       return hasDentForEveryKnob && canAssembleJigsaw(pieces, size);
-    });
-  },
-
-  'kangaroo-4-0067': ({ figure, choiceFigures }) => {
-    const getPoleX = picture => {
-      const pole = getOnlyElement(
-        picture.shapes.filter(shape => shape.fill === 'brown'),
-      );
-      return calculateMean(listShapePoints(pole).map(([x]) => x));
-    };
-    return findChoiceLetter(choiceFigures, choice => {
-      const mirrorX = (getPoleX(figure) + getPoleX(choice)) / 2;
-      return areEqual(
-        listShapeKeys(choice),
-        listShapeKeys(figure, ([x, y]) => [2 * mirrorX - x, y]),
-      );
     });
   },
 
