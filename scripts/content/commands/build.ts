@@ -4,6 +4,7 @@ import { compileArt } from '../compile/compileArt';
 import { compileCatalog } from '../compile/compileCatalog';
 import { serializeCatalog } from '../compile/serializeCatalog';
 import { writeOutputFiles } from '../compile/writeOutputFiles';
+import { findBankErrors } from '../lint/bankRules';
 import { findContentErrors } from '../lint/findContentErrors';
 import { reportErrors } from '../lint/report';
 import { PROJECT_DIRECTORY } from '../load/contentPaths';
@@ -13,7 +14,11 @@ const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'src/catalog/generated');
 
 function buildContent(): void {
   const { content, errors: schemaErrors } = loadContent();
-  const errors = [...schemaErrors, ...findContentErrors(content)];
+  const errors = [
+    ...schemaErrors,
+    ...findContentErrors(content),
+    ...findBankErrors(content),
+  ];
   if (errors.length > 0) {
     reportErrors(errors);
     return;
