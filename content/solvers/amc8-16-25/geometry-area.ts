@@ -7,7 +7,6 @@ import {
 import {
   listCartesianProduct,
   listCombinations,
-  listPermutations,
 } from '../support/combinatorics';
 import { requireFigure } from '../support/figures';
 import {
@@ -90,18 +89,6 @@ export const solvers: Solvers = {
     const doubledArea = bases.bottom * apexY;
     const apexX = doubledArea / bases.left;
     return doubledArea / (side - apexX);
-  },
-
-  'amc8-16-25-0064': () => {
-    const perimeter = 64;
-    const areas = listPermutations([2, 3, 4, 7]).flatMap(
-      ([top, bottom, left, right]) => {
-        const area = perimeter / 2 / (1 / (top + bottom) + 1 / (left + right));
-        const slantedSide = area / (left + right);
-        return slantedSide >= top + bottom ? [area] : [];
-      },
-    );
-    return Math.max(...areas);
   },
 
   'amc8-16-25-0065': () => {
@@ -358,20 +345,6 @@ export const solvers: Solvers = {
     );
   },
 
-  'amc8-16-25-0080': () => {
-    const wheelDiameter = 4;
-    const axleLength = 18;
-    const [leftDistance, rightDistance] = [9, 12].map(
-      rotationCount => rotationCount * Math.PI * wheelDiameter,
-    );
-    const innerRadius = findRoot(
-      radius => leftDistance / radius - rightDistance / (radius + axleLength),
-      1,
-      1000,
-    );
-    return leftDistance / calculateArcLength(innerRadius, 1);
-  },
-
   'amc8-16-25-0081': () => {
     const threadLength = 24;
     const releaseAngle = 60;
@@ -514,16 +487,6 @@ export const solvers: Solvers = {
     return length;
   },
 
-  'amc8-16-25-0089': () => {
-    const shadowHeights = [24, 30];
-    // The shadow's height is inversely proportional to the distance from the lamp.
-    const [firstDistance, secondDistance] = shadowHeights.map(
-      height => 1 / height,
-    );
-    const moveLength = firstDistance - secondDistance;
-    return 1 / (secondDistance - moveLength);
-  },
-
   'amc8-16-25-0090': () => {
     const firstOverlap = 50;
     const secondOverlap = 18;
@@ -553,17 +516,6 @@ export const solvers: Solvers = {
     };
     return measureAreas(findRoot(x => measureAreas(x).cfp - areaCFP, 0, 1))
       .apfd;
-  },
-
-  'amc8-16-25-0092': () => {
-    const rightEndHeight = 36;
-    const leftEndHeight = 45;
-    const hingeFraction = findRoot(
-      fraction => fraction * rightEndHeight - (1 - fraction) * leftEndHeight,
-      0,
-      1,
-    );
-    return hingeFraction * rightEndHeight;
   },
 
   'amc8-16-25-0093': () => {

@@ -364,22 +364,6 @@ export const solvers: Solvers = {
     ).length;
   },
 
-  'amc8-16-25-0119': () => {
-    const side = 20;
-    const jumpCount = 25;
-    const reverseJump = coordinate =>
-      getOnlyElement(
-        [0, side]
-          .map(corner => 2 * coordinate - corner)
-          .filter(value => value > 0 && value < side),
-      );
-    let position = [7, 11];
-    for (let jump = 0; jump < jumpCount; jump += 1) {
-      position = position.map(reverseJump);
-    }
-    return `$(${position.join(', ')})$`;
-  },
-
   'amc8-16-25-0120': () => {
     const sidePairs = listCartesianProduct([
       listRectangleSides(ORIGIN, [12, 8]),

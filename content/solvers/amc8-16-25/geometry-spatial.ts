@@ -134,17 +134,6 @@ export const solvers: Solvers = {
     ).length;
   },
 
-  'amc8-16-25-0185': () => {
-    const areas = { topLeft: 108, topRight: 40, bottomRight: 98 };
-    const cutOffsets = [5, 3];
-    // The cuts and their mirror images divide the oval into a symmetric 3-by-3 pattern.
-    const cornerArea = areas.topRight;
-    const bottomMiddleArea = areas.topLeft - cornerArea;
-    const leftMiddleArea = areas.bottomRight - cornerArea;
-    const centerArea = calculateProduct(cutOffsets.map(offset => 2 * offset));
-    return cornerArea + bottomMiddleArea + leftMiddleArea + centerArea;
-  },
-
   'amc8-16-25-0186': () => {
     const layerCount = calculateProduct([2, 3, 2]);
     const radii = [9, 4];
@@ -326,20 +315,6 @@ export const solvers: Solvers = {
     return measureWheel(
       findRoot(radius => measureWheel(radius).area - surfaceArea, 0.1, 100),
     ).volume;
-  },
-
-  'amc8-16-25-0196': () => {
-    const edges = [5, 4, 3];
-    const totalArea = 296;
-    const pieceCounts = listTuples(listRange(1, 12), 3)
-      .filter(counts => {
-        const areas = counts.map(
-          (count, axis) => (2 * count * calculateProduct(edges)) / edges[axis],
-        );
-        return calculateSum(areas) === totalArea;
-      })
-      .map(calculateProduct);
-    return getOnlyElement(pieceCounts);
   },
 
   'amc8-16-25-0197': () => {

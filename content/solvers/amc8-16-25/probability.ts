@@ -265,19 +265,6 @@ export const solvers: Solvers = {
     );
   },
 
-  'amc8-16-25-0215': () => {
-    const rowCount = 3;
-    const columnCount = 4;
-    const cellProbability = calculateProbability(
-      listPermutations(listRange(1, rowCount + columnCount - 1)),
-      ([height, ...others]) =>
-        height > Math.max(...others.slice(0, columnCount - 1)) &&
-        height < Math.min(...others.slice(columnCount - 1)),
-    );
-    // A grid of distinct heights has at most one saddle point, so the events are disjoint.
-    return rowCount * columnCount * cellProbability;
-  },
-
   'amc8-16-25-0216': () => {
     const lockedCount = 3;
     const rooms = parseCells(['####', '####']);

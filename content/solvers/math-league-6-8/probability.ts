@@ -1,6 +1,5 @@
 import {
   calculateMean,
-  calculateSum,
   getOnlyElement,
   listRange,
 } from '../support/collections';
@@ -25,18 +24,6 @@ export const solvers: Solvers = {
       ...Array(2 * 8).fill('pear'),
     ];
     return calculateProbability(pieces, piece => piece === 'pear');
-  },
-
-  'math-league-6-8-0104': () => {
-    const terms = listRange(1, 9);
-    const threshold = 90;
-    return calculateProbability(
-      terms.slice(0, -1),
-      term =>
-        calculateSum(
-          terms.join('+').replace(`${term}+`, `${term}`).split('+').map(Number),
-        ) > threshold,
-    );
   },
 
   'math-league-6-8-0105': () => {
