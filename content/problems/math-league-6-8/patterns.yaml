@@ -21,8 +21,8 @@
   difficulty: 1
   concept: number-patterns
   stem: >-
-    Professor Itani's Number Puffer follows the same simple rule every time. The table shows four of its results.
-    What comes out when 20 goes in?
+    Professor Itani's Number Puffer multiplies each number by a second number, which is always greater than it by the
+    same amount. The table shows four of its results. What comes out when 20 goes in?
   figure:
     type: table
     header: column

@@ -291,7 +291,7 @@
   conceptApplication: Every tower is a smaller tower on a new bottom block, so each count was built from counts already found.
   incorrectAnswerFeedback:
     '46': One list is missing. Did you count the tower with only two blocks, 24 and 1?
-    '37': A block may be exactly half as wide as the one under it, so the second block can be 12 inches wide.
+    '37': A block may be exactly half as wide as the one under it, so the second block can have width 12.
     '12': That counts the choices for the second block. Most of them can be continued in several ways.
 
 - id: moems-m-0045

@@ -10,7 +10,6 @@ import {
 import { listCombinations, listTuples } from '../support/combinatorics';
 import { requireFigure } from '../support/figures';
 import { calculateLcm, isCloseTo, listPrimeFactors } from '../support/numbers';
-import { listReachableStates } from '../support/search';
 import type { Solvers } from '../support/solver';
 import { countOccurrences } from '../support/values';
 
@@ -145,19 +144,6 @@ export const solvers: Solvers = {
       terms.push(3 * calculateMean(terms));
     }
     return (terms[19] * tenthTerm) / terms[9];
-  },
-
-  'amc8-16-25-0175': ({ figure }) => {
-    const pipeCount = 6;
-    const { nodes, edges } = requireFigure(figure, 'graph');
-    const nodeIds = Object.keys(nodes);
-    const lines = edges.map(({ from, to }) => [from, to]);
-    return listCombinations(lines, pipeCount).filter(
-      pipes =>
-        listReachableStates(nodeIds[0], node =>
-          pipes.filter(pipe => pipe.includes(node)).flat(),
-        ).length === nodeIds.length,
-    ).length;
   },
 
   'amc8-16-25-0176': () => {

@@ -228,16 +228,6 @@ export const solvers: Solvers = {
     return listDistinct(rightAngleVertices).length;
   },
 
-  'kangaroo-7-0069': ({ figure }) => {
-    const foldedSize = 3;
-    const foldIndex = index => {
-      const offset = index % (2 * foldedSize);
-      return Math.min(offset, 2 * foldedSize - 1 - offset);
-    };
-    return listDistinct(listGridCells(figure).map(cell => cell.map(foldIndex)))
-      .length;
-  },
-
   'kangaroo-7-0070': () => {
     const foldCount = 4;
     const valleyLength = 54;

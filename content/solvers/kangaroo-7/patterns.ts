@@ -79,15 +79,6 @@ export const solvers: Solvers = {
     return rows[targetNumber - 1];
   },
 
-  'kangaroo-7-0058': () => {
-    const beadCount = 64;
-    const colors = [0, 1];
-    while (colors.length < beadCount) {
-      colors.push(...colors.map(color => 1 - color));
-    }
-    return listDifferences(colors).filter(change => change === 0).length;
-  },
-
   'kangaroo-7-0059': () => {
     const lastDigit = 2;
     return listSubsets(listRange(1, 9)).filter(

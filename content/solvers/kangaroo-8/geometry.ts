@@ -197,22 +197,6 @@ export const solvers: Solvers = {
     );
   },
 
-  'kangaroo-8-0066': ({ figure }) => {
-    const { dots } = getOnlyElement(listShapes(figure, 'dots'));
-    const roundingScale = 1e6;
-    // The axis fixes or swaps two of the dots and maps the third onto the new one.
-    const fourthDots = listPermutations(dots).flatMap(([dot, ...pair]) => {
-      const midpoint = interpolatePoint(...pair, 0.5);
-      const bisector = pair.map(point => rotatePoint(point, 90, midpoint));
-      return [reflectPoint(dot, pair), reflectPoint(dot, bisector)];
-    });
-    return listDistinct(
-      fourthDots.map(dot =>
-        dot.map(value => Math.round(value * roundingScale)),
-      ),
-    ).length;
-  },
-
   'kangaroo-8-0067': () => {
     const leftCount = 29;
     const aboveDiagonalCount = 24;
@@ -533,16 +517,6 @@ export const solvers: Solvers = {
     return getOnlyElement(times) % 60;
   },
 
-  'kangaroo-8-0085': () => {
-    const stoneCount = 6;
-    const groundCorner = [1, 0];
-    return calculateAngle(
-      ORIGIN,
-      groundCorner,
-      rotatePoint(groundCorner, 180 / stoneCount),
-    );
-  },
-
   'kangaroo-8-0086': () => {
     const knownAngles = [118, 126];
     const getCirclePoint = degrees => rotatePoint([1, 0], degrees);
@@ -651,14 +625,6 @@ export const solvers: Solvers = {
         );
       }),
     );
-  },
-
-  'kangaroo-8-0092': () => {
-    const cylinderLength = 20;
-    const cylinderGrams = 400;
-    const edgeLengths = [5, 9];
-    // The cross section is symmetric, so the piece's mean length is its length along the axis.
-    return (cylinderGrams * calculateMean(edgeLengths)) / cylinderLength;
   },
 
   'kangaroo-8-0093': () => {

@@ -3,11 +3,10 @@ import {
   getOnlyElement,
   listRange,
 } from '../support/collections';
-import { listGridCells, listShapes } from '../support/figureData';
+import { listShapes } from '../support/figureData';
 import { requireFigure } from '../support/figures';
 import { isCloseTo } from '../support/numbers';
 import { findRoot } from '../support/search';
-import { shiftWeekday } from '../support/time';
 import type { Solvers } from '../support/solver';
 
 function listConsecutivePairs(items) {
@@ -26,18 +25,6 @@ export const solvers: Solvers = {
         ([previous, next]) => next - previous === increase,
       ),
     )[1];
-  },
-
-  'kangaroo-8-0053': ({ figure }) => {
-    const [partyOffset, gameOffset] = ['c', 's']
-      .map(symbol => getOnlyElement(listGridCells(figure, symbol)))
-      .map(([row, column]) => 7 * row + column);
-    const mondayDate = getOnlyElement(
-      listRange(1, 31).filter(
-        date => date + gameOffset === 2 * (date + partyOffset),
-      ),
-    );
-    return shiftWeekday('Monday', 1 - mondayDate);
   },
 
   'kangaroo-8-0054': ({ figure }) => {

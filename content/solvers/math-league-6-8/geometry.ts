@@ -299,16 +299,6 @@ export const solvers: Solvers = {
     return leftShadedArea + planetArea / 2;
   },
 
-  'math-league-6-8-0075': () => {
-    const markedAngles = [40, 85];
-    // Each of the three slices has an equal slice opposite it.
-    return getOnlyElement(
-      listRange(1, STRAIGHT_ANGLE).filter(
-        angle => 2 * calculateSum([...markedAngles, angle]) === FULL_TURN,
-      ),
-    );
-  },
-
   'math-league-6-8-0076': () => {
     const difference = 20;
     // Sixtieths of a degree include any fractional solutions.
