@@ -65,7 +65,7 @@
   difficulty: 3
   concept: divisibility-rules
   stem: >-
-    Carmela adds one digit to the number 5836, writing it at the front, at the end,
+    Carmela writes one extra digit in the number 5836, at the front, at the end,
     or between two digits. How many different five-digit multiples of 12 can she make?
   choices: ['7', '8', '9', '11', '15']
   answer: C
@@ -142,7 +142,7 @@
   conceptApplication: Because a prime factorization is unique, counting the numbers is the same as counting the ways to write 12 as a sum of primes.
   incorrectAnswerFeedback:
     A: That counts only 35 and 42. A prime may be repeated, as it is in the example.
-    D: One group is missing. Remember that all the primes in a group may be the same.
+    D: Check your list of groups. Remember that all the primes in a group may be the same.
 
 - id: amc8-11-15-0008
   difficulty: 3

@@ -9,7 +9,7 @@ import {
   listCartesianProduct,
   listCombinations,
 } from '../support/combinatorics';
-import { listGridCells, listSceneNumbers } from '../support/figureData';
+import { listSceneNumbers } from '../support/figureData';
 import { requireFigure } from '../support/figures';
 import { calculateGcd, joinDigits, listDivisors } from '../support/numbers';
 import { findRoot } from '../support/search';
@@ -21,15 +21,6 @@ import {
 import type { Solvers } from '../support/solver';
 
 export const solvers: Solvers = {
-  'kangaroo-8-0001': ({ figure }) => {
-    const { top, left } = requireFigure(figure, 'grid');
-    return calculateSum(
-      listGridCells(figure).map(
-        ([row, column]) => Number(left[row]) * Number(top[column]),
-      ),
-    );
-  },
-
   'kangaroo-8-0002': () => {
     const side = 10;
     const shadedArea = 11;
@@ -123,28 +114,6 @@ export const solvers: Solvers = {
       .filter(value => value % divisor === 0).length;
   },
 
-  'kangaroo-8-0008': () => {
-    const digitCount = 6;
-    const divisor = 99;
-    const appendDigit = value =>
-      listRange(value % 10, 9).map(digit => 10 * value + digit);
-    return listRange(2, digitCount)
-      .reduce(values => values.flatMap(appendDigit), listRange(1, 9))
-      .filter(value => value % divisor === 0).length;
-  },
-
-  'kangaroo-8-0009': ({ figure }) => {
-    const cards = listSceneNumbers(figure);
-    return getOnlyElement(
-      cards.filter(unusedCard => {
-        const usedCards = cards.filter(card => card !== unusedCard);
-        return listCombinations(usedCards, 3).some(
-          hand => calculateProduct(hand) ** 2 === calculateProduct(usedCards),
-        );
-      }),
-    );
-  },
-
   'kangaroo-8-0010': () => {
     const endingInZeroCount = 18;
     const endingInFiveCount = 6;
@@ -216,12 +185,5 @@ export const solvers: Solvers = {
     return getOnlyElement(
       points.filter(point => point.at * markSpacing === targetValue),
     ).text;
-  },
-
-  'kangaroo-8-0016': () => {
-    const tenthsDigit = 9;
-    return listRange(1, 400).filter(
-      value => Math.floor(10 * Math.sqrt(value)) % 10 === tenthsDigit,
-    ).length;
   },
 };

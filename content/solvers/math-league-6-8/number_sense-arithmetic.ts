@@ -55,11 +55,6 @@ function listSubtractionResults(terms, cache = new Map()) {
 }
 
 export const solvers: Solvers = {
-  'math-league-6-8-0001': () => {
-    const digits = '852.258'.replace('.', '');
-    return 10 ** (digits.lastIndexOf('5') - digits.indexOf('5'));
-  },
-
   'math-league-6-8-0002': () => {
     const cactusCount = 6;
     const roundedSpineCount = 300;

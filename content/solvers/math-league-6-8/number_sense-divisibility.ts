@@ -201,8 +201,6 @@ export const solvers: Solvers = {
     return listDistinct(results.filter(Number.isInteger)).length;
   },
 
-  'math-league-6-8-0041': () => [11, 22, 33, 44].reduce(calculateLcm),
-
   'math-league-6-8-0042': () => {
     const caramelCount = 9 * 10 * 11;
     const fudgeCount = 10 * 11 * 12;

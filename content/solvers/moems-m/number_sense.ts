@@ -233,16 +233,6 @@ export const solvers: Solvers = {
     );
   },
 
-  'moems-m-0019': () => {
-    const ageProduct = 1625;
-    const [gloriaAge, grandfatherAge] = getOnlyElement(
-      listCombinations(listRange(10, 99), 2).filter(
-        ([younger, older]) => younger * older === ageProduct,
-      ),
-    );
-    return grandfatherAge - gloriaAge;
-  },
-
   'moems-m-0020': () => {
     const firstFactor = 50;
     const divisor = 45n ** 3n;
@@ -262,15 +252,6 @@ export const solvers: Solvers = {
       const digits = listDigits(multiplyRange(first, first + 4));
       return digits.findLast(digit => digit !== 0) % 2 === 1;
     }).length,
-
-  'moems-m-0023': () => {
-    const flightHeights = [112, 176];
-    return Math.min(
-      ...listRange(1, Math.min(...flightHeights))
-        .filter(rise => flightHeights.every(height => height % rise === 0))
-        .map(rise => calculateSum(flightHeights) / rise),
-    );
-  },
 
   'moems-m-0024': () => {
     const durationSeconds = 60 * 60;
