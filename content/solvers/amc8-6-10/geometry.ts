@@ -17,7 +17,6 @@ import { listShapes } from '../support/figureData';
 import { requireFigure } from '../support/figures';
 import {
   calculateAngle,
-  calculateDistance,
   calculatePolygonArea,
   calculatePolygonPerimeter,
   interpolatePoint,
@@ -229,12 +228,6 @@ export const solvers: Solvers = {
     return calculateArea(...dimensions);
   },
 
-  'amc8-6-10-0072': ({ figure }) => {
-    const canalArea = calculatePolygonArea(listNamedPoints(figure, 'a b c d'));
-    const bankLength = calculateDistance(...listNamedPoints(figure, 'a d'));
-    return canalArea / bankLength;
-  },
-
   'amc8-6-10-0073': ({ figure }) =>
     calculateSum(
       listShapes(figure, 'polygon')
@@ -297,20 +290,6 @@ export const solvers: Solvers = {
       2 * radius + (2 * Math.PI * radius) / wedgesPerCircle;
     const hiddenEdgeCount = 2 * (wedgeCount - 1);
     return wedgeCount * wedgePerimeter - hiddenEdgeCount * radius;
-  },
-
-  'amc8-6-10-0079': ({ figure }) => {
-    const laceLength = 90;
-    const eyelets = listNamedPoints(
-      figure,
-      getOnlyElement(listShapes(figure, 'line')).line,
-    );
-    const threadedLength = calculateSum(
-      eyelets
-        .slice(1)
-        .map((eyelet, index) => calculateDistance(eyelets[index], eyelet)),
-    );
-    return (laceLength - threadedLength) / 2;
   },
 
   'amc8-6-10-0080': () => {

@@ -203,11 +203,6 @@ function readViewColumns(view) {
   );
 }
 
-function isTriangle(sides) {
-  const [shortest, middle, longest] = sortNumbers(sides);
-  return shortest + middle > longest;
-}
-
 export const solvers: Solvers = {
   'kangaroo-5-0061': ({ choiceFigures }) => {
     const expectedPieceCount = 3;
@@ -593,18 +588,6 @@ export const solvers: Solvers = {
         const otherDottedSum = dottedSum - cherryAngle;
         return cherryAngle + otherShadedSum + otherDottedSum === 180;
       }),
-    );
-  },
-
-  'kangaroo-5-0087': () => {
-    const rodPairs = [
-      [3, 5],
-      [10, 4],
-    ];
-    return getOnlyElement(
-      listRange(1, 30).filter(diagonal =>
-        rodPairs.every(rods => isTriangle([...rods, diagonal])),
-      ),
     );
   },
 

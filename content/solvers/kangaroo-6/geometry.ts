@@ -7,8 +7,6 @@ import {
   parseCells,
 } from '../support/cells';
 import {
-  calculateMean,
-  calculateProduct,
   calculateSum,
   getOnlyElement,
   listRange,
@@ -38,7 +36,7 @@ import {
   intersectLines,
   rotatePoint,
 } from '../support/geometry';
-import { calculateModulo, isCloseTo } from '../support/numbers';
+import { calculateModulo } from '../support/numbers';
 import { findRoot } from '../support/search';
 import {
   areEqual,
@@ -249,38 +247,6 @@ export const solvers: Solvers = {
     );
   },
 
-  'kangaroo-6-0067': () => {
-    const sideLength = 3;
-    const rows = listRange(0, sideLength).map(row =>
-      listRange(0, row).map(index => [
-        index - row / 2,
-        (row * Math.sqrt(3)) / 2,
-      ]),
-    );
-    const calculateCentroid = points => listColumns(points).map(calculateMean);
-    const paneCenters = listCombinations(rows.flat(), 3)
-      .filter(triangle =>
-        listCombinations(triangle, 2).every(edge =>
-          isCloseTo(calculateDistance(...edge), 1),
-        ),
-      )
-      .map(calculateCentroid);
-    const corners = [
-      rows[0][0],
-      rows[sideLength][0],
-      rows[sideLength][sideLength],
-    ];
-    const axes = corners.map(corner => [corner, calculateCentroid(corners)]);
-    return listCombinations(paneCenters, 2).filter(pair =>
-      axes.some(axis =>
-        haveSamePoints(
-          pair.map(center => reflectPoint(center, axis)),
-          pair,
-        ),
-      ),
-    ).length;
-  },
-
   'kangaroo-6-0068': ({ figure, choiceFigures }) => {
     const [sheet, packet] = getPanels(figure);
     const foldLines = listCombinations(
@@ -475,24 +441,6 @@ export const solvers: Solvers = {
     return (coveredArea * postcardArea) / calculateSum(stampAreas);
   },
 
-  'kangaroo-6-0079': () => {
-    const offsetX = 3;
-    const offsetY = 2;
-    const shadedArea = 132;
-    return getCommonValue(
-      listCartesianProduct([
-        listRange(2 * offsetX + 1, 60),
-        listRange(2 * offsetY + 1, 60),
-      ])
-        .filter(([width, height]) => {
-          const largestArea = (width / 2 + offsetX) * (height / 2 + offsetY);
-          const smallestArea = (width / 2 - offsetX) * (height / 2 - offsetY);
-          return largestArea + smallestArea === shadedArea;
-        })
-        .map(calculateProduct),
-    );
-  },
-
   'kangaroo-6-0080': () => {
     const pieceCount = 5;
     const triangleBase = 10;
@@ -649,29 +597,6 @@ export const solvers: Solvers = {
       depth => calculateInvertedArea(depth) - baseWidth * inkDepth,
       0,
       neckHeight + inkDepth,
-    );
-  },
-
-  'kangaroo-6-0090': () => {
-    const coatCubeCounts = [168, 320];
-    const calculateVolume = (sides, coatCount) =>
-      calculateProduct(sides.map(side => side + 2 * coatCount));
-    // The first coat has at least 8 cubes for each centimeter of any side.
-    const maxSide = coatCubeCounts[0] / 8;
-    return getCommonValue(
-      listTuples(listRange(1, maxSide), 3)
-        .filter(sides =>
-          coatCubeCounts.every(
-            (count, index) =>
-              calculateVolume(sides, index + 1) -
-                calculateVolume(sides, index) ===
-              count,
-          ),
-        )
-        .map(
-          ([width, depth, height]) =>
-            2 * (width * depth + depth * height + height * width),
-        ),
     );
   },
 };

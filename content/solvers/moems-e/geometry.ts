@@ -120,13 +120,6 @@ export const solvers: Solvers = {
     return calculateSum(wholeCounts) + splitCount;
   },
 
-  'moems-e-0051': ({ figure }) =>
-    calculateSum(
-      listColumns(requireFigure(figure, 'cubes').heights).map(heights =>
-        Math.max(...heights),
-      ),
-    ),
-
   'moems-e-0052': () => {
     const dimensions = [4, 4, 3];
     const cubes = listCartesianProduct(
@@ -322,17 +315,6 @@ export const solvers: Solvers = {
     return calculateArea(height, 2);
   },
 
-  'moems-e-0062': () => {
-    const calculateTriangleArea = (base, height) => (base * height) / 2;
-    const area = calculateTriangleArea(12, 7);
-    const newBase = 8;
-    return findRoot(
-      height => calculateTriangleArea(newBase, height) - area,
-      0,
-      100,
-    );
-  },
-
   'moems-e-0063': ({ figure }) => {
     const {
       P: post,
@@ -430,18 +412,6 @@ export const solvers: Solvers = {
     const minuteHandDegrees = (360 * degreesPastHour) / degreesPerHour;
     const angle = Math.abs(minuteHandDegrees - hourHandDegrees);
     return Math.min(angle, 360 - angle);
-  },
-
-  'moems-e-0069': () => {
-    const calculateInteriorAngle = sideCount =>
-      (180 * (sideCount - 2)) / sideCount;
-    const tileAngles = [4, 5].map(calculateInteriorAngle);
-    return getOnlyElement(
-      listRange(4, 360, 2).filter(
-        tileCount =>
-          calculateInteriorAngle(tileCount) + calculateSum(tileAngles) === 360,
-      ),
-    );
   },
 
   'moems-e-0070': () => {
