@@ -190,7 +190,7 @@
     - The biggest step, 30 centimeters, came on Tuesday.
   conceptApplication: The graph shows a running total, so the daily amounts are the differences between neighboring bars.
   incorrectAnswerFeedback:
-    D: The scarf was no longer on Thursday than on Wednesday, so she did not knit that day.
+    D: The scarf had the same length on Thursday as on Wednesday, so she did not knit that day.
     E: The scarf was longest on Friday, but only 20 centimeters of it were new.
 
 - id: kangaroo-5-0056

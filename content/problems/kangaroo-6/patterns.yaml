@@ -7,7 +7,7 @@
     bottom, after 20 crossings?
   figure:
     type: geometry
-    altText: Three cords start in the order star, heart, circle from top to bottom. The top two cross, then the bottom two, then the top two, and so on for six crossings.
+    altText: Three cords start in the order star, triangle, circle from top to bottom. The top two cross, then the bottom two, then the top two, and so on for six crossings.
     shapes:
       - {rope: [[0, 2], [1.5, 1], [3, 0], [4.5, 0], [6, 1], [7.5, 2], [9, 2]], fill: yellow, over: [1, 4]}
       - {rope: [[0, 1], [1.5, 2], [3, 2], [4.5, 1], [6, 0], [7.5, 0], [9, 1]], fill: red, over: [3, 6]}
@@ -100,8 +100,8 @@
   difficulty: 4
   concept: calendars
   stem: >-
-    Stefan calls a day lucky if its date equals the number of letters in its name, such as Friday
-    the 6th. One year, July had two lucky days and August had none. On which day of the week was
+    Stefan calls a day lucky if its date equals the number of letters in its weekday's name, such as
+    Friday the 6th. One year, July had two lucky days and August had none. On which day of the week was
     August 20?
   choices: [Sunday, Monday, Tuesday, Wednesday, Thursday]
   answer: D

@@ -83,10 +83,10 @@ export const solvers: Solvers = {
 
   'amc8-1-5-0115': ({ figure }) => {
     const { categories, series } = requireFigure(figure, 'barChart');
-    const [planted, sprouted] = series;
+    const [made, sold] = series;
     const bestIndex = findUniqueMaximum(
       [...categories.keys()],
-      index => sprouted.values[index] / planted.values[index],
+      index => sold.values[index] / made.values[index],
     );
     return categories[bestIndex].text;
   },

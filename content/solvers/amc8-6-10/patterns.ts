@@ -5,9 +5,8 @@ import {
   listRange,
 } from '../support/collections';
 import { listTuples } from '../support/combinatorics';
-import { getPanels, readGridNumbers } from '../support/figureData';
+import { readGridNumbers } from '../support/figureData';
 import { requireFigure } from '../support/figures';
-import { isCloseTo } from '../support/numbers';
 import type { Solvers } from '../support/solver';
 
 const MS_PER_DAY = 24 * 60 * 60 * 1000;
@@ -42,13 +41,6 @@ export const solvers: Solvers = {
     return ((elapsedMs / MS_PER_DAY) % cycleLength) + 1;
   },
 
-  'amc8-6-10-0111': ({ figure }) => {
-    const { points } = requireFigure(figure, 'lineChart');
-    const [walkingMinutes, walkingDistance] = points[1];
-    const [totalMinutes, schoolDistance] = points.at(-1);
-    return totalMinutes - (schoolDistance * walkingMinutes) / walkingDistance;
-  },
-
   'amc8-6-10-0112': ({ figure }) => {
     const { categories, values } = requireFigure(figure, 'barChart');
     const priceLimits = categories.flatMap(({ text }, index) =>
@@ -57,22 +49,6 @@ export const solvers: Solvers = {
     return Math.max(
       ...priceLimits.map(
         price => price * priceLimits.filter(limit => limit >= price).length,
-      ),
-    );
-  },
-
-  'amc8-6-10-0113': ({ figure }) => {
-    const fruitCount = 80;
-    const [openingFraction, noonFraction] = getPanels(figure).map(
-      ({ slices }) =>
-        parseInt(slices.find(({ name }) => name === 'Figs').text, 10) / 100,
-    );
-    return getOnlyElement(
-      listRange(1, fruitCount - 1).filter(soldCount =>
-        isCloseTo(
-          (fruitCount * openingFraction - soldCount) / (fruitCount - soldCount),
-          noonFraction,
-        ),
       ),
     );
   },

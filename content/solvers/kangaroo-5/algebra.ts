@@ -55,18 +55,6 @@ function isBalanced(balance, weights, hiddenShape) {
 }
 
 export const solvers: Solvers = {
-  'kangaroo-5-0034': () => {
-    const scaleReading = 900;
-    const grapeWeights = listTuples(listRange(10, scaleReading, 10), 2)
-      .map(([pear, lemon]) => ({ pear, lemon, grapes: pear + lemon }))
-      .filter(
-        ({ pear, lemon, grapes }) =>
-          2 * pear + 2 * lemon + grapes === scaleReading,
-      )
-      .map(({ grapes }) => grapes);
-    return getCommonValue(grapeWeights);
-  },
-
   'kangaroo-5-0035': () => {
     const emptyJarWeight = 1;
     const fullJarWeight = 4 * emptyJarWeight;
@@ -180,20 +168,6 @@ export const solvers: Solvers = {
       }),
     );
     return maraAge;
-  },
-
-  'kangaroo-5-0043': () => {
-    const buttonCount = 15;
-    const holeCount = 38;
-    const holesPerButton = { round: 2, square: 4 };
-    return getOnlyElement(
-      listRange(0, buttonCount).filter(
-        squareCount =>
-          squareCount * holesPerButton.square +
-            (buttonCount - squareCount) * holesPerButton.round ===
-          holeCount,
-      ),
-    );
   },
 
   'kangaroo-5-0044': () => {

@@ -8,7 +8,6 @@ import {
 import {
   listCartesianProduct,
   listCompositions,
-  listTuples,
 } from '../support/combinatorics';
 import { getGridRows, listGridCells, listShapes } from '../support/figureData';
 import { isCloseTo } from '../support/numbers';
@@ -62,27 +61,6 @@ export const solvers: Solvers = {
           ([firstWeight, secondWeight]) =>
             Math.abs(firstWeight - secondWeight) / lemonWeight,
         ),
-    );
-  },
-
-  'kangaroo-6-0036': () => {
-    const pressCount = 5;
-    const finalValue = 7242;
-    const sequences = listTuples(
-      [value => value * 2, value => value * 10 + 1],
-      pressCount,
-    );
-    // Each button at least doubles the value.
-    return getOnlyElement(
-      listRange(0, finalValue / 2 ** pressCount).filter(start =>
-        sequences.some(
-          buttons =>
-            buttons.reduce(
-              (value, pressButton) => pressButton(value),
-              start,
-            ) === finalValue,
-        ),
-      ),
     );
   },
 
@@ -282,23 +260,6 @@ export const solvers: Solvers = {
           calculateLength(firstLog, cutWidth),
         ),
       ),
-    );
-  },
-
-  'kangaroo-6-0047': () => {
-    const sums = {
-      frontTopRight: 20,
-      frontTopLeft: 23,
-      frontBottomRight: 26,
-      backTopRight: 31,
-    };
-    return getCommonValue(
-      listCompositions(sums.frontTopRight, 3).map(([front, top, right]) => {
-        const left = sums.frontTopLeft - front - top;
-        const bottom = sums.frontBottomRight - front - right;
-        const back = sums.backTopRight - top - right;
-        return back + bottom + left;
-      }),
     );
   },
 

@@ -162,17 +162,6 @@ export const solvers: Solvers = {
     );
   },
 
-  'math-league-4-5-0163': () => {
-    const scoopCount = 29;
-    const coneCount = 12;
-    return getOnlyElement(
-      listRange(0, coneCount).filter(
-        tripleCount =>
-          3 * tripleCount + 2 * (coneCount - tripleCount) === scoopCount,
-      ),
-    );
-  },
-
   'math-league-4-5-0164': () => {
     const daliaTotal = 100;
     const kurtTotal = 115;

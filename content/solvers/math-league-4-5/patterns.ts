@@ -38,16 +38,6 @@ export const solvers: Solvers = {
     ).length;
   },
 
-  'math-league-4-5-0049': () => {
-    const step = 6;
-    const digitCount = 25;
-    return getOnlyElement(
-      listRange(step, step * digitCount, step).filter(
-        last => listRange(step, last, step).join('').length === digitCount,
-      ),
-    );
-  },
-
   'math-league-4-5-0050': () => {
     const applyRule = ([multiplier, addend], value) =>
       multiplier * value + addend;
@@ -69,12 +59,6 @@ export const solvers: Solvers = {
       remainingCount -= countAddedMatches(side);
     }
     return remainingCount;
-  },
-
-  'math-league-4-5-0052': ({ figure }) => {
-    const { days, marks } = requireFigure(figure, 'calendar');
-    const birthday = Number(getOnlyElement(Object.keys(marks)));
-    return birthday + 2 * DAYS_PER_WEEK - days;
   },
 
   'math-league-4-5-0053': () => {

@@ -5,7 +5,6 @@ import {
   listRange,
 } from '../support/collections';
 import { listTuples } from '../support/combinatorics';
-import { requireFigure } from '../support/figures';
 import { joinDigits, listDigits } from '../support/numbers';
 import { findRoot } from '../support/search';
 import type { Solvers } from '../support/solver';
@@ -75,21 +74,6 @@ export const solvers: Solvers = {
     return motherAge + elapsedYears;
   },
 
-  'moems-e-0113': () => {
-    const blockCount = 14;
-    const lyingHeight = 3;
-    const standingHeight = 5;
-    const towerHeight = 52;
-    return getOnlyElement(
-      listRange(0, blockCount).filter(
-        standingCount =>
-          standingCount * standingHeight +
-            (blockCount - standingCount) * lyingHeight ===
-          towerHeight,
-      ),
-    );
-  },
-
   'moems-e-0114': () => {
     const postCount = 30;
     const totalRailCount = 83;
@@ -116,15 +100,6 @@ export const solvers: Solvers = {
       fences
         .filter(fence => fence.railCount === totalRailCount)
         .map(fence => fence.tallCount),
-    );
-  },
-
-  'moems-e-0115': ({ figure }) => {
-    const totals = requireFigure(figure, 'lineChart').values.map(
-      (average, index) => average * (index + 1),
-    );
-    return Math.max(
-      ...totals.map((total, index) => total - (totals[index - 1] ?? 0)),
     );
   },
 
@@ -155,11 +130,6 @@ export const solvers: Solvers = {
         .map(sizes => calculateSum(sizes.map(size => 4 * size + 6))),
     );
   },
-
-  'moems-e-0118': () =>
-    listRange(50, 2, -1).reduce(
-      (left, right) => (left * right + 6) / (left + 2),
-    ),
 
   'moems-e-0119': () => {
     const hexagonSideCount = 6;

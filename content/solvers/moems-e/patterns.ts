@@ -4,7 +4,7 @@ import {
   listRange,
 } from '../support/collections';
 import { listCompositions, listTuples } from '../support/combinatorics';
-import { getGridRows, getPanels, listGridCells } from '../support/figureData';
+import { getGridRows, getPanels } from '../support/figureData';
 import { listDigits } from '../support/numbers';
 import type { Solvers } from '../support/solver';
 import { shiftWeekday, WEEKDAYS } from '../support/time';
@@ -56,15 +56,6 @@ export const solvers: Solvers = {
         ),
     );
     return runMachineB(10);
-  },
-
-  'moems-e-0036': ({ figure }) => {
-    const archCount = 12;
-    const tileCounts = getPanels(figure).map(
-      panel => listGridCells(panel).length,
-    );
-    const tilesPerArch = getCommonValue(listDifferences(tileCounts));
-    return tileCounts[0] + (archCount - 1) * tilesPerArch;
   },
 
   'moems-e-0037': () => {
