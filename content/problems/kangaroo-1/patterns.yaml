@@ -78,7 +78,7 @@
   incorrectAnswerFeedback:
     B: There are 2 new matches. Count the ones at the start too.
     C: Count stars and circles, and keep going to the end of the empty boxes.
-    D: You missed one. Check the very last boxes.
+    D: Did you fill both rows to the end? Check the very last boxes.
 
 - id: kangaroo-1-0049
   difficulty: 4
@@ -216,7 +216,7 @@
 - id: kangaroo-1-0053
   difficulty: 3
   concept: number-patterns
-  stem: Start at 1. Each step to the right adds the same number. Steps down always add another number. What number goes in the last box?
+  stem: Start at 1. All steps to the right add one secret number. All steps down add a second secret number. What number goes in the last box?
   figure:
     type: grid
     altText: A path of boxes. It starts at 1, goes right to 3, down to an empty box, right to 8, then through empty boxes right, down and right to a question mark.

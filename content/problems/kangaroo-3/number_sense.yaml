@@ -137,7 +137,7 @@
     - Imagine Dot moving back one spot at a time. Each move gives her one more penguin in front and one fewer behind, so the difference changes by 2.
     - She starts with 9 more behind. After four moves the difference has gone 7, 5, 3, 1.
     - The next move gives her 1 more in front. Then come 3, 5, 7, 9, 11 and 13. That is seven more moves.
-    - So Taz's spot is $4 + 7 = 11$ moves away. The last move passes Taz himself, so $11 - 1 = 10$ penguins stand between them.
+    - So Taz's spot is $4 + 7 = 11$ moves away. Dot passes one penguin with each move, and the last one is Taz. That leaves $11 - 1 = 10$ penguins between them.
   conceptApplication: Moving one penguin from one group to the other changes the difference between the groups by 2, not by 1.
   incorrectAnswerFeedback:
     B: That is how many spots Taz is behind Dot. It counts Taz himself too.
@@ -407,8 +407,8 @@
   concept: multiplication-and-division
   stem: >-
     Farmer Vu has just enough carrots to feed these five animals for 7 days. After
-    2 days, the horse moves to another farm. For how many more days will the
-    carrots last?
+    2 days, the horse moves to another farm. For how many days after that will
+    the carrots last?
   figure:
     type: table
     altText: One horse eats 6 carrots a day. Two goats eat 3 a day each. Two rabbits eat 2 a day each.

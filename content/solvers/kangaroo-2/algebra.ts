@@ -10,7 +10,6 @@ import {
   findObjectLetter,
   getGridRows,
   listGridCells,
-  listSceneObjects,
 } from '../support/figureData';
 import { areEqual, getCommonValue } from '../support/values';
 import type { Solvers } from '../support/solver';
@@ -61,21 +60,6 @@ export const solvers: Solvers = {
             square + star === heart + secondAddend,
         ),
       ),
-    );
-  },
-
-  'kangaroo-2-0036': ({ choiceFigures }) => {
-    const bearCount = 2;
-    const weightPairs = listTuples(listRange(1, 5), 2);
-    return findChoiceLetter(choiceFigures, choice =>
-      weightPairs.every(([drum, ball]) => {
-        const bear = drum + ball;
-        const weights = { drum, 'soccer-ball': ball };
-        const addedWeight = calculateSum(
-          listSceneObjects(choice).map(toy => weights[toy]),
-        );
-        return bearCount * bear === ball + addedWeight;
-      }),
     );
   },
 

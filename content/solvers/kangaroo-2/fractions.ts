@@ -24,30 +24,4 @@ export const solvers: Solvers = {
     );
     return Math.min(...pieceLengths);
   },
-
-  'kangaroo-2-0030': () => {
-    const totalLength = 30;
-    const longPartCount = 4;
-    const shortPartCount = 3;
-    return getOnlyElement(
-      listRange(1, totalLength).filter(longLength => {
-        const overlap = longLength / longPartCount;
-        const shortLength = overlap * shortPartCount;
-        return longLength + shortLength - overlap === totalLength;
-      }),
-    );
-  },
-
-  'kangaroo-2-0031': () => {
-    const removedCount = 6;
-    const initialBlackFraction = 1 / 2;
-    const finalBlackFraction = 1 / 4;
-    return getOnlyElement(
-      listRange(removedCount, 100).filter(
-        beadCount =>
-          beadCount * initialBlackFraction - removedCount ===
-          (beadCount - removedCount) * finalBlackFraction,
-      ),
-    );
-  },
 };

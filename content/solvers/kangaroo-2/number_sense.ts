@@ -13,7 +13,7 @@ import {
 } from '../support/combinatorics';
 import { findChoiceLetter, requireFigure } from '../support/figures';
 import { joinDigits, listDigits } from '../support/numbers';
-import { formatTime, parseTime } from '../support/time';
+import { parseTime } from '../support/time';
 import {
   getPanels,
   listGridCells,
@@ -257,24 +257,6 @@ export const solvers: Solvers = {
     const [firstReading, secondReading] =
       getPanels(figure).map(readClockMinutes);
     return elapsedMinutes - (secondReading - firstReading);
-  },
-
-  'kangaroo-2-0019': () => {
-    const timerMinutes = 30;
-    const startTime = parseTime('4:00');
-    const niaTime = parseTime('4:35');
-    const endTime = parseTime('4:50');
-    return formatTime(
-      getOnlyElement(
-        listRange(startTime, niaTime).filter(finnTime => {
-          const topBeforeFinn = timerMinutes - (finnTime - startTime);
-          const topBeforeNia =
-            timerMinutes - topBeforeFinn - (niaTime - finnTime);
-          const topAtEnd = timerMinutes - topBeforeNia - (endTime - niaTime);
-          return topBeforeFinn > 0 && topBeforeNia > 0 && topAtEnd === 0;
-        }),
-      ),
-    );
   },
 
   'kangaroo-2-0020': ({ figure }) => {

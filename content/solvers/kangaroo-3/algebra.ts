@@ -173,17 +173,6 @@ export const solvers: Solvers = {
     );
   },
 
-  'kangaroo-3-0043': () => {
-    const dariaRatio = 2;
-    const vinceDifference = 5;
-    const hatCounts = listTuples(listRange(1, 40), 2).filter(
-      ([crowns, caps]) =>
-        caps === dariaRatio * (crowns - 1) &&
-        caps - 1 === crowns + vinceDifference,
-    );
-    return calculateSum(getOnlyElement(hatCounts));
-  },
-
   'kangaroo-3-0044': () => {
     const initialAges = { vanya: 5, turtle: 2 };
     const turtleAgeToday = 9;

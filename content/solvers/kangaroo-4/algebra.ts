@@ -6,7 +6,6 @@ import {
   sortNumbers,
 } from '../support/collections';
 import {
-  listCombinations,
   listCompositions,
   listPermutations,
   listTuples,
@@ -153,25 +152,6 @@ export const solvers: Solvers = {
     });
   },
 
-  'kangaroo-4-0040': () => {
-    const tree = 0;
-    const rock = 40;
-    const dashCount = 3;
-    const finalPosition = 27;
-    const routes = listTuples([tree, rock], dashCount);
-    return getOnlyElement(
-      listRange(tree, rock).filter(start =>
-        routes.some(
-          targets =>
-            targets.reduce(
-              (position, target) => (position + target) / 2,
-              start,
-            ) === finalPosition,
-        ),
-      ),
-    );
-  },
-
   'kangaroo-4-0041': () => {
     const totalHeight = 130;
     const heightDifference = 30;
@@ -204,25 +184,6 @@ export const solvers: Solvers = {
     const yearsFromSnowToZoo = zoo.pau - snow.pau;
     const yearsFromZooToPark = park.yael - zoo.yael;
     return snow.eva + yearsFromSnowToZoo + yearsFromZooToPark;
-  },
-
-  'kangaroo-4-0044': () => {
-    const birthdays = [
-      { grandmaAge: 60, ratio: 4 },
-      { grandmaAge: 78, ratio: 2 },
-    ];
-    // Birth years are counted from Grandma's birth.
-    return getOnlyElement(
-      listCombinations(listRange(1, birthdays[0].grandmaAge), 2)
-        .filter(([momBirthYear, yokoBirthYear]) =>
-          birthdays.every(
-            ({ grandmaAge, ratio }) =>
-              grandmaAge - momBirthYear ===
-              ratio * (grandmaAge - yokoBirthYear),
-          ),
-        )
-        .map(([momBirthYear]) => momBirthYear),
-    );
   },
 
   'kangaroo-4-0045': () => {

@@ -7,7 +7,6 @@ import {
 import {
   listCartesianProduct,
   listCombinations,
-  listPermutations,
   listTuples,
 } from '../support/combinatorics';
 import { getPanels, listSceneNumbers, listShapes } from '../support/figureData';
@@ -290,16 +289,6 @@ export const solvers: Solvers = {
     );
     return listDistinct(numbers).filter(value => value % divisor === 0).length;
   },
-
-  'kangaroo-4-0018': ({ figure }) =>
-    getCommonValue(
-      listPermutations(listSceneNumbers(figure))
-        .filter(
-          ([ewaFirst, ewaSecond, pingFirst, pingSecond]) =>
-            ewaFirst * ewaSecond === pingFirst * pingSecond,
-        )
-        .map(cards => cards.at(-1)),
-    ),
 
   'kangaroo-4-0019': ({ figure }) => {
     const carrots = requireFigure(figure, 'numberLine')
