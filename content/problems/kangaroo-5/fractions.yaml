@@ -211,8 +211,8 @@
   concept: ratios
   stem: >-
     Joy has 2 cat stickers for every 3 dog stickers. Musa has 4 cat stickers for every
-    dog sticker. Joy has as many dogs as Musa has cats, and she has 10 more of these
-    stickers than he does. How many cat stickers do they have together?
+    dog sticker. Joy has as many dogs as Musa has cats. Counting both kinds, she has
+    10 more stickers than he does. How many cat stickers do they have together?
   choices: ['16', '20', '30', '40', '70']
   answer: D
   hint: Rewrite both ratios so that Joy's dogs and Musa's cats are the same number of parts.

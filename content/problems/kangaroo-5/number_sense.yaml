@@ -486,7 +486,7 @@
   concept: negative-numbers
   stem: >-
     Joon folds this paper number line so that the ladybug lands on the leaf. On which
-    number does the ant land?
+    number does the ant land? (The number $-8$ is 8 steps to the left of 0.)
   figure:
     type: numberLine
     altText: A number line with a leaf at negative 8, an ant at 1 and a ladybug at 4.

@@ -163,7 +163,7 @@
     - The two equal products multiply to the product of all eight cards, so find that first by canceling.
     - All eight give $\frac{1}{9}$, so each child's product is $\frac{1}{3}$. Bo's other cards must multiply to $\frac{2}{3}$.
     - The 5s must cancel, so $\frac{4}{5}$ and $\frac{5}{6}$ stay together and act like a second $\frac{2}{3}$. The 7s must cancel, so $\frac{6}{7}$ and $\frac{7}{8}$ act like a second $\frac{3}{4}$.
-    - From two copies of $\frac{2}{3}$, two of $\frac{3}{4}$ and one $\frac{8}{9}$, Bo can use either $\frac{2}{3}$ alone, or either $\frac{3}{4}$ with the $\frac{8}{9}$. Any other two or more multiply to less.
+    - That leaves two copies of $\frac{2}{3}$, two of $\frac{3}{4}$ and one $\frac{8}{9}$. Bo can take one $\frac{2}{3}$ alone, in 2 ways. Or he can take $\frac{3}{4} \times \frac{8}{9} = \frac{2}{3}$, in 2 more ways. Any other two or more multiply to less.
     - That makes $2 + 2 = 4$ sets.
   conceptApplication: Canceling gives the product that each child needs, and it also shows which cards can never be separated.
   incorrectAnswerFeedback:

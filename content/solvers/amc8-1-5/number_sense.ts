@@ -18,7 +18,6 @@ const NICKEL_CENTS = 5;
 const SECONDS_PER_MINUTE = 60;
 const MINUTES_PER_HOUR = 60;
 const HOURS_PER_DAY = 24;
-const METERS_PER_KILOMETER = 1000;
 
 /** Parses `text`, which may have a dollar sign, thousands separators or a typographic minus. */
 function parseNumber(text) {
@@ -161,13 +160,6 @@ export const solvers: Solvers = {
       [inchesPerYard, inchesPerFoot, 1].map(inches => pieceCount * inches),
     );
     return totalInches / inchesPerYard;
-  },
-
-  'amc8-1-5-0011': () => {
-    const firstCampDistance = 850;
-    const firstLakeDistance = 2.4 * METERS_PER_KILOMETER;
-    const secondCampDistance = 2.6 * METERS_PER_KILOMETER;
-    return firstCampDistance + firstLakeDistance - secondCampDistance;
   },
 
   'amc8-1-5-0012': () => {

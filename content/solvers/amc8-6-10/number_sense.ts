@@ -10,7 +10,7 @@ import {
   listSubsets,
   listTuples,
 } from '../support/combinatorics';
-import { joinDigits, listDigits, listDivisors } from '../support/numbers';
+import { joinDigits, listDigits } from '../support/numbers';
 import { findRoot } from '../support/search';
 import type { Solvers } from '../support/solver';
 import { formatTime, parseTime } from '../support/time';
@@ -130,23 +130,6 @@ export const solvers: Solvers = {
       ),
     );
     return getRow(100, rowLength);
-  },
-
-  'amc8-6-10-0010': () => {
-    const factorCount = 8;
-    const fourthFactor = 9;
-    const fifthFactor = 21;
-    const cards = getOnlyElement(
-      listRange(1, 2000)
-        .map(listDivisors)
-        .filter(
-          factors =>
-            factors.length === factorCount &&
-            factors[3] === fourthFactor &&
-            factors[4] === fifthFactor,
-        ),
-    );
-    return cards[2] + cards[6];
   },
 
   'amc8-6-10-0011': () => {

@@ -15,16 +15,6 @@ import { countOccurrences, getCommonValue } from '../support/values';
 const MINUTES_PER_HOUR = 60;
 
 export const solvers: Solvers = {
-  'math-league-4-5-0121': () => {
-    const pieceCount = 35;
-    return getOnlyElement(
-      listRange(2, pieceCount, 2).filter(
-        waffleCount =>
-          (waffleCount / 2) * 3 + (waffleCount / 2) * 4 === pieceCount,
-      ),
-    );
-  },
-
   'math-league-4-5-0122': ({ figure }) => {
     const [, , width, height] = getOnlyElement(listShapes(figure, 'rect')).rect;
     const shadedAreas = listShapes(figure, 'polygon')
@@ -170,12 +160,6 @@ export const solvers: Solvers = {
   'math-league-4-5-0134': () =>
     calculateProduct([1 / 2, 1 / 3, 1 / 4, ...listRange(2, 6)]),
 
-  'math-league-4-5-0135': () => {
-    const product = 3 / 5;
-    const secret = findRoot(value => (13 / 17) * value - product, 0, 10);
-    return 17 / 13 / secret;
-  },
-
   'math-league-4-5-0136': () => 3 - calculateSum([0.9, 0.99, 0.999]),
 
   'math-league-4-5-0137': () => {
@@ -228,9 +212,9 @@ export const solvers: Solvers = {
   },
 
   'math-league-4-5-0143': () => {
-    const marshmallowsPerPuff = 14 / 4;
-    const puffCount = 6;
-    return marshmallowsPerPuff * puffCount;
+    const conesPerBucket = 14 / 4;
+    const bucketCount = 6;
+    return conesPerBucket * bucketCount;
   },
 
   'math-league-4-5-0144': () => {

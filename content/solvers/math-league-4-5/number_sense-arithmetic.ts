@@ -117,21 +117,6 @@ export const solvers: Solvers = {
     );
   },
 
-  'math-league-4-5-0009': () => {
-    const changeCents = 15;
-    const getRosaCents = price => 3 * price - 35;
-    const getVikCents = price => 2 * price - 20;
-    return getVikCents(
-      getOnlyElement(
-        listRange(1, 500).filter(
-          price =>
-            getRosaCents(price) + getVikCents(price) ===
-            4 * price + changeCents,
-        ),
-      ),
-    );
-  },
-
   'math-league-4-5-0010': () => {
     const coinCount = 11;
     const countCents = ([nickels, dimes, quarters]) =>

@@ -1,5 +1,4 @@
 import {
-  calculateProduct,
   calculateSum,
   getOnlyElement,
   listRange,
@@ -9,8 +8,6 @@ import {
   listPermutations,
   listTuples,
 } from '../support/combinatorics';
-import { listGridCells } from '../support/figureData';
-import { requireFigure } from '../support/figures';
 import { calculateGcd, isCloseTo } from '../support/numbers';
 import { findRoot } from '../support/search';
 import type { Solvers } from '../support/solver';
@@ -28,16 +25,6 @@ export const solvers: Solvers = {
         value < 7 / 9
       );
     }).length;
-  },
-
-  'moems-e-0096': ({ figure }) => {
-    const usedFraction = 3 / 5;
-    const usedCount = listGridCells(figure).length;
-    return getOnlyElement(
-      listRange(0, 200).filter(remainingCount =>
-        isCloseTo(usedCount / (usedCount + remainingCount), usedFraction),
-      ),
-    );
   },
 
   'moems-e-0097': () => {
@@ -86,26 +73,6 @@ export const solvers: Solvers = {
     );
   },
 
-  'moems-e-0100': () => {
-    const factors = [3 / 2, 4 / 3, 5 / 4];
-    const product = 300;
-    const maxCount = Math.floor(
-      Math.log(product) / Math.log(Math.min(...factors)),
-    );
-    return getCommonValue(
-      listTuples(listRange(0, maxCount), factors.length)
-        .filter(counts =>
-          isCloseTo(
-            calculateProduct(
-              factors.map((factor, index) => factor ** counts[index]),
-            ),
-            product,
-          ),
-        )
-        .map(calculateSum),
-    );
-  },
-
   'moems-e-0101': () => {
     const stepHundredths = 35;
     const lastHundredths = 4200;
@@ -150,21 +117,6 @@ export const solvers: Solvers = {
       ...tubCups.map((cups, index) => cups / recipeCups[index]),
     );
     return batchCount * calculateSum(recipeCups) - calculateSum(tubCups);
-  },
-
-  'moems-e-0105': ({ figure }) => {
-    const switchedCount = 6;
-    const { slices } = requireFigure(figure, 'pieChart');
-    const countVotes = (mascot, total) =>
-      (slices.find(slice => slice.name === mascot).value * total) / 100;
-    const camperCount = getOnlyElement(
-      listRange(1, 1000).filter(
-        total =>
-          countVotes('Otter', total) - switchedCount ===
-          countVotes('Moose', total) + switchedCount,
-      ),
-    );
-    return countVotes('Heron', camperCount);
   },
 
   'moems-e-0106': () => {
