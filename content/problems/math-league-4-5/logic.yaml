@@ -24,7 +24,7 @@
   stem: |-
     Five trolls, including Ash, Hob and Zog, have 1, 2, 3, 4 and 5 teeth, in some order. Each troll is a different color.
 
-    - The red troll has twice as many as Ash.
+    - The red troll has twice as many teeth as Ash.
     - Hob has twice as many as the green troll.
     - Zog has as many as the red and blue trolls together.
     - The gray troll has fewer than Hob.

@@ -3,7 +3,7 @@
   concept: basic-probability
   relatedConcepts: [rectangle-area]
   stem: >-
-    The pieces of a rectangular jigsaw puzzle form equal rows and equal columns. Lotte
+    The pieces of a rectangular jigsaw puzzle form a grid of rows and columns. Lotte
     picks one piece at random. The probability that it is a corner piece is
     $\frac{1}{10}$, and the probability that it belongs in the top row is
     $\frac{1}{5}$. What is the probability that it is **not** on the puzzle's border?

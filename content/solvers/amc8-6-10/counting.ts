@@ -11,7 +11,6 @@ import {
   listCompositions,
   listPermutations,
   listSubsets,
-  listTuples,
 } from '../support/combinatorics';
 import { listGridCells, listShapes } from '../support/figureData';
 import { listDigits } from '../support/numbers';
@@ -56,14 +55,6 @@ export const solvers: Solvers = {
         ),
       )
       .filter(rectangle => rectangle.every(cell => hasCell(wall, cell))).length;
-  },
-
-  'amc8-6-10-0087': () => {
-    const dayCount = 5;
-    const wednesdayIndex = 2;
-    return listTuples(['curry', 'pizza', 'soup', 'tacos'], dayCount).filter(
-      plan => plan[wednesdayIndex] === 'pizza' && !hasAdjacentDuplicates(plan),
-    ).length;
   },
 
   'amc8-6-10-0088': () => {

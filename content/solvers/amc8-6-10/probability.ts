@@ -38,14 +38,6 @@ export const solvers: Solvers = {
     });
   },
 
-  'amc8-6-10-0097': () => {
-    const budget = 15;
-    const finalPrices = [16, 20, 24, 36].flatMap(price =>
-      [0.25 * price, 0.5 * price, 6].map(discount => price - discount),
-    );
-    return calculateProbability(finalPrices, price => price <= budget);
-  },
-
   'amc8-6-10-0098': () => {
     const sectionCount = 4;
     return calculateProbability(

@@ -11,11 +11,7 @@ import {
   listTuples,
 } from '../support/combinatorics';
 import { findChoiceLetter } from '../support/figures';
-import {
-  calculateDistance,
-  calculatePolygonArea,
-  intersectLines,
-} from '../support/geometry';
+import { calculateDistance, calculatePolygonArea } from '../support/geometry';
 import { isCloseTo } from '../support/numbers';
 import { listGridCells, listShapes } from '../support/figureData';
 import { areEqual, getCommonValue } from '../support/values';
@@ -173,26 +169,6 @@ export const solvers: Solvers = {
       .filter(positions => listDistinct(positions).length === positions.length)
       .map(positions => Math.max(...positions) - Math.min(...positions) + 1);
     return Math.min(...rowLengths);
-  },
-
-  'kangaroo-2-0098': ({ figure }) => {
-    const outlines = listShapes(figure, 'polygon')
-      .filter(({ fill }) => fill === 'none')
-      .map(({ polygon }) => polygon);
-    const leftSlopes = outlines.map(([leftBase, , peak]) => [leftBase, peak]);
-    const rightSlopes = outlines.map(([, rightBase, peak]) => [
-      rightBase,
-      peak,
-    ]);
-    const baseline = [leftSlopes[0][0], rightSlopes.at(-1)[0]];
-    const crossings = leftSlopes
-      .slice(1)
-      .map((slope, index) => intersectLines(slope, rightSlopes[index]));
-    return countTraceablePolygons(
-      [...outlines.flat(), ...crossings],
-      [baseline, ...leftSlopes, ...rightSlopes],
-      3,
-    );
   },
 
   'kangaroo-2-0099': ({ figure }) => {

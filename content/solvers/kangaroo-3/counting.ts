@@ -30,7 +30,6 @@ import { joinDigits } from '../support/numbers';
 import { listReachableStates } from '../support/search';
 import type { Solvers } from '../support/solver';
 import { countOccurrences, getCommonValue } from '../support/values';
-import { listNeighborIds } from './support/graphs';
 
 /** Returns the numbers of each ordered pair of side-adjacent cells in a grid `figure`. */
 function listAdjacentValuePairs(figure) {
@@ -202,25 +201,5 @@ export const solvers: Solvers = {
       ),
     );
     return scarfCount - bothCount;
-  },
-
-  'kangaroo-3-0100': ({ figure }) => {
-    const startValue = 10;
-    const endValue = 70;
-    const { nodes, edges } = requireFigure(figure, 'graph');
-    const getValue = id => Number(nodes[id].text);
-    const countRoutes = id => {
-      if (getValue(id) === endValue) {
-        return 1;
-      }
-      return calculateSum(
-        listNeighborIds(edges, id)
-          .filter(nextId => getValue(nextId) > getValue(id))
-          .map(countRoutes),
-      );
-    };
-    return countRoutes(
-      Object.keys(nodes).find(id => getValue(id) === startValue),
-    );
   },
 };

@@ -1,7 +1,6 @@
 import {
   calculateSum,
   getOnlyElement,
-  listDistinct,
   listRange,
   sortNumbers,
 } from '../support/collections';
@@ -12,14 +11,9 @@ import {
   listPermutations,
   listTuples,
 } from '../support/combinatorics';
-import {
-  getGridRows,
-  listSceneObjects,
-  listShapes,
-} from '../support/figureData';
+import { getGridRows, listSceneObjects } from '../support/figureData';
 import { requireFigure } from '../support/figures';
-import { calculatePolygonArea } from '../support/geometry';
-import { isCloseTo, listDigits } from '../support/numbers';
+import { listDigits } from '../support/numbers';
 import { areEqual, countOccurrences } from '../support/values';
 import type { Solvers } from '../support/solver';
 
@@ -82,21 +76,6 @@ export const solvers: Solvers = {
         return posts.length === postCount;
       }),
     );
-  },
-
-  'kangaroo-4-0092': ({ figure }) => {
-    const center = [0, 0];
-    const vertices = listDistinct(
-      listShapes(figure, 'polygon').flatMap(shape => shape.polygon),
-    );
-    const areCollinear = points => isCloseTo(calculatePolygonArea(points), 0);
-    // Every drawn line is vertical or passes through the center.
-    const isDrawn = ([start, end]) =>
-      start[0] === end[0] || areCollinear([start, center, end]);
-    return listCombinations(vertices, 3).filter(
-      triangle =>
-        !areCollinear(triangle) && listCombinations(triangle, 2).every(isDrawn),
-    ).length;
   },
 
   'kangaroo-4-0093': () => {

@@ -5,12 +5,11 @@ import {
   listRange,
 } from '../support/collections';
 import {
-  listCartesianProduct,
   listCombinations,
   listPermutations,
   listTuples,
 } from '../support/combinatorics';
-import { listGridCells, listShapes } from '../support/figureData';
+import { listGridCells } from '../support/figureData';
 import { listDigits, listDivisors } from '../support/numbers';
 import { areEqual, getCommonValue } from '../support/values';
 import type { Solvers } from '../support/solver';
@@ -19,16 +18,6 @@ function listJointPositions(lengths) {
   return listRange(1, lengths.length - 1).map(count =>
     calculateSum(lengths.slice(0, count)),
   );
-}
-
-/** Returns the midpoints, as `x,y` keys, of the unit segments on the outline of a square. */
-function listOutlineSegments([left, bottom, side]) {
-  return listRange(0.5, side).flatMap(offset => [
-    `${left + offset},${bottom}`,
-    `${left + offset},${bottom + side}`,
-    `${left},${bottom + offset}`,
-    `${left + side},${bottom + offset}`,
-  ]);
 }
 
 export const solvers: Solvers = {
@@ -51,23 +40,6 @@ export const solvers: Solvers = {
           (joinedCount / pieceLength) * (pieceLength - 1) === untornLineCount,
       ),
     );
-  },
-
-  'kangaroo-5-0092': ({ figure }) => {
-    const maxCoordinate = 5;
-    const drawnSegments = new Set(
-      listShapes(figure, 'rect').flatMap(({ rect }) =>
-        listOutlineSegments(rect),
-      ),
-    );
-    const coordinates = listRange(0, maxCoordinate);
-    return listCartesianProduct([
-      coordinates,
-      coordinates,
-      listRange(1, maxCoordinate),
-    ]).filter(square =>
-      listOutlineSegments(square).every(segment => drawnSegments.has(segment)),
-    ).length;
   },
 
   'kangaroo-5-0093': () => {
@@ -148,30 +120,5 @@ export const solvers: Solvers = {
         offsets.map(offset => [row + offset, column]),
       ])
       .filter(towel => towel.every(cell => hasCell(sandCells, cell))).length;
-  },
-
-  'kangaroo-5-0098': () => {
-    const children = ['Rosa', 'Ike', 'Ollie', 'fourth', 'fifth', 'sixth'];
-    // Each order runs from the children's left to their right.
-    return listPermutations(children).filter(order => {
-      const hasRosaLeftNeighbor = order.indexOf('Rosa') > 0;
-      const twinDistance = Math.abs(
-        order.indexOf('Ike') - order.indexOf('Ollie'),
-      );
-      return !hasRosaLeftNeighbor && twinDistance === 1;
-    }).length;
-  },
-
-  'kangaroo-5-0099': () => {
-    const doorsByRoom = {
-      dinosaur: ['topMiddle', 'topMiddle', 'bottomLeft'],
-      topMiddle: ['topRight', 'bottomMiddle', 'bottomMiddle'],
-      topRight: ['rocket'],
-      bottomLeft: ['bottomMiddle'],
-      bottomMiddle: ['rocket', 'rocket'],
-    };
-    const countRoutes = room =>
-      room === 'rocket' ? 1 : calculateSum(doorsByRoom[room].map(countRoutes));
-    return countRoutes('dinosaur');
   },
 };

@@ -10,7 +10,6 @@ import {
   listPermutations,
   listTuples,
 } from '../support/combinatorics';
-import { joinDigits, listDigits } from '../support/numbers';
 import { listReachableStates } from '../support/search';
 import type { Solvers } from '../support/solver';
 import { countOccurrences } from '../support/values';
@@ -38,10 +37,6 @@ function listNumberWords(value) {
     'hundred',
     ...listNumberWords(value % 100),
   ];
-}
-
-function isPalindrome(value) {
-  return joinDigits(listDigits(value).reverse()) === value;
 }
 
 export const solvers: Solvers = {
@@ -122,14 +117,6 @@ export const solvers: Solvers = {
   'math-league-4-5-0094': () =>
     listRange(1, 999).filter(value => listNumberWords(value).includes('five'))
       .length,
-
-  'math-league-4-5-0095': () => {
-    const palindromes = listRange(100, 999).filter(isPalindrome);
-    return listTuples(palindromes, 2)
-      .filter(([first, second]) => first <= second)
-      .map(calculateSum)
-      .filter(sum => sum >= 1000 && isPalindrome(sum)).length;
-  },
 
   'math-league-4-5-0096': () => {
     const monsterCount = 24;

@@ -9,10 +9,10 @@ import {
   listCombinations,
   listTuples,
 } from '../support/combinatorics';
-import { getPanels, listSceneNumbers } from '../support/figureData';
+import { listSceneNumbers } from '../support/figureData';
 import { calculateGcd, isCloseTo } from '../support/numbers';
 import type { Solvers } from '../support/solver';
-import { findUniqueMaximum, getCommonValue } from '../support/values';
+import { findUniqueMaximum } from '../support/values';
 
 export const solvers: Solvers = {
   'math-league-4-5-0102': ({ figure, choices }) => {
@@ -86,33 +86,6 @@ export const solvers: Solvers = {
         const total = both + 2 * single + neither;
         return both + single === probability * total ? [total] : [];
       }),
-    );
-  },
-
-  'math-league-4-5-0107': () => {
-    const dogAfterCatProbability = 3 / 4;
-    const dogAfterDogProbability = 3 / 5;
-    // In each run of dogs, the first follows a cat and the others follow a dog.
-    return getCommonValue(
-      listTuples(listRange(1, 40), 2)
-        .filter(([cats, dogs]) =>
-          listRange(1, Math.min(cats, dogs)).some(
-            runCount =>
-              isCloseTo(runCount / cats, dogAfterCatProbability) &&
-              isCloseTo((dogs - runCount) / dogs, dogAfterDogProbability),
-          ),
-        )
-        .map(([cats, dogs]) => cats / (cats + dogs)),
-    );
-  },
-
-  'math-league-4-5-0108': ({ figure }) => {
-    const spinners = getPanels(figure).map(({ sectors }) =>
-      sectors.map(({ text }) => Number(text)),
-    );
-    return calculateProbability(
-      listCartesianProduct(spinners),
-      ([pirates, coins]) => coins % pirates === 0,
     );
   },
 

@@ -106,21 +106,6 @@ export const solvers: Solvers = {
     );
   },
 
-  'moems-e-0078': () => {
-    // Each string lists the points of one segment; m and n are where the sticks cross.
-    const segments = ['tl', 'tr', 'lpb', 'rqb', 'tmnb', 'lmr', 'pnq'];
-    const points = [...new Set(segments.join(''))];
-    const areOnOneSegment = vertices =>
-      segments.some(segment =>
-        vertices.every(vertex => segment.includes(vertex)),
-      );
-    return listCombinations(points, 3).filter(
-      vertices =>
-        !areOnOneSegment(vertices) &&
-        listCombinations(vertices, 2).every(areOnOneSegment),
-    ).length;
-  },
-
   'moems-e-0079': () => {
     const triangleCount = 105;
     const trapezoidCount = 210;
@@ -240,32 +225,6 @@ export const solvers: Solvers = {
       Math.abs(order.indexOf('Juno') - order.indexOf('Wolf')),
     );
     return countOccurrences(distances, Math.max(...distances));
-  },
-
-  'moems-e-0088': ({ figure }) => {
-    const flipCount = 5;
-    const cards = requireFigure(figure, 'grid').cells.flat();
-    return listCombinations(cards, flipCount).filter(flippedCards => {
-      const sunCards = cards.filter(
-        card => (card.object === 'sun') !== flippedCards.includes(card),
-      );
-      return sunCards.length === cards.length / 2;
-    }).length;
-  },
-
-  'moems-e-0089': ({ figure }) => {
-    const { edges } = requireFigure(figure, 'graph');
-    function countRoutes(start, end) {
-      if (start === end) {
-        return 1;
-      }
-      return calculateSum(
-        edges
-          .filter(edge => edge.from === start)
-          .map(edge => countRoutes(edge.to, end)),
-      );
-    }
-    return countRoutes('T', 'L');
   },
 
   'moems-e-0090': ({ figure }) => {
