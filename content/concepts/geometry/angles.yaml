@@ -5,7 +5,7 @@ body: |
 
   Where two lines cross, opposite angles are equal, because both make $180^\circ$ with the same neighbor. They are called **vertical angles**.
 
-  **Parallel lines** point the same way, so a third line crosses both at the same angles. Look for a Z shape: its two corners match. The two corners of a C shape add up to $180^\circ$.
+  **Parallel lines** point the same way, so a third line crosses both at the same angles. Trace along one parallel, the crossing line, then the other parallel. If you draw a Z, its two corners match. If you draw a C, they add up to $180^\circ$.
 
   ### Why a triangle has 180 degrees
 
@@ -19,7 +19,9 @@ body: |
 
   ### Turning along a path
 
-  To walk around a $50^\circ$ corner, you turn $130^\circ$. Left and right turns cancel. If you end up facing the way you started, your turns add up to a whole number of $360^\circ$ spins.
+  A turn is measured from straight ahead. To walk around a sharp $50^\circ$ corner, you turn $180^\circ - 50^\circ = 130^\circ$.
+
+  If you end up facing the way you started, your left turns and right turns either cancel or differ by whole $360^\circ$ spins.
 figure:
   type: geometry
   altText: Two straight lines cross. Going around the crossing, the angles are 50, 130, 50 and 130 degrees.
@@ -48,7 +50,7 @@ recognitionCues:
 commonMistakes:
   - Missing the angles that a shape gives for free. A square has $90^\circ$ corners, and its diagonal makes $45^\circ$.
   - Leaving the hour hand on its number. It keeps moving all hour.
-  - Counting the spokes instead of the gaps between them.
+  - Counting the lines in a fan instead of the gaps between them. Five lines make only four gaps.
   - Forgetting the other way around. A gap of $250^\circ$ one way is $110^\circ$ the short way.
 examples:
   - gradeBand: 3-5

@@ -1,5 +1,5 @@
 body: |
-  Every point of a circle is one **radius**, $r$, from the center, and the **diameter**, $d$, is twice as long. Roll any circle through one turn and it travels its **circumference**: a little more than 3 diameters. That number is $\pi$, about 3.14, so the circumference is $2\pi r$.
+  Every point of a circle is one **radius**, $r$, from the center, and the **diameter**, $d$, goes twice as far, all the way across. Roll any circle through one turn and it travels its **circumference**: a little more than 3 diameters. That number is $\pi$, about 3.14, so the circumference is $2\pi r$.
 
   ### Why the area uses the radius twice
 
@@ -9,13 +9,13 @@ body: |
 
   Doubling the radius doubles the circumference but makes the area 4 times as large.
 
-  A **ring** is one circle minus another. Each unit of its width makes the outer edge $2\pi$ longer than the inner edge.
+  A **ring** lies between two circles with one center. Each unit of its width makes the outer edge $2\pi$ longer than the inner edge.
 
   ### Take a share
 
-  A $60^\circ$ **sector** is $\frac{60}{360} = \frac{1}{6}$ of a circle. It gets that share of the area, and its **arc** gets that share of the circumference. Its area is also half of its arc times its radius.
+  A $60^\circ$ **sector**, or slice, is $\frac{60}{360} = \frac{1}{6}$ of a circle. It gets that share of the area, and its curved edge, an **arc**, gets that share of the circumference. Its area is also half of its arc times its radius.
 
-  To add arcs with equal radii, add their angles. To add arcs with equal angles, add their radii.
+  Arcs with equal radii join into one, so add their angles.
 
   ### Touching circles
 
@@ -63,6 +63,28 @@ commonMistakes:
   - Squaring a ring's width. Radii 5 and 3 give $25\pi - 9\pi = 16\pi$, not $4\pi$.
   - Leaving the two straight edges out of a sector's perimeter.
 examples:
+  - gradeBand: 6-8
+    stem: A tricycle's front wheel has radius 10 inches, and its back wheels have radius 6 inches. On a straight ride down a hallway, the front wheel makes 9 turns. How many turns does a back wheel make?
+    figure:
+      type: geometry
+      altText: A wheel of radius 6 and a wheel of radius 10 stand on the same floor.
+      points: {a: [0, 6], b: [20, 10]}
+      shapes:
+        - {circle: a, r: 6, fill: light}
+        - {circle: b, r: 10, fill: light}
+        - {line: [[-8, 0], [32, 0]]}
+        - {line: [a, [0, 0]], label: 6, side: e}
+        - {line: [b, [20, 0]], label: 10, side: e}
+        - {dots: a b}
+    steps:
+      - text: Both wheels cover the same distance, and each turn lays one circumference along the floor.
+      - text: How many inches long is the ride?
+        checkpoint:
+          options:
+            - {text: $180\pi$, correct: true, feedback: 'Each of the 9 turns covers $2\pi \times 10 = 20\pi$.'}
+            - {text: $900\pi$, feedback: 'That uses the area, $\pi r^2$. Only the rim rolls on the floor.'}
+      - text: A back wheel covers $2\pi \times 6 = 12\pi$ inches in each turn.
+      - text: It makes $\frac{180\pi}{12\pi} = 15$ turns.
   - gradeBand: 6-8
     stem: A wiper is 18 inches long, and its rubber blade covers the outer 12 inches. In one sweep, its tip travels $12\pi$ inches. What area does the blade wipe?
     figure:
@@ -180,33 +202,12 @@ examples:
           points: *spoolPoints
           labels: false
           shapes:
-            - {sector: A, r: 9, from: 240, to: 360, fill: cream, width: thin, label: 9}
-            - {sector: B, r: 6, from: 0, to: 120, fill: cream, width: thin, label: 6}
-            - {sector: C, r: 3, from: 120, to: 240, fill: cream, width: thin, label: 3}
+            - {sector: A, r: 9, from: 240, to: 360, fill: cream, width: thin, label: r = 9}
+            - {sector: B, r: 6, from: 0, to: 120, fill: cream, width: thin, label: r = 6}
+            - {sector: C, r: 3, from: 120, to: 240, fill: cream, width: thin}
+            - {text: r = 3, at: [-1.5, 2.6], side: w}
             - {polygon: A B C, fill: shade}
             - {arc: A, r: 9, from: 240, to: 360, color: orange, width: thick}
             - {arc: B, r: 6, from: 0, to: 120, color: orange, width: thick}
             - {arc: C, r: 3, from: 120, to: 240, color: orange, width: thick}
       - text: Three full circles would measure $18\pi + 12\pi + 6\pi = 36\pi$. The end travels a third of that, $12\pi$ inches.
-  - gradeBand: 6-8
-    stem: A tricycle's front wheel has radius 10 inches, and its back wheels have radius 6 inches. On a straight ride down a hallway, the front wheel makes 9 turns. How many turns does a back wheel make?
-    figure:
-      type: geometry
-      altText: A wheel of radius 6 and a wheel of radius 10 stand on the same floor.
-      points: {a: [0, 6], b: [20, 10]}
-      shapes:
-        - {circle: a, r: 6, fill: light}
-        - {circle: b, r: 10, fill: light}
-        - {line: [[-8, 0], [32, 0]]}
-        - {line: [a, [0, 0]], label: 6, side: e}
-        - {line: [b, [20, 0]], label: 10, side: e}
-        - {dots: a b}
-    steps:
-      - text: Both wheels cover the same distance, and each turn lays one circumference along the floor.
-      - text: How many inches long is the ride?
-        checkpoint:
-          options:
-            - {text: $180\pi$, correct: true, feedback: 'Each of the 9 turns covers $2\pi \times 10 = 20\pi$.'}
-            - {text: $900\pi$, feedback: 'That uses the area, $\pi r^2$. Only the rim rolls on the floor.'}
-      - text: A back wheel covers $2\pi \times 6 = 12\pi$ inches in each turn.
-      - text: It makes $\frac{180\pi}{12\pi} = 15$ turns.

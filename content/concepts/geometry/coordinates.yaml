@@ -9,21 +9,21 @@ body: |
 
   ### Why a midpoint is an average
 
-  Halfway along a segment, you have made half of each move: here, 3 right and 2 up. So each coordinate of the **midpoint** is the average of the ends: $\frac{1 + 7}{2} = 4$ and $\frac{1 + 5}{2} = 3$.
+  Halfway from $(1, 1)$ to $(7, 5)$, you have made half of each move: 3 right and 2 up. So each coordinate of the **midpoint** is the average of the ends: $\frac{1 + 7}{2} = 4$ and $\frac{1 + 5}{2} = 3$.
 
   The center of a rectangle is the midpoint of either diagonal.
 
   ### Steps along a line
 
-  Repeat the smallest whole step, 3 right and 2 up, to reach the next grid points on that line. Its **slope** is $\frac{2}{3}$.
+  Repeat the smallest whole step, 3 right and 2 up, to reach the next **grid points**, where grid lines cross. The line has **slope** $\frac{2}{3}$: up divided by right.
 
-  A **quarter turn** swaps the two numbers and reverses one direction. Turned left, this step becomes 2 left and 3 up.
+  A **quarter turn** swaps the two numbers of a step and reverses one direction. Turned left, this step becomes 2 left and 3 up.
 
   ### Area on a grid
 
   Box in a tilted shape and subtract the corners, or cut it along a grid line and use the cut as a base.
 
-  If every corner is a grid point, you can count instead. With $I$ grid points inside and $B$ on the border, **Pick's theorem** gives the area:
+  If a shape has straight sides, no holes and every corner on a grid point, you can count instead. With $I$ grid points inside and $B$ on the border, **Pick's theorem** gives the area:
 
   $$I + \frac{B}{2} - 1.$$
 figure:
@@ -42,15 +42,14 @@ figure:
 widget:
   type: geoboard
   mode: coordinates
-  columns: 8
+  columns: 9
   rows: 6
-  bottomLeft: [-4, -3]
-  points: [[-3, -2], [1, -2]]
+  points: [[2, 1], [6, 1]]
   challenge:
-    prompt: Move the free end of the segment until the midpoint is $(-1, 0)$.
-    success: From $(-3, -2)$ to the midpoint is 2 right and 2 up. The same move again reaches the other end, $(1, 2)$.
-    x: -1
-    y: 0
+    prompt: The yellow dot stays halfway along the line. Move the blue dot until the yellow one is at $(5, 3)$.
+    success: From $(2, 1)$ to the yellow dot is 3 right and 2 up. The same move again reaches the other end, $(8, 5)$.
+    x: 5
+    y: 3
 recognitionCues:
   - Points are given as pairs of numbers, with or without axes.
   - Something goes halfway, or you need the center of a shape.
@@ -190,4 +189,4 @@ examples:
           shapes:
             - {polygon: O P Q, fill: none}
             - {dots: [O, [1, 0], [2, 0], [3, 0], [4, 0], [5, 0], [6, 0], [7, 0], [8, 0], [9, 0], P, Q, [6, 4], [3, 2]], color: orange}
-      - text: Pick's theorem says $I + 7 - 1 = 30$, so **24 trees** are inside.
+      - text: Pick's theorem says $I + \frac{14}{2} - 1 = 30$, so **24 trees** are inside.

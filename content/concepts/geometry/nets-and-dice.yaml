@@ -1,5 +1,5 @@
 body: |
-  A **net** is a solid unfolded flat. In this net of a cube, the row of four wraps around to make the walls, and the other two squares close the top and bottom. Faces with the same picture end up **opposite** each other.
+  A **net** shows the flat sides, or **faces**, of a solid unfolded. Here the row of four wraps around to make the walls of a cube, and the other squares close the top and bottom. Matching pictures end up **opposite** each other.
 
   ### Why skipping one square works
 
@@ -11,19 +11,19 @@ body: |
 
   A cube has 6 faces, 12 edges and 8 corners. Two faces share an edge unless they are opposite. Each corner touches **one face from each pair**. A band around the cube uses two pairs and misses the third.
 
-  On a standard die, opposite faces add up to 7. So the four walls always add up to 14. Two tips in one direction turn a die upside down.
+  On a standard die, opposite faces add up to 7. So the four walls always add up to 14. Tipping a die twice the same way turns it upside down.
 
   ### Zip the outline
 
-  The outer edges of a net join in pairs of equal length. Three faces meet at each corner of a box, so start where three already meet. Join the two edges of that gap. Whenever a corner has its three faces, join the next two edges, like a zipper.
+  The outer edges of a net join in pairs of equal length. Three faces meet at each corner of a box. So where three make an L, join the two edges inside its bend. Keep zipping from any corner that has all three faces.
 
   On a pyramid, neighboring flaps join, and all their tips meet at one point.
 
   ### Folds and cuts
 
-  Each face after the first hangs on by one fold, so a net has **one fewer fold than faces**. Every other edge was cut, and shows twice on the outline. A box has 5 folds and $12 - 5 = 7$ cuts.
+  Each face after the first hangs on by one fold, so a net has **one fewer fold than faces**. Each remaining edge was cut, and shows twice on the outline. A box has 5 folds and $12 - 5 = 7$ cuts.
 
-  A **prism** with $n$-sided ends has $n + 2$ faces and $3n$ edges.
+  A **prism**, with two matching $n$-sided ends, has $n + 2$ faces and $3n$ edges.
 figure:
   type: panels
   altText: A net whose row of four shows circle, star, circle, star, with a heart above and a heart below. It folds into a cube with a heart on top, a star in front and a circle on the right.
@@ -125,7 +125,7 @@ examples:
         - &faceThree {rect: [3, 0, 1, 1], fill: light, label: 3}
         - {dots: [P]}
     steps:
-      - text: 'The lowest corner is opposite $P$, so it touches the three faces that $P$ does not. Start with the opposite pairs: 4 and 2, 7 and 9, 5 and 3.'
+      - text: The lowest corner is opposite $P$, so it touches the three faces that $P$ does not. The 4 is opposite the 2, the 7 is opposite the 9, and the 5 is opposite the 3.
       - text: Corner $P$ is on the 9. Which two other faces meet there?
         checkpoint:
           options:

@@ -1,5 +1,5 @@
 body: |
-  Every **crease** is a mirror. To see inside a folded sheet, undo the folds one at a time, **last fold first**. Each time, copy every hole across the crease that you open.
+  Every fold line, or **crease**, is a mirror. To see inside a folded sheet, undo the folds one at a time, **last fold first**. Each time, copy every hole across the crease that you open.
 
   ### Why a crease is a mirror
 
@@ -15,7 +15,7 @@ body: |
 
   Along a fold, two layers are still joined. A notch there meets its mirror image and opens into **one** hole. A scrap cut there is one piece, twice as wide as it looks. A notch in an open edge only nicks the border.
 
-  So mark which edges are folds. A square folded into a smaller square has two, and they meet at the sheet's center.
+  So mark which edges are folds. A square folded in half both ways has two, and they meet at the sheet's center.
 
   ### Which layer is on top?
 
@@ -49,9 +49,9 @@ commonMistakes:
 beginnerBody: |
   Fold a paper in half. Now it has 2 **layers**. One poke makes 2 holes.
 
-  Open it. The fold line is like a **mirror**. Both holes are just as far from the line.
+  Open it. The fold line is like a **mirror**. Each hole is as far from the line as its twin.
 
-  Fold in half again, and you get 4 layers. The part that moves flips over. Always open the last fold first.
+  Fold in half again, and you get 4 layers. The part that moves flips over. Open the last fold first.
 beginnerFigure:
   type: panels
   altText: A folded paper has one hole far from the fold. Opened, it has two holes, each far from the fold line.
@@ -196,6 +196,40 @@ examples:
             - {circle: [2.1, -2.1], r: 0.7, fill: white}
             - {circle: [-2.1, 2.1], r: 0.7, fill: white}
             - {circle: [-2.1, -2.1], r: 0.7, fill: white}
+  - gradeBand: 3-5
+    stem: Ike folds the right half of this strip on top of the left half. Then he does that again. What word do the layers spell, from top to bottom?
+    figure:
+      type: grid
+      altText: A strip of four squares with the letters S, T, O and P. A dashed fold line is in the middle.
+      rows: ['STOP']
+      folds: [[[0, 2], [1, 2]]]
+    steps:
+      - text: Follow one fold at a time. The crease is a mirror, so O lands on T and P lands on S. Draw the layers from the side.
+        figure:
+          type: geometry
+          altText: Two layers from the side. P lies on S on the left, and O lies on T on the right. An arrow shows the right pile folding over to the left.
+          shapes:
+            - &layerS {rect: [0, 0, 4, 1], fill: light, label: S}
+            - &layerP {rect: [0, 1, 4, 1], fill: light, label: P}
+            - {rect: [4, 0, 4, 1], fill: cream, label: T}
+            - {rect: [4, 1, 4, 1], fill: cream, label: O}
+            - {arc: [4, 2], r: 1.8, from: 15, to: 165, arrow: true, color: orange}
+      - text: Now the right pile folds onto the left pile. Which letter ends up in the top layer?
+        checkpoint:
+          options:
+            - {text: O, feedback: 'O would stay on top if the pile slid across. A fold turns the pile over.'}
+            - {text: P, feedback: 'P does not move, so the right pile covers it.'}
+            - {text: T, correct: true, feedback: 'The pile turns over, so its lowest layer becomes the highest.'}
+      - text: T is on top, with O under it. P and S have not moved. The layers spell **TOPS**.
+        figure:
+          type: geometry
+          altText: Four layers from the side. From top to bottom they are T, O, P and S.
+          frame: [-2, 0, 6, 4]
+          shapes:
+            - *layerS
+            - *layerP
+            - {rect: [0, 2, 4, 1], fill: cream, label: O}
+            - {rect: [0, 3, 4, 1], fill: cream, label: T}
   - gradeBand: 6-8
     stem: A 10-by-6-inch sheet is white on the front and shaded on the back. Ansel folds over two corners, as shown. He now sees three times as much white as shaded. How much of the table does the folded sheet cover?
     figure:

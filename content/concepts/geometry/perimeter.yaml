@@ -3,7 +3,7 @@ body: |
 
   ### Why sliding works
 
-  An edge keeps its length when it slides. And a walk around any shape ends where it began, so it goes **as far left as right** and **as far down as up**. That is why a shape made of grid squares always has an even perimeter.
+  An edge keeps its length when it slides. And a walk around any shape ends where it began, so it goes **as far left as right** and **as far down as up**. That is why a shape made of 1 by 1 grid squares always has an even perimeter.
 
   ### Count only what changes
 
@@ -16,7 +16,7 @@ body: |
 
   Two squares with sides of 3 each have perimeter 12. Push them together and **both** lose a side, leaving $24 - 2 \times 3 = 18$.
 
-  A cut does the opposite. However crooked it is, it gives both pieces the same new edge. Their total grows by twice the cut, and the cut drops out of their difference.
+  A cut does the opposite. However crooked it is, it gives both pieces the same new edge. So the total perimeter grows by twice the cut. To see which piece has the longer perimeter, you can ignore the cut.
 
   ### Work with totals
 
@@ -51,7 +51,7 @@ recognitionCues:
   - The problem asks about a fence, a trim, an outline or one trip around.
   - A shape has steps or notches, and many sides have no number.
   - Shapes are joined or cut apart, and you know their perimeters.
-  - A shape rolls along a line. One full turn covers one perimeter.
+  - A shape with no dents rolls along a line. One full turn covers one perimeter.
 commonMistakes:
   - Counting a shared side that is inside the shape.
   - Counting a cut or a join once. It changes two edges.
@@ -194,13 +194,13 @@ examples:
       altText: One sheet has two cuts from top to bottom and a total of 66 cm. The other has two cuts from side to side and a total of 86 cm.
       panels:
         - type: geometry
-          caption: 66 cm
+          caption: Total 66 cm
           shapes:
             - {rect: [0, 0, 12, 7], fill: shade}
             - {line: [[3, 0], [3, 7]], dashed: true}
             - {line: [[8, 0], [8, 7]], dashed: true}
         - type: geometry
-          caption: 86 cm
+          caption: Total 86 cm
           shapes:
             - {rect: [0, 0, 12, 7], fill: shade}
             - {line: [[0, 1.7], [12, 1.7]], dashed: true}

@@ -5,7 +5,9 @@ body: |
 
   Walk around the flag. Every side ends at one corner, so there are as many corners as sides. If you do not turn, you are still on the same side.
 
-  The count names the shape. A **triangle** has 3 sides, a **quadrilateral** has 4, a **pentagon** has 5 and a **hexagon** has 6. So swapping a triangle for a square adds just 1 corner to a pile of shapes.
+  The count names the shape. A **triangle** has 3 sides, a **quadrilateral** has 4, a **pentagon** has 5 and a **hexagon** has 6.
+
+  To work out a mix of triangles and squares, pretend that all are triangles. Each swap to a square adds 1 corner.
 
   ### Four-sided families
 
@@ -28,11 +30,11 @@ figure:
   shapes:
     - {polygon: a b c d e, fill: shade}
     - {dots: a b c d e, color: orange}
-    - {text: 1, at: [3.5, 4], side: n}
-    - {text: 2, at: [5.9, 3.1], side: se}
-    - {text: 3, at: [5.9, 0.9], side: ne}
-    - {text: 4, at: [3.5, 0], side: s}
-    - {text: 5, at: [0, 2], side: w}
+    - {text: side 1, at: [3.5, 4], side: n}
+    - {text: side 2, at: [5.9, 3.1], side: se}
+    - {text: side 3, at: [5.9, 0.9], side: ne}
+    - {text: side 4, at: [3.5, 0], side: s}
+    - {text: side 5, at: [0, 2], side: w}
 widget:
   type: geoboard
   mode: shape
@@ -41,7 +43,7 @@ widget:
   points: [[2, 0], [4, 1], [4, 4], [0, 3]]
   adjustable: [C, D]
   challenge:
-    prompt: The slanted bottom side stays put. Move the two top dots to make a square.
+    prompt: Move the two blue dots to make a square. It will be tilted.
     success: Every side goes 2 steps one way and 1 step the other way. A tilted square is still a square.
     name: square
 recognitionCues:
@@ -87,7 +89,7 @@ beginnerWidget:
   rows: 3
   points: [[0, 0], [3, 0], [3, 3], [0, 3]]
   challenge:
-    prompt: Move the dot. Turn the square into a triangle.
+    prompt: Move the blue dot. Make a triangle.
     success: The dot is on a straight side now. No turn means no corner.
     name: triangle
 beginnerRecognitionCues:
@@ -119,7 +121,7 @@ examples:
             - &leftLabel {text: 1, at: [0, 3], side: w}
             - &bottomLabel {text: 2, at: [3, 0], side: s}
             - &rightLabel {text: 3, at: [6, 3], side: e}
-      - text: Trace the thick top edge. Each turn starts a new side. How many sides is it?
+      - text: Trace the thick top edge. Each turn starts a new side. How many sides do you trace?
         checkpoint:
           options:
             - {text: '2', feedback: The bite has 2 sides. Count the flat parts too.}
@@ -164,7 +166,7 @@ examples:
           altText: Two squares with 4 corners each and a triangle with 3 make 11.
           rows: [[shade square 4, +, shade square 4, +, yellow triangle 3, =, 11]]
   - gradeBand: 3-5
-    stem: Dev draws three shapes on grid paper. Exactly one of them is a square. Which one?
+    stem: Dev draws three shapes on grid paper. Which of them are squares?
     figure:
       type: geometry
       altText: Three tilted four-sided shapes, A, B and C, on a grid.
@@ -198,7 +200,7 @@ examples:
           options:
             - {text: Both are squares, feedback: Equal sides are not enough. The corners must be square too.}
             - {text: Both are rhombuses, correct: true, feedback: A rhombus is a square only if its corners are square.}
-      - text: Fit the corner of a page into each shape. The top of A is too sharp, but every corner of B fits. **Shape B** is the square.
+      - text: Fit the corner of a page into each shape. The top of A is too sharp, but every corner of B fits. Only **shape B** is a square.
         figure:
           type: geometry
           altText: All four corners of shape B are marked as square corners.

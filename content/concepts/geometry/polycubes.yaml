@@ -3,7 +3,7 @@ body: |
 
   ### Slice it
 
-  A solid puzzle is a stack of flat ones. Count this building by **layers** and you get $4 + 3 + 1 = 8$ again. You can also slice from front to back, or from left to right. Draw each slice to see which hidden cubes touch or line up.
+  Count the first building by **layers**, from the floor up, and you get $4 + 3 + 1 = 8$ again. You can also slice from front to back, or from left to right. Draw each slice to see which hidden cubes touch or line up.
 
   ### Why a view hides cubes
 
@@ -26,7 +26,7 @@ body: |
   - 9 **face** cubes on each of 6 faces, painted on 1.
   - $3 \times 3 \times 3 = 27$ **inside** cubes, with no paint.
 
-  The inside is a smaller box. Each painted side peels one layer off it.
+  Peel one layer off each painted side to leave the unpainted box.
 figure:
   type: panels
   altText: A building of four towers beside its map. The back row has heights 3 and 2, and the front row has heights 2 and 1.
@@ -39,7 +39,7 @@ widget:
   heights: [[1, 1, 1], [0, 0, 0]]
   show: views
   challenge:
-    prompt: Match both dashed views with only 6 cubes.
+    prompt: Use only 6 cubes to fill both dashed outlines, from the front and from the side.
     success: The towers of 2 and 3 each show in both views. A tower that does two jobs saves cubes.
     front: [2, 3, 1]
     side: [2, 3]
@@ -107,7 +107,7 @@ examples:
             - {type: cubes, heights: [[2]], unit: 32, caption: 2}
       - text: 'Take them away from 10: $10 - 6 = 4$. There are **4 blocks** in the box.'
   - gradeBand: 1-2
-    stem: Otis glues 3 blocks together. He puts a sticker on every side with no glue, even underneath. How many stickers does he use?
+    stem: Otis glues 3 blocks together. He puts a sticker on every square side with no glue, even on the bottom. How many stickers does he use?
     figure:
       type: cubes
       altText: Three blocks in a row. The middle one is shaded and the two ends are white.
@@ -130,6 +130,28 @@ examples:
             - {type: cubes, heights: [[1]], fill: white, unit: 32, caption: 5}
             - {type: cubes, heights: [[1]], unit: 32, caption: 4}
             - {type: cubes, heights: [[1]], fill: white, unit: 32, caption: 5}
+  - gradeBand: 3-5
+    stem: Tia builds a tunnel for her toy train. The opening runs straight through to the back, and there are no other gaps. How many cubes does she use?
+    figure:
+      type: cubes
+      altText: An arch of cubes that is 5 wide, 3 tall and 3 deep. Its top layer is 3 wide, and its opening is 1 wide and 2 tall.
+      heights: &tunnelHeights [[2, 3, 3, 3, 2], [2, 3, 3, 3, 2], [2, 3, 3, 3, 2]]
+      remove: &tunnelOpening [[2, 0, 0], [2, 0, 1], [2, 1, 0], [2, 1, 1], [2, 2, 0], [2, 2, 1]]
+    steps:
+      - text: Many cubes are hidden, but you can see the whole front. So cut the tunnel like a loaf of bread. It makes 3 slices that all match the front one.
+        figure:
+          type: cubes
+          altText: The front slice of the tunnel is highlighted. Two matching slices stand behind it.
+          heights: *tunnelHeights
+          remove: *tunnelOpening
+          cubes: [[0, 0, 0, orange], [1, 0, 0, orange], [3, 0, 0, orange], [4, 0, 0, orange], [0, 0, 1, orange], [1, 0, 1, orange], [3, 0, 1, orange], [4, 0, 1, orange], [1, 0, 2, orange], [2, 0, 2, orange], [3, 0, 2, orange]]
+      - text: How many cubes are in the front slice?
+        checkpoint:
+          options:
+            - {text: '11', correct: true, feedback: 'From the floor up, its rows have $4 + 4 + 3 = 11$.'}
+            - {text: '13', feedback: The middle is not a full tower. Its two lower spots are empty.}
+            - {text: '15', feedback: That is a full 5 by 3 wall. Leave out the opening and the top corners.}
+      - text: There are 3 slices of 11 cubes, so Tia uses $3 \times 11 = 33$ cubes.
   - gradeBand: 3-5
     stem: Cube-shaped crates are stacked on a dock in 2 rows of 3 towers. Here are their outlines from the front and from the side. The back row is the taller one. At most how many crates are there?
     figure:
@@ -162,39 +184,40 @@ examples:
             - {type: cubes, heights: [[3, 1, 2], [2, 1, 2]], allowHidden: true, caption: Crates}
       - text: The back row has $3 + 1 + 2 = 6$ and the front row has $2 + 1 + 2 = 5$. There are at most $6 + 5 = 11$ crates.
   - gradeBand: 6-8
-    stem: A cake is 5 inches long, 4 wide and 3 tall. Bram frosts its top and four sides, then cuts it into 1-inch cubes. How many more cubes have exactly two frosted faces than have none?
+    stem: Bram paints all six sides of a solid block of cubes. Then he pulls off every cube with paint on it, and only this 3 by 2 by 1 slab is left. How many more cubes have exactly two painted faces than exactly one?
     figure:
       type: cubes
-      altText: A block of cubes that is 5 long, 4 wide and 3 tall.
-      heights: &cakeHeights [[3, 3, 3, 3, 3], [3, 3, 3, 3, 3], [3, 3, 3, 3, 3], [3, 3, 3, 3, 3]]
-      fill: light
+      altText: A slab of cubes that is 3 long, 2 wide and 1 tall.
+      heights: [[1, 1, 1], [1, 1, 1]]
+      fill: white
     steps:
-      - text: A cube's position decides its frosting. It gets two faces where exactly two frosted sides meet. Along the top edges, leaving out the corners, there are $3 + 2 + 3 + 2 = 10$.
-        figure:
-          type: cubes
-          altText: The ten cubes along the top edges are highlighted. The four top corners are not.
-          heights: *cakeHeights
-          fill: light
-          cubes: [[1, 0, 2, orange], [2, 0, 2, orange], [3, 0, 2, orange], [1, 3, 2, orange], [2, 3, 2, orange], [3, 3, 2, orange], [0, 1, 2, orange], [0, 2, 2, orange], [4, 1, 2, orange], [4, 2, 2, orange]]
-      - text: Each upright edge is 3 cubes tall. How many of those 3 have exactly two frosted faces?
+      - text: A cube's position decides its paint, so rebuild the block first. What size was it?
         checkpoint:
           options:
-            - {text: '1', feedback: 'The underside has no frosting, so the bottom corner has only two frosted faces.'}
-            - {text: '2', correct: true, feedback: 'The middle and bottom cubes do. That makes $10 + 4 \times 2 = 18$ in all.'}
-            - {text: '3', feedback: 'The top corner is also frosted on top, so it has three.'}
-      - text: Now peel away every frosted cube. What size is the box that remains?
+            - {text: $4 \times 3 \times 2$, feedback: 'A layer came off both ends in each direction, not just one.'}
+            - {text: $5 \times 4 \times 2$, feedback: 'The bottom was painted too, so the height also lost two layers.'}
+            - {text: $5 \times 4 \times 3$, correct: true, feedback: 'The length, the width and the height each lost two layers.'}
+      - text: Cubes with one painted face fill the middle of each side. The top has 6, the front has 3 and the right has 2. With the opposite sides, that makes $2 \times (6 + 3 + 2) = 22$.
         figure:
           type: cubes
-          altText: The lower two cubes of each upright edge are now highlighted too.
-          heights: *cakeHeights
+          altText: A block that is 5 long, 4 wide and 3 tall. The middle cubes of its top, front and right sides are highlighted.
+          heights: &blockHeights [[3, 3, 3, 3, 3], [3, 3, 3, 3, 3], [3, 3, 3, 3, 3], [3, 3, 3, 3, 3]]
           fill: light
-          cubes: [[1, 0, 2, orange], [2, 0, 2, orange], [3, 0, 2, orange], [1, 3, 2, orange], [2, 3, 2, orange], [3, 3, 2, orange], [0, 1, 2, orange], [0, 2, 2, orange], [4, 1, 2, orange], [4, 2, 2, orange], [0, 0, 0, orange], [0, 0, 1, orange], [4, 0, 0, orange], [4, 0, 1, orange], [4, 3, 0, orange], [4, 3, 1, orange]]
+          cubes: [[1, 1, 2, orange], [2, 1, 2, orange], [3, 1, 2, orange], [1, 2, 2, orange], [2, 2, 2, orange], [3, 2, 2, orange], [1, 0, 1, orange], [2, 0, 1, orange], [3, 0, 1, orange], [4, 1, 1, orange], [4, 2, 1, orange]]
+      - text: Two painted sides meet along each edge. How many of the 5 cubes on a long edge have exactly two painted faces?
         checkpoint:
           options:
-            - {text: $3 \times 2 \times 1$, feedback: The bottom layer stays. Only the top is peeled from the height.}
-            - {text: $4 \times 3 \times 2$, feedback: The length and the width each lose a layer at both ends.}
-            - {text: $3 \times 2 \times 2$, correct: true, feedback: 'The length and the width lose 2 each, and the height loses 1.'}
-      - text: So 18 cubes have two frosted faces and $3 \times 2 \times 2 = 12$ have none. That is $18 - 12 = 6$ more.
+            - {text: '3', correct: true, feedback: 'The two end cubes are corners, with three painted faces.'}
+            - {text: '4', feedback: An edge has a corner cube at both ends.}
+            - {text: '5', feedback: A third painted side meets the edge at each end.}
+      - text: Without their corners, the edges have 3, 2 or 1 cubes. There are four edges of each length, which makes $4 \times (3 + 2 + 1) = 24$.
+        figure:
+          type: cubes
+          altText: The cubes along the edges of the block are highlighted. The corners are not.
+          heights: *blockHeights
+          fill: light
+          cubes: [[1, 0, 2, orange], [2, 0, 2, orange], [3, 0, 2, orange], [1, 3, 2, orange], [2, 3, 2, orange], [3, 3, 2, orange], [1, 0, 0, orange], [2, 0, 0, orange], [3, 0, 0, orange], [0, 1, 2, orange], [0, 2, 2, orange], [4, 1, 2, orange], [4, 2, 2, orange], [4, 1, 0, orange], [4, 2, 0, orange], [0, 0, 1, orange], [4, 0, 1, orange], [4, 3, 1, orange]]
+      - text: There are $24 - 22 = 2$ more cubes with two painted faces than with one.
   - gradeBand: 6-8
     stem: Kiri glues ten 1-inch cubes into this sculpture and covers it with gold leaf, underside included. How many square inches does she cover?
     figure:

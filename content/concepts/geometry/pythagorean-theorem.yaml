@@ -5,6 +5,8 @@ body: |
 
   Both frames have side $a + b$ and hold the same four triangles. So the space left over is the same: $a^2 + b^2$ in one and $c^2$ in the other.
 
+  With legs 3 and 4, $c^2 = 9 + 16 = 25$. Take the square root to get $c = 5$.
+
   ### Draw the missing triangle
 
   Any slanted distance is a hypotenuse. Its legs are how far it goes **across** and how far **up**. If a path bends, try reflecting or sliding its pieces into one straight line.
@@ -13,11 +15,13 @@ body: |
 
   ### Whole-number triples
 
-  Learn 3-4-5, 5-12-13, 8-15-17 and 7-24-25. Their multiples, such as 6-8-10, have the same angles and work too.
+  A **triple** is three whole numbers that make a right triangle, such as $(3, 4, 5)$, $(5, 12, 13)$, $(8, 15, 17)$ or $(7, 24, 25)$. Their multiples, such as $(6, 8, 10)$, have the same angles and work too.
 
-  To find every triple with a leg of 9, write $c^2 - b^2$ as $(c - b)(c + b) = 81$. The factors $3 \times 27$ give 9-12-15, and $1 \times 81$ gives 9-40-41.
+  To find every triple with a leg of 9, write $c^2 - b^2$ as $(c - b)(c + b) = 81$. So $c$ is halfway between two factors of 81, and $b$ away from each. The pair $3 \times 27$ gives $c = 15$ and $b = 12$. The pair $1 \times 81$ gives $c = 41$ and $b = 40$.
 
   ### Two special triangles
+
+  Each is named for its angles.
 
   - **45-45-90** is half of a square. Its sides are $x$, $x$ and $x\sqrt{2}$.
   - **30-60-90** is half of an equilateral triangle. The leg $x$ across from $30^\circ$ is half of the hypotenuse $2x$, and the other leg is $x\sqrt{3}$.
@@ -47,7 +51,7 @@ widget:
   mode: pythagorean
   columns: 5
   rows: 5
-  points: [[2, 0], [0, 2]]
+  points: [[4, 0], [0, 4]]
   adjustable: [A, B]
   challenge:
     prompt: Change the legs until the tilted square has area 34.
@@ -174,7 +178,7 @@ examples:
             - {length: f c, label: 5√3, side: e, color: orange}
       - text: She is $\sqrt{121 + 75} = 14$ km from her start.
   - gradeBand: 6-8
-    stem: In a race along a hall 7 meters wide, Dev starts at $A$, touches the south wall, touches the north wall and finishes at $B$. Distances are in meters. How long is his shortest route?
+    stem: In a race along a hall 7 meters wide, Dev starts at $A$, touches the south wall, then the north wall, and finishes at $B$. Distances are in meters. How long is his shortest route?
     figure:
       type: geometry
       altText: A hall 7 wide. A is 2 from the south wall. B is 16 farther along and 3 from the north wall. A dashed route touches both walls.

@@ -1,5 +1,5 @@
 body: |
-  **Area** is the number of unit squares that cover a shape. This rectangle has 3 rows of 5 squares, so its area is $3 \times 5 = 15$.
+  **Area** is the number of 1 by 1 squares that cover a shape. This rectangle has 3 rows of 5 squares, so its area is $3 \times 5 = 15$.
 
   ### Why you multiply, and when you divide
 
@@ -17,9 +17,10 @@ body: |
 
   ### Four rectangles in one
 
-  Two crossing cuts split a rectangle into four smaller ones, with areas such as these:
+  Cut a rectangle into columns 1 and 3 wide, and rows 2 and 5 tall.
 
-  $$\begin{array}{cc} 2 & 6 \\ 5 & 15 \end{array}$$
+  - The top pieces have areas 2 and 6.
+  - The bottom pieces have areas 5 and 15.
 
   Opposite corners have **equal products**: $2 \times 15 = 6 \times 5$. Each product uses both widths and both heights once, so any three areas give the fourth.
 figure:
@@ -36,8 +37,8 @@ widget:
   columns: 6
   showPerimeter: true
   challenge:
-    prompt: Find a rectangle with the same area, 24, but a perimeter of 22.
-    success: Both $4 \times 6$ and $3 \times 8$ cover 24 squares. The one closer to a square has the shorter perimeter.
+    prompt: Find a rectangle with the same area, 24, that is 22 around.
+    success: Both $4 \times 6$ and $3 \times 8$ cover 24 squares. The one closer to a square has the shorter way around.
     area: 24
     perimeter: 22
 recognitionCues:
@@ -46,7 +47,7 @@ recognitionCues:
   - A rectangle is split into smaller ones, with areas given but no lengths.
 commonMistakes:
   - Adding the sides. That measures the edge, not the inside.
-  - Dividing a square's area by 4 to get its side. A square of area 36 has side 6, not 9.
+  - Dividing a square's area by 4 to get its side. A square of area 100 has side 10, not 25.
   - Counting an overlap twice, or leaving out the corner where two strips meet.
   - Assuming that the sides are whole numbers when the problem does not say so.
 examples:

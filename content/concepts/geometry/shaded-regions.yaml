@@ -3,7 +3,7 @@ body: |
 
   ### Why subtracting works
 
-  Every bit of the box is either shaded or not, so the two areas add up to the whole. Here each corner is half of a 2 by 3 rectangle, so its area is 3. Any triangle is half of its base times its height.
+  Every bit of the box is either shaded or not, so the two areas add up to the whole. Each corner around the tilted square is half of a 2 by 3 rectangle, so its area is 3. Any triangle's area is half of its base times its height.
 
   ### Move the pieces
 
@@ -19,7 +19,7 @@ body: |
 
   ### Curved pieces
 
-  A circle of radius $r$ has area $\pi r^2$. A **sector**, or slice, takes its angle's share of $360^\circ$, and sectors with the same radius join into a bigger one. A straight cut across a circle removes a **cap**, which is a sector minus a triangle.
+  A circle of radius $r$ has area $\pi r^2$. A **sector**, or slice, takes its angle's share of $360^\circ$, and sectors with the same radius join into a bigger one. When a straight cut splits a circle, the smaller piece is a **cap**: a sector minus a triangle.
 figure:
   type: panels
   altText: A box of area 25, minus four corner triangles of area 3 each, equals a tilted square of area 13.
@@ -47,7 +47,7 @@ widget:
   mode: box
   columns: 6
   rows: 4
-  points: [[0, 4], [6, 3], [3, 0]]
+  points: [[0, 4], [6, 3], [2, 0]]
   adjustable: [B, C]
   challenge:
     prompt: Make the purple triangle cover exactly one third of the box.
@@ -60,7 +60,7 @@ recognitionCues:
   - The question asks how much larger one region is than another.
 commonMistakes:
   - Finding the white area and stopping there.
-  - Subtracting an overlap once when it is not shaded at all. Then it comes out of both shapes.
+  - Subtracting a white overlap only once. It is missing from both shapes.
   - Moving a piece into a gap that only looks the same size.
 examples:
   - gradeBand: 3-5

@@ -1,5 +1,5 @@
 body: |
-  **Similar** shapes are scaled copies of each other: the angles match, and every length is multiplied by the same **scale factor**. Area grows faster. Double the sides and 4 copies fit inside; triple them and 9 fit.
+  **Similar** shapes are scaled copies of each other: the angles match, and every length is multiplied by the same **scale factor**. Area grows faster. Double a triangle's sides and 4 copies fit inside; triple them and 9 fit.
 
   ### Why the factor is squared
 
@@ -11,8 +11,8 @@ body: |
 
   Two matching angles make triangles similar, and parallel lines supply them.
 
-  - **Nested:** a line parallel to one side cuts off a small copy. Its width is proportional to its distance from the tip, as in the beam from a lamp.
-  - **Hourglass:** two segments cross between parallel lines.
+  - **Nested:** a line parallel to one side cuts off a small copy. Twice as far from the tip, the triangle is twice as wide, like the beam from a lamp.
+  - **Hourglass:** two segments that cross between parallel lines make similar triangles, tip to tip.
   - **Right triangles:** one equal acute angle is enough.
 
   ### Same height: do not square

@@ -5,7 +5,7 @@ body: |
 
   - A **flip** across an upright line swaps left and right. A level line swaps top and bottom. A square's diagonal swaps rows and columns.
   - A **half turn** sends each spot through the center, equally far out the other side.
-  - A **quarter turn** moves each spot around a ring of four.
+  - A **quarter turn** clockwise moves a square's top row to its right side.
 
   Lengths, areas and neighbors all stay the same. So you can measure a part by measuring its partner.
 
@@ -47,7 +47,7 @@ widget:
   rows: ['X.X..', '....X', '..X..', '.X...', '...X.']
   symmetry: diagonal
   challenge:
-    prompt: This mirror line is slanted. Give every square its partner.
+    prompt: This mirror line is slanted. Give every purple square its partner.
     success: Row 1, column 3 pairs with row 3, column 1. The two squares on the line are their own partners.
     complete: true
 recognitionCues:
@@ -64,7 +64,7 @@ beginnerBody: |
 
   A thing right **on** the line needs no twin.
 
-  A **half turn** is not a mirror. It spins each thing across the middle, to the other side.
+  A **half turn** spins a picture upside down. Each thing goes across the middle, to the other side.
 beginnerFigure:
   type: geometry
   altText: Two ducks face each other near a dashed mirror line. Two snails face each other far from it. One star sits on the line.
@@ -100,7 +100,7 @@ examples:
       legend: &toys {b: soccer-ball, d: drum, t: teddy-bear}
       folds: &shelfLine [[[0, 3], [1, 3]]]
     steps:
-      - text: Twins are just as far from the line. So start at the line. The bear is next to it, and its twin is too.
+      - text: Each toy is as far from the line as its twin. So start at the line. The bear is next to it, and its twin is too.
         figure:
           type: grid
           altText: A bear is on each side of the line. The boxes are numbered 1, 2 and 3 going out from the line both ways.
@@ -216,6 +216,26 @@ examples:
           rows: ['.t.n.', 'n...t', '.t.n.', 'n...n', '.n.t.']
           legend: *tulips
           folds: *gardenLines
+  - gradeBand: 3-5
+    stem: Nico has shaded one square of this tile. He shades three more, and now the shading looks the same after a quarter turn. Which three does he shade?
+    figure:
+      type: grid
+      altText: A 4 by 4 tile whose top row is A, a shaded square, B and C. The letters continue clockwise around the border, with D, E and F down the right side, G, H and I along the bottom, and J and K up the left side.
+      rows: ['A#BC', 'K..D', 'J..E', 'IHGF']
+    steps:
+      - text: Wherever the shaded square lands must be shaded too. Follow it through a quarter turn clockwise, the way clock hands go. The top row becomes the right side, and corner A lands on corner C.
+      - text: Where does the shaded square land?
+        checkpoint:
+          options:
+            - {text: On B, feedback: That is a flip from left to right. A quarter turn takes it out of the top row.}
+            - {text: On D, correct: true, feedback: 'It is one step past corner A, so it lands one step past corner C.'}
+            - {text: On E, feedback: 'It starts next to corner A, so it must land next to corner C.'}
+      - text: Two more quarter turns take it one step past corner F, then one step past corner I. Nico shades **D, G and J**.
+        figure:
+          type: grid
+          altText: The first shaded square and the highlighted squares D, G and J make a pinwheel.
+          rows: ['A#BC', 'K..d', 'j..E', 'IHgF']
+          legend: {d: {text: D, fill: yellow}, g: {text: G, fill: yellow}, j: {text: J, fill: yellow}}
   - gradeBand: 6-8
     stem: A key card has 15 squares, and exactly 5 are punched. The pattern must be the same after a half turn, so that either end can go into the lock. One pattern is shown. How many are possible?
     figure:
@@ -274,7 +294,7 @@ examples:
         checkpoint:
           options:
             - {text: $40^\circ$, feedback: Only half of each arc lies between the lines. The other halves count too.}
-            - {text: It depends on $P$, feedback: 'The two arcs do, but their inner halves always add up to $40^\circ$.'}
+            - {text: It depends on $P$, feedback: 'Moving $P$ a little changes both arcs, but their inner halves still add up to $40^\circ$.'}
             - {text: $80^\circ$, correct: true, feedback: 'Half of each arc lies between the lines, so the trip is twice $40^\circ$.'}
-      - text: So every click is a turn of $80^\circ$. The dot is back when the clicks add up to whole turns. One turn does not work, because 360 is not a multiple of 80.
+      - text: Two flips make a turn around $O$, so every click turns the dot the same $80^\circ$. The dot is back when the clicks add up to whole turns. One turn does not work, because 360 is not a multiple of 80.
       - text: Two turns are $720^\circ$, so the dot is first back after $720 \div 80 = 9$ clicks.

@@ -3,27 +3,27 @@ body: |
 
   ### Pieces do not change
 
-  A piece keeps its sides and its **area** when you move, turn or flip it. So count first: 12 squares need four 3-square tiles, and dominoes can never fill 11. Two half squares count as one.
+  A piece keeps its sides and its **area** when you move, turn or flip it. So count first: 12 squares need 6 dominoes, and dominoes can never fill 11. Two half squares count as one.
 
-  In a pile, a piece keeps its shape under the others. The top piece shows whole, so peel off the **layers** from there.
+  In a pile, the top piece shows whole. Lift off the **layers** from there.
 
   ### Why coloring works
 
   Color the board like a checkerboard. Neighbors always differ, so every domino covers one dark square and one light square. A board with 5 dark and 3 light cannot be filled, however you try.
 
-  For straight 3-square tiles, color the diagonals in three colors. For triangles, compare those pointing up with those pointing down.
+  With diagonal stripes in three colors, a straight tile of 3 squares covers one of each. On a grid of triangles, color those that point up.
 
-  ### Prove the fewest or the most
+  ### Find the fewest pieces
 
-  Mark squares so that no piece can cover two marks. Five marks then need at least five pieces. Finish by showing a way with exactly five.
+  Put dots so far apart that no piece can cover two. Five dots then need at least five pieces. Finish by showing a way with exactly five.
 
-  Or follow one **strip** across the board. The pieces that cross it must fill it exactly, so a row of 7 cannot be all 2s.
+  Or look at just one **row**. Pieces 2 wide cannot fill a row of 7, so it needs another kind.
 
   ### Count the seams
 
-  Every edge of a piece lies on the rim or in a **seam** between two pieces. The four dominoes above have $4 \times 6 = 24$ unit edges. The rim uses 14, and the other 10 pair up into 5 units of seam.
+  Every edge of a piece lies on the rim or in a **seam** between two pieces. Each domino above is 6 around, making $4 \times 6 = 24$. The rim uses 14, and the other 10 pair up into 5 units of seam.
 
-  Count jigsaw knobs and corners in the same way. Rectangles bring two corners to a T-shaped joint and four to a cross.
+  Jigsaw knobs and dents pair up too. Corners of rectangles meet in twos at a T and in fours at a cross.
 figure:
   type: panels
   altText: A board of 8 squares with a star on a square that sticks out. Beside it, the board is filled by dominoes numbered 1 to 4, starting at the star.
@@ -35,15 +35,6 @@ figure:
       rows: ['a___', 'acc_', 'bbdd']
       regions: ['a...', 'acc.', 'bbdd']
       legend: {a: {text: 1, fill: yellow}, b: {text: 2, fill: shade}, c: {text: 3, fill: light}, d: {text: 4, fill: cream}}
-widget:
-  type: tileGrid
-  rows: ['..o..', '.ooo.', 'ooooo']
-  show: area
-  challenge:
-    prompt: Take tiles off and put them back in new spots. Make one rectangle from all 9.
-    success: Moving pieces keeps the area, so counting tells you the shape before you start. Here 9 tiles can only make 3 rows of 3.
-    count: 9
-    rectangle: true
 recognitionCues:
   - Tiles must cover a board with no gaps.
   - A shape is cut up, and its pieces are moved or one is lost.
@@ -68,14 +59,6 @@ beginnerFigure:
     - {type: grid, rows: ['a_', 'aa'], legend: {a: yellow}, caption: Tile}
     - {type: grid, rows: ['*__', '...', '_..'], legend: {'*': yellow star}, caption: Shape}
     - {type: grid, rows: ['a__', 'aa#', '_##'], regions: ['a..', 'aab', '.bb'], legend: {a: yellow}, caption: 2 tiles fit}
-beginnerWidget:
-  type: tileGrid
-  rows: ['X.X.', 'XXXo']
-  challenge:
-    prompt: Tap to take one tile off. Tap to put it in a new spot. Make a rectangle.
-    success: The tile that stuck out fits the gap. There are still 6 tiles.
-    count: 6
-    rectangle: true
 beginnerRecognitionCues:
   - A piece is missing, or a shape is cut up.
   - Papers lie in a pile.
@@ -137,6 +120,33 @@ examples:
             - *paperTriangle
             - {line: [[1.85, 1.5], [4, 1.5], [4, 4.06]], dashed: true}
   - gradeBand: 3-5
+    stem: Gus covers this board with five dominoes. Each covers two squares, across or down. How many of them go down?
+    figure:
+      type: grid
+      altText: A board of 10 squares. Row 1 has columns 1 to 3, rows 2 and 3 have columns 2 to 4, and row 4 has only column 3.
+      rows: ['..._', '_...', '_...', '__._']
+    steps:
+      - text: Start where there is no choice. The top left square has only one neighbor, so its domino goes across.
+        figure:
+          type: grid
+          altText: Domino 1 covers the first two squares of the top row. A star marks the last square of that row.
+          rows: ['aa*_', '_...', '_...', '__._']
+          regions: ['aa..', '....', '....', '....']
+          legend: {a: {text: 1, fill: shade}, '*': yellow star}
+      - text: Which way can the domino on the star go?
+        checkpoint:
+          options:
+            - {text: Only down, correct: true, feedback: The square below is its only free neighbor.}
+            - {text: Across or down, feedback: 'Domino 1 took the square on its left, and there is no square on its right.'}
+      - text: That domino splits the second row. Each square beside it now has just one free neighbor, the one below. Then only two squares are left.
+        figure:
+          type: grid
+          altText: The full board. Domino 1 goes across, and dominoes 2, 3, 4 and 5 go down.
+          rows: ['aab_', '_cbd', '_ced', '__e_']
+          regions: ['aab.', '.cbd', '.ced', '..e.']
+          legend: {a: {text: 1, fill: shade}, b: {text: 2, fill: cream}, c: {text: 3, fill: cream}, d: {text: 4, fill: cream}, e: {text: 5, fill: cream}}
+      - text: Every domino was forced, so this is the only way. **4 dominoes** go down.
+  - gradeBand: 3-5
     stem: Noor lays nap mats on this floor of 14 squares. Each mat covers two squares that share a side, and mats may not overlap. What is the greatest number of mats that fit?
     figure:
       type: grid
@@ -159,7 +169,7 @@ examples:
             - {text: '6', correct: true, feedback: 'Each mat needs its own light square, and there are only 6.'}
             - {text: '7', feedback: Seven mats would need 7 light squares.}
             - {text: '8', feedback: 'There are 8 dark squares, but the light ones run out first.'}
-      - text: Last, check that so many really fit. The picture shows one way, so the answer is **6 mats**.
+      - text: Last, check that 6 really fit. The picture shows one way, so the answer is **6 mats**.
         figure:
           type: grid
           altText: Six mats, numbered 1 to 6, lie across the floor. Two dark squares are left over.

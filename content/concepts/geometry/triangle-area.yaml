@@ -3,22 +3,22 @@ body: |
 
   ### Why half?
 
-  The dashed line splits the rectangle into two smaller ones, and the triangle takes half of each. That line is the **height**. It runs from the tip to the line of the **base** and meets it at a right angle. In a leaning triangle, it can fall outside.
+  In the first picture, the dashed line splits the rectangle into two smaller ones, and the triangle takes half of each. That line is the **height**. It runs from the tip to the line of the **base** and meets it at a right angle. In a leaning triangle, it can fall outside.
 
   ### Parallelograms and trapezoids
 
-  A diagonal cuts either shape into two triangles of the same height. Adding them gives these rules:
+  A parallelogram has two pairs of parallel sides, and a trapezoid has one. A diagonal cuts either shape into two triangles of the same height. Adding them gives these rules:
 
   - **Parallelogram:** base times height.
   - **Trapezoid:** the average of the parallel sides, times the height. That average is the width halfway up.
 
   ### One area, two ways
 
-  Any side can be the base, and the area comes out the same. A parallelogram with base 6 and height 2 has area 12. Stand it on its side of length 3, and the height must be $12 \div 3 = 4$. Half the base needs twice the height.
+  Any side of a triangle or parallelogram can be the base, and the area comes out the same. A parallelogram with base 6 and height 2 has area 12. Stand it on its side of length 3, and the height must be $12 \div 3 = 4$. Half the base needs twice the height.
 
   ### When lengths are missing
 
-  With equal heights, areas compare like the bases. With equal bases, watch the heights:
+  With equal heights, twice the base gives twice the area. With equal bases, watch the heights:
 
   - Slide the tip **parallel** to the base, and the area stays the same.
   - Move the tip steadily along another line, and the area changes steadily. It is zero where the tip crosses the line of the base.
@@ -45,7 +45,7 @@ widget:
   rows: 5
   points: [[0, 0], [4, 0], [1, 2]]
   challenge:
-    prompt: Slide the top straight across to the right edge and watch the area. Then find the spot on that edge that doubles it.
+    prompt: Slide the dot straight across to the right edge of the grid. Then move it along that edge to double the area.
     success: Leaning does not change the area. Only doubling the height, from 2 to 4, doubles it.
     area: 8
     offset: 7
@@ -172,16 +172,16 @@ examples:
             - {text: '12', feedback: 'That is the gain from $P$ to $R$, which is two steps.'}
       - text: Buoy $S$ is one step past $R$, so triangle $ABS$ covers $26 + 6 = 32$ acres.
   - gradeBand: 6-8
-    stem: A triangular shadow falls on a wall. Its highest corner is 9 feet above its lowest. A level line from the third corner crosses 8 feet of shadow. What is the area of the shadow?
+    stem: A triangular shadow falls on a wall. Its highest corner is 7 feet above its lowest. A level line from the third corner crosses 10 feet of shadow. What is the area of the shadow?
     figure:
       type: geometry
-      altText: A tilted triangle that is 9 tall overall. A level segment from its left corner to the opposite side is 8 long.
-      points: &shadowPoints {a: [0, 3], b: [7, 0], c: [10, 9], d: [8, 3]}
+      altText: A tilted triangle that is 7 tall overall. A level segment from its left corner to the opposite side is 10 long.
+      points: &shadowPoints {a: [0, 2], b: [9, 0], c: [12.5, 7], d: [10, 2]}
       shapes:
         - {polygon: a b c, fill: shade}
-        - {line: a d, dashed: true, label: 8, side: n}
-        - {line: [b, [10, 0]], dashed: true, width: thin, color: gray}
-        - {dimension: [[10, 0], c], label: 9, side: e}
+        - {line: a d, dashed: true, label: 10, side: n}
+        - {line: [b, [12.5, 0]], dashed: true, width: thin, color: gray}
+        - {dimension: [[12.5, 0], c], label: 7, side: e}
     steps:
       - text: No side has a known length, so use the level line as a base. It splits the shadow into an upper and a lower triangle, with heights $a$ and $b$.
         figure:
@@ -191,16 +191,16 @@ examples:
           shapes:
             - {polygon: a d c, fill: shade}
             - {polygon: a b d, fill: cream}
-            - {length: a d, label: 8, side: n}
-            - {line: [b, [10, 0]], dashed: true, width: thin, color: gray}
-            - {line: [d, [10, 3]], dashed: true, width: thin, color: gray}
-            - {dimension: [[10, 3], c], label: a, side: e, color: orange}
-            - {dimension: [[10, 0], [10, 3]], label: b, side: e, color: orange}
+            - {length: a d, label: 10, side: n}
+            - {line: [b, [12.5, 0]], dashed: true, width: thin, color: gray}
+            - {line: [d, [12.5, 2]], dashed: true, width: thin, color: gray}
+            - {dimension: [[12.5, 2], c], label: a, side: e, color: orange}
+            - {dimension: [[12.5, 0], [12.5, 2]], label: b, side: e, color: orange}
       - text: What do you know about the two heights?
         checkpoint:
           options:
-            - {text: They add up to 9, correct: true, feedback: Together they reach from the lowest corner to the highest.}
-            - {text: Each is 4.5, feedback: The level line need not be halfway up.}
-            - {text: Each is 9, feedback: Each height stops at the level line.}
-      - text: Half of the base is 4, so the areas are $4a$ and $4b$. Their sum, $4(a + b)$, needs only the total height.
-      - text: The shadow's area is $4 \times 9 = 36$ square feet.
+            - {text: They add up to 7, correct: true, feedback: Together they reach from the lowest corner to the highest.}
+            - {text: Each is 3.5, feedback: The level line need not be halfway up.}
+            - {text: Each is 7, feedback: Each height stops at the level line.}
+      - text: Half of the base is 5, so the areas are $5a$ and $5b$. Their sum, $5(a + b)$, needs only the total height.
+      - text: The shadow's area is $5 \times 7 = 35$ square feet.

@@ -1,25 +1,25 @@
 body: |
-  In a triangle, two equal sides force two equal angles, and two sides that are too short cannot meet at all. Any **polygon**, a flat shape with straight sides, splits into triangles, so triangle facts help there too.
+  The angles of a triangle total $180^\circ$. Two equal sides force two equal angles, and two sides that are too short cannot meet at all. Any **polygon**, a flat shape with straight sides, splits into triangles, so triangle facts help there too.
 
   ### Equal sides, equal angles
 
   An **isosceles** triangle has two equal sides. Fold one onto the other, and the two **base angles** match. With $40^\circ$ at the tip, each is $(180 - 40) \div 2 = 70$ degrees.
 
-  If any of its angles is $60^\circ$, all three are, and it is **equilateral**. To uncover such triangles, draw a diagonal, draw two radii of a circle, or extend sides until they meet.
+  If any of its angles is $60^\circ$, all three are, and it is **equilateral**: all its sides match. To uncover such triangles, draw a diagonal, draw two radii of a circle, or extend sides until they meet.
 
   ### Will it close?
 
-  A straight path is shorter than a detour. So **the two shorter sides must add up to more than the longest**. This is the **triangle inequality**. Sticks of 2, 3 and 6 fail, since $2 + 3 < 6$.
+  A straight path is shorter than a detour. So **the two shorter sides must add up to more than the longest**. This is the **triangle inequality**. Sticks of 2, 3 and 6 fail, since $2 + 3 < 6$. In any polygon, the longest side is shorter than the others put together.
 
   ### Why each side adds 180 degrees
 
-  Diagonals cut a quadrilateral into 2 triangles and a pentagon into 3. With $n$ sides, the **interior angles** total $(n - 2) \times 180^\circ$.
+  Diagonals from one corner cut a quadrilateral into 2 triangles and a pentagon into 3. With $n$ sides, the **interior angles**, inside its corners, total $(n - 2) \times 180^\circ$.
 
   A **regular** polygon has equal sides and equal angles, so a regular pentagon has $540 \div 5 = 108$ degrees at each corner.
 
   ### One lap, one full turn
 
-  Walk around a **convex** polygon, one with no dents. At each corner you turn by the **exterior angle**, which is $180^\circ$ minus the interior angle. These turns always total $360^\circ$. Corners of $135^\circ$ mean turns of $45^\circ$, so there are $360 \div 45 = 8$ sides.
+  Walk around a **convex** polygon, one with no dents. At each corner you turn by the **exterior angle**, which is $180^\circ$ minus the interior angle. These turns always total $360^\circ$. If every corner is $135^\circ$, every turn is $45^\circ$, so there are $360 \div 45 = 8$ sides.
 figure:
   type: panels
   altText: On the left, a triangle with two equal sides has angles of 40, 70 and 70 degrees. On the right, sticks of 2 and 3 cannot meet above a stick of 6.
@@ -47,7 +47,7 @@ widget:
   mode: polygon
   sides: 4
   challenge:
-    prompt: Find the regular polygon with $140^\circ$ corners. Watch what each new side does to the total.
+    prompt: Add sides until each corner is $140^\circ$. Watch what each new side does to the total.
     success: Each new side adds one triangle. Nine sides make 7 triangles, and $7 \times 180 \div 9 = 140$.
     cornerAngle: 140
 recognitionCues:

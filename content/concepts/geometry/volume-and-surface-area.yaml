@@ -3,9 +3,9 @@ body: |
 
   ### Why volume is base times height
 
-  One layer has a cube on each square of the base, and the height counts the layers. So volume is **base area times height**. That works for any **prism**, a solid whose layers all match, and for a **cylinder**, whose base is $\pi r^2$.
+  One layer has a cube on each square of the base, and the height counts the layers. So volume is **base area times height**. That works for any **prism**, a solid whose layers all match, and for a **cylinder**, whose round base has area $\pi r^2$.
 
-  A cylinder cut on a slant counts at its average length, since the high part fills the low part.
+  If a cylinder has a slanted top, use its average height. The high part would just fill the low part.
 
   ### Two ends and a band
 
@@ -13,9 +13,9 @@ body: |
 
   ### Water keeps its volume
 
-  Pouring or reshaping never changes a volume. So depth is volume divided by floor area, and twice the floor means half the depth.
+  Pouring or reshaping never changes a volume. In a tank with upright walls, depth is volume divided by floor area, and twice the floor means half the depth.
 
-  A sunken block adds its **volume** below the water line. A block that sticks out takes away **floor area** instead.
+  A fully covered block raises the level like its own **volume** of water. A standing block that sticks out takes away **floor area** instead.
 
   ### Cuts and coats
 
@@ -149,33 +149,35 @@ examples:
             - {text: '120', feedback: 'The cut makes two faces, but one of them belongs to the other half.'}
       - text: Rosa covers $39\pi + 60$ square centimeters.
   - gradeBand: 6-8
-    stem: The front of a tissue box has an area of 45 square inches, and the top has an area of 27. The right end has a perimeter of 16 inches. What is the volume of the box?
+    stem: The front of a tissue box has an area of 60 square inches, and the top has an area of 40. The right end has a perimeter of 20 inches. What is the volume of the box?
     figure:
       type: geometry
-      altText: A box whose front has area 45 and whose top has area 27.
-      points: &boxPoints {a: [0, 0], b: [9, 0], c: [9, 5], d: [0, 5], e: [10.7, 1.5], f: [10.7, 6.5], g: [1.7, 6.5]}
+      altText: A box whose front has area 60 and whose top has area 40.
+      points: &boxPoints {a: [0, 0], b: [10, 0], c: [10, 6], d: [0, 6], e: [12.4, 2], f: [12.4, 8], g: [2.4, 8]}
       shapes:
-        - {polygon: a b c d, fill: shade, label: 45}
-        - {polygon: d c f g, fill: light, label: 27}
+        - {polygon: a b c d, fill: shade, label: 60}
+        - {polygon: d c f g, fill: light, label: 40}
         - {polygon: b e f c, fill: cream}
     steps:
-      - text: The front and the top share the long edge, so their areas compare like their other edges. Height to depth is $45:27$, or $5:3$.
+      - text: The front and the top share the long edge, so their areas compare like their other edges. Height to depth is $60:40$, or $3:2$.
       - text: Those two edges are the sides of the right end. How many inches long are they?
         checkpoint:
           options:
-            - {text: 5 and 3, correct: true, feedback: The perimeter is $5 + 3 + 5 + 3 = 16$.}
-            - {text: 10 and 6, feedback: 'Those add up to 16, but a perimeter uses each side twice.'}
-      - text: Take the front as the base of a prism. The box is then 3 layers deep, with 45 cubes in each.
+            - {text: 3 and 2, feedback: 'The ratio is right, but the perimeter would be only 10.'}
+            - {text: 6 and 4, correct: true, feedback: The perimeter is $6 + 4 + 6 + 4 = 20$.}
+            - {text: 12 and 8, feedback: 'Those add up to 20, but a perimeter uses each side twice.'}
+      - text: Take the front as the base of a prism. The box is then 4 layers deep, with 60 cubes in each.
         figure:
           type: geometry
-          altText: The box is 5 tall and 3 deep, and is sliced into three layers behind its front.
+          altText: The box is 6 tall and 4 deep, and is sliced into four layers behind its front.
           points: *boxPoints
           shapes:
-            - {polygon: a b c d, fill: shade, label: 45}
+            - {polygon: a b c d, fill: shade, label: 60}
             - {polygon: d c f g, fill: light}
             - {polygon: b e f c, fill: cream}
-            - {line: [[0.567, 5.5], [9.567, 5.5], [9.567, 0.5]], width: thin}
-            - {line: [[1.133, 6], [10.133, 6], [10.133, 1]], width: thin}
-            - {line: b e, color: orange, width: thick, label: 3, side: se}
-            - {line: e f, color: orange, width: thick, label: 5, side: e}
-      - text: The volume is $45 \times 3 = 135$ cubic inches.
+            - {line: [[0.6, 6.5], [10.6, 6.5], [10.6, 0.5]], width: thin}
+            - {line: [[1.2, 7], [11.2, 7], [11.2, 1]], width: thin}
+            - {line: [[1.8, 7.5], [11.8, 7.5], [11.8, 1.5]], width: thin}
+            - {line: b e, color: orange, width: thick, label: 4, side: se}
+            - {line: e f, color: orange, width: thick, label: 6, side: e}
+      - text: The volume is $60 \times 4 = 240$ cubic inches.
