@@ -3,7 +3,7 @@ body: |
 
   ### Parts make a whole
 
-  If you know the parts, add them. If you know the whole and one part, subtract to find the other part. A box of 12 crayons with 7 inside is missing $12 - 7 = 5$.
+  If you know the parts, add them. If you know the whole and one part, subtract to find the other part. If a box has room for 12 crayons and holds 7, then $12 - 7 = 5$ are missing.
 
   When a story has two kinds of things, keep a separate count for each.
 
@@ -11,7 +11,7 @@ body: |
 
   If Ana loses a sticker, the gap shrinks by 1. If she **gives** it to Raj, she goes down 1 and he goes up 1, so the gap shrinks by 2.
 
-  Their total stays at 14, because the sticker has only moved.
+  Their total stays the same, because the sticker has only moved.
 
   ### Set the extra aside
 
@@ -78,7 +78,7 @@ examples:
   - gradeBand: 1-2
     stem: Some birds sit in a tree. Then 7 more land, and 4 fly away. Now there are 11. How many birds were there at first?
     steps:
-      - text: We do not know the start. So look at what changed. 7 birds came and 4 left.
+      - text: We do not know the start. So look at what changed. 7 birds came, and 4 flew away.
         figure:
           type: scene
           altText: Seven birds, with four of them crossed out.
@@ -86,10 +86,10 @@ examples:
       - text: How did the number of birds change?
         checkpoint:
           options:
-            - {text: 3 fewer, feedback: 'More birds came than left, so the number went up.'}
-            - {text: 3 more, correct: true, feedback: 'The tree gained $7 - 4 = 3$ birds.'}
+            - {text: 3 fewer, feedback: 'More birds came than flew away, so the number went up.'}
+            - {text: 3 more, correct: true, feedback: 'There are $7 - 4 = 3$ more birds now.'}
             - {text: 11 more, feedback: The 4 birds flew away. Take them away from 7.}
-      - text: So 11 is the start and 3 more. At first there were $11 - 3 = 8$ birds.
+      - text: So 11 is 3 more than the start. At first there were $11 - 3 = 8$ birds.
         figure:
           type: scene
           altText: A group of 8 birds at first and a group of 3 more.
@@ -142,7 +142,7 @@ examples:
           options:
             - {text: '7', correct: true, feedback: 'The top loses 7 and the bottom gains 7, which closes a gap of 14.'}
             - {text: They never tie, feedback: 'He does not need to move 14. Each book lowers one shelf and raises the other.'}
-      - text: He moves $10 - 7 = 3$ more books after the tie. That puts the bottom shelf $3 + 3 = 6$ ahead.
+      - text: He moves $10 - 7 = 3$ more books after the tie. The top loses 3 and the bottom gains 3, so the bottom is $3 + 3 = 6$ ahead.
         figure:
           type: barModel
           altText: The bottom shelf's bar is now 6 longer than the top shelf's bar.

@@ -7,31 +7,29 @@ body: |
 
   ### Regroup into friendly numbers
 
-  You may reorder a sum or a product. Pair numbers that make something round, or collect the tens and ones separately.
+  You may add in any order, or multiply in any order. So pair numbers that make something round, like 25 and 4:
 
   $$25 \times 9 \times 4 = 100 \times 9$$
 
-  A subtracted number takes its minus sign along. Subtracting a whole group flips the signs inside:
+  A number keeps its minus sign when it moves. And taking away $8 - 3$ means taking 8 and giving 3 back:
 
   $$20 - (8 - 3) = 20 - 8 + 3$$
 
   ### Why a factor pulls out
 
-  Thirteen sixes and seven sixes are twenty sixes. This is the **distributive property**. It also splits a hard product: $7 \times 99 = 700 - 7$.
+  Thirteen sixes and seven sixes are twenty sixes. This is the **distributive property**. It also splits a hard product: 99 sevens are $700 - 7$.
 
-  A common factor may be hiding, as 6 does in $12 \times 5 = 6 \times 10$. A shared divisor pulls out too:
+  It compares products too. Since $41 \times 58$ has one more group than $40 \times 58$, it is 58 greater.
+
+  A common factor may be hiding: five 12s are ten 6s. Divisions by the same number join too:
 
   $$11 \div 3 + 4 \div 3 = 15 \div 3$$
-
-  ### Compare without calculating
-
-  Ignore what two products share. $41 \times 58$ is just one more 58 than $40 \times 58$.
 
   ### A sum times a sum
 
   Cutting a rectangle both ways shows that **every part multiplies every part**. So $(10 + 2) \times (10 + 3)$ has four pieces: 100, 30, 20 and 6.
 
-  In reverse, all the products in a multiplication table add up to the sum of its row labels times the sum of its column labels.
+  A multiplication table is such a rectangle. To total its products, add the row labels, add the column labels, and multiply the two sums.
 figure:
   type: geometry
   altText: A 6 by 13 rectangle and a 6 by 7 rectangle join to make one rectangle that is 6 by 20.
@@ -75,7 +73,7 @@ examples:
           options:
             - {text: '16', feedback: 'A large tray holds more than a small one, so double instead of halving.'}
             - {text: '32', feedback: Each large tray holds two groups of 24.}
-            - {text: '64', correct: true, feedback: 'Halving one factor doubles the other: $32 \times 48 = 64 \times 24$.'}
+            - {text: '64', correct: true, feedback: 'Doubling one factor and halving the other keeps the product the same: $32 \times 48 = 64 \times 24$.'}
       - text: The rolls in the window are one more group. That makes $35 + 64 + 1 = 100$ groups of 24.
         figure:
           type: table
@@ -125,7 +123,7 @@ examples:
       - text: How many 34s does the whole expression hold?
         checkpoint:
           options:
-            - {text: $94 - 90 + 1$, correct: true, feedback: 'The group holds only 89 of them, so one fewer than 90 is taken away.'}
+            - {text: $94 - 90 + 1$, correct: true, feedback: 'The parentheses hold only 89 of them, so one fewer than 90 is taken away.'}
             - {text: $94 - 90 - 1$, feedback: The minus sign before the parentheses flips the sign inside.}
             - {text: $94 - 90$, feedback: 'The lone 34 is $34 \times 1$, so it counts as one copy.'}
       - text: So the number is $34 \times 5$. To divide a product, divide just one factor, and $34 \div 17 = 2$.

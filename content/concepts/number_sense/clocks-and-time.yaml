@@ -9,9 +9,9 @@ body: |
 
   ### Why not just subtract?
 
-  Ordinary numbers regroup at 100, but **time regroups at 60**. From 2:40 to 3:00 is 20 minutes, although $300 - 240 = 60$. Stopping at the hour does the regrouping for you. Seconds work the same way.
+  An hour has **60 minutes, not 100**. From 2:40 to 3:00 is 20 minutes, although $300 - 240 = 60$. Stopping at the hour avoids that trap. A minute has 60 seconds, so seconds work the same way.
 
-  Stop at noon and midnight too. For an awkward length, overshoot: 115 minutes is 2 hours ahead and 5 minutes back.
+  Stop at noon and midnight too. You can also go too far and come back: to add 115 minutes, go 2 hours ahead and 5 minutes back.
 
   ### Wrong clocks
 
@@ -49,7 +49,7 @@ commonMistakes:
   - Reading 4:50 as 5:50 because the hour hand is near the 5.
   - Correcting a clock the wrong way. If it is fast, the real time is earlier.
 beginnerBody: |
-  The **short hand** tells the hour. The **long hand** tells the minutes. Each number it passes is 5 minutes.
+  The **short hand** tells the hour. The **long hand** tells the minutes. Count 5 for each number it passes.
 
   The long hand goes all the way around in one **hour**. That is 60 minutes.
 
@@ -141,32 +141,30 @@ examples:
             - {text: Go forward 9, correct: true, feedback: 'You went back 120 minutes, which was 9 too many.'}
       - text: The show began at **11:19 AM**.
   - gradeBand: 6-8
-    stem: A wall clock gains 5 minutes every hour, and a desk clock loses 3 minutes every hour. This morning Zora set both correctly at the same moment. The picture shows them this afternoon. When did she set them?
-    figure:
-      type: panels
-      altText: The wall clock shows 4:10 and the desk clock shows 3:22.
-      panels:
-        - {type: clock, time: '4:10', digital: true, caption: Wall}
-        - {type: clock, time: '3:22', digital: true, caption: Desk}
+    stem: A theater's lobby clock gains 5 minutes every hour. At 9:04 AM, Zora has the ladder out to reset it. She wants it to be exactly right when the play starts at 3:40 PM. What time should she set it to?
     steps:
-      - text: Neither clock is right, but the gap between them records how long they have run. From 3:22 to 4:10 is $38 + 10 = 48$ minutes.
-      - text: How much does that gap grow in each real hour?
-        checkpoint:
-          options:
-            - {text: 2 minutes, feedback: That would be so if both clocks gained. These drift in opposite directions.}
-            - {text: 5 minutes, feedback: That is only the wall clock's drift. The desk clock falls behind as well.}
-            - {text: 8 minutes, correct: true, feedback: One moves 5 ahead while the other drops 3 behind.}
-      - text: So they have run for $48 \div 8 = 6$ hours. The wall clock is $6 \times 5 = 30$ minutes ahead, which makes the real time 3:40 PM.
+      - text: First find how long the clock will run. Stop at the full hours, 10:00 and 3:00. That gives $56 + 300 + 40 = 396$ real minutes.
         figure:
           type: numberLine
-          altText: The real time, 3:40, is 18 minutes after 3:22 and 30 minutes before 4:10.
+          altText: Jumps of 56 minutes from 9:04 to 10:00, 300 minutes to 3:00, and 40 minutes to 3:40.
           min: 0
-          max: 48
-          step: 6
-          labels: [{at: 0, text: '3:22'}, {at: 18, text: '3:40'}, {at: 48, text: '4:10'}]
-          points: [18]
-          jumps: [{from: 18, to: 0, text: 18 slow}, {from: 18, to: 48, text: 30 fast}]
-      - text: Count back 6 hours. Zora set the clocks at **9:40 AM**.
+          max: 420
+          step: 60
+          labels: [{at: 4, text: '9:04'}, {at: 180, text: noon}, {at: 400, text: '3:40'}]
+          points: [4, 400]
+          jumps: [{from: 4, to: 60, text: 56}, {from: 60, to: 360, text: 300}, {from: 360, to: 400, text: 40}]
+      - text: How many real minutes does the clock take to gain 1 minute?
+        checkpoint:
+          options:
+            - {text: '5', feedback: That is what it gains in a whole hour.}
+            - {text: '12', correct: true, feedback: 'It gains 5 in 60 real minutes, and $60 \div 5 = 12$.'}
+            - {text: '13', feedback: 'The clock itself counts 13 minutes in that time, but one of them is the gain.'}
+      - text: By 3:40 it will gain $396 \div 12 = 33$ minutes. How should it start?
+        checkpoint:
+          options:
+            - {text: 33 minutes behind, correct: true, feedback: Its gain then closes the gap just as the play starts.}
+            - {text: 33 minutes ahead, feedback: It would gain 33 more and end up 66 minutes ahead.}
+      - text: Go back 4 minutes to 9:00, and then 29 more. Zora should set the clock to **8:31**.
   - gradeBand: 6-8
     stem: Malik plays one song 4 times with no pauses. His phone, which hides the seconds, shows 5:52 when he starts and 6:07 when he finishes. The song lasts a whole number of seconds. At most how many?
     steps:

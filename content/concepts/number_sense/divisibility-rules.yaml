@@ -3,7 +3,9 @@ body: |
 
   ### For 3 and 9, add the digits
 
-  A number is **divisible** by 3 or by 9 exactly when its **digit sum** is. The order of the digits makes no difference.
+  A number is **divisible** by 9 if dividing by 9 leaves nothing over. That happens exactly when its **digit sum** is divisible by 9.
+
+  Nines split into 3s, so the test for 3 is a digit sum divisible by 3. In both tests, the order of the digits makes no difference.
 
   ### Why 2, 4, 5 and 8 need only the ending
 
@@ -17,11 +19,11 @@ body: |
 
   ### Combine two tests
 
-  Split the divisor into parts that **share no factor** except 1. For 12, test 3 and 4. For 45, test 5 and 9. For 72, test 8 and 9. Start with whichever test leaves fewer choices.
+  Since $12 = 3 \times 4$, test for 12 by testing both 3 and 4. The two numbers must **share no factor** except 1. For 6, test 2 and 3. For 72, test 8 and 9. Start with whichever test leaves fewer choices.
 
   ### For 11, take turns
 
-  Add every other digit, then add the rest. The two sums must differ by 0, 11, 22 or another multiple of 11. For 8,294 they are $8 + 9 = 17$ and $2 + 4 = 6$, so it passes.
+  Add the first, third, fifth digits and so on. Then add the others. The two sums must differ by 0, 11, 22 or another multiple of 11. For 8,294 they are $8 + 9 = 17$ and $2 + 4 = 6$, so it passes.
 
   This works because 1, 10, 100 and 1,000 take turns being one above and one below a multiple of 11.
 figure:
@@ -46,9 +48,9 @@ recognitionCues:
   - Digits are rearranged, erased or added to make a multiple.
   - The number is far too long to divide.
 commonMistakes:
-  - Testing 2 and 6 for 12. The number 18 passes both, because 2 and 6 share a factor.
+  - Testing 2 and 6 for 12. They share a factor, so 18 passes both without being a multiple of 12.
   - Adding the digits to test for 4 or 8. The digit sum works for 3 and 9.
-  - Stopping at one missing digit. If 0 gives the right digit sum, so does 9.
+  - Stopping at the first digit that works. If a 0 passes the digit sum test, so does a 9.
 examples:
   - gradeBand: 3-5
     stem: A farm packs $7\square4$ eggs into cartons of 12, with none left over. What is the missing digit?
@@ -127,7 +129,7 @@ examples:
           options:
             - {text: '0', feedback: 'Two equal sums would have an even total, and 23 is odd.'}
             - {text: '1', feedback: 'Sums of 11 and 12 do not pass. It is the difference that must be a multiple of 11.'}
-            - {text: '11', correct: true, feedback: 'An odd total needs an odd difference, so the sums are 17 and 6.'}
+            - {text: '11', correct: true, feedback: 'An odd total needs an odd difference, and 33 is too big. So the sums are 17 and 6.'}
       - text: Only $2 + 4$ makes 6. So 2 and 4 take the two circles, in 2 orders. Then 1, 7 and 9 take the squares, in $3 \times 2 \times 1 = 6$ orders.
         figure:
           type: scene

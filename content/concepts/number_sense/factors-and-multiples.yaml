@@ -15,9 +15,9 @@ body: |
 
   ### Multiples are evenly spaced
 
-  Every sixth number is a multiple of 6. To count those from 40 through 100, take the 16 up to 100 and remove the 6 below 40. That leaves 10.
+  Every sixth number is a multiple of 6. How many lie from 40 through 100? There are 16 up to $16 \times 6 = 96$. The first six, up to 36, are too small. That leaves 10.
 
-  Two lists of multiples repeat their pattern after each number that they share.
+  The multiples of 4 and 6 meet at 12, and then their pattern repeats.
 
   ### Take away a known multiple
 
@@ -66,7 +66,7 @@ examples:
             - {text: 7 rows of 10, feedback: 'That leaves 2 onions over, so 7 is not a factor.'}
             - {text: 8 rows of 9, correct: true, feedback: 'After this one, the same pairs come back turned around.'}
             - {text: 12 rows of 6, feedback: 'That is a pair, but you skipped some. Test 7, 8 and 9 first.'}
-      - text: Look for row counts that are 2 apart. From 4 rows to 6, each row loses 6 onions. From 6 rows to 8, each loses $12 - 9 = 3$.
+      - text: Look for row counts that are 2 apart. From 4 rows to 6, each row loses 6 onions, which is too many. From 6 rows to 8, each loses $12 - 9 = 3$.
         figure:
           type: table
           altText: The pairs 6 rows of 12 and 8 rows of 9 are marked.
@@ -78,7 +78,7 @@ examples:
   - gradeBand: 3-5
     stem: Coat hooks are numbered 50 through 130. Every multiple of 7 holds a hat, and every even number holds a coat. How many hooks hold a hat but no coat?
     steps:
-      - text: Name each hat by how many 7s its number holds. The first is on $56 = 7 \times 8$.
+      - text: Write each hat's hook as 7 times a number. The first hat is on $56 = 7 \times 8$.
       - text: Which multiple of 7 holds the last hat?
         checkpoint:
           options:
@@ -115,7 +115,7 @@ examples:
   - gradeBand: 6-8
     stem: Sela lists all the factors of a number, including 1 and the number itself. Exactly two of them are greater than the factor 35. What is the greatest that her number could be?
     steps:
-      - text: Small factors are easier to test, so look at the partner of 35. Since 35 is third from the end, its partner $k$ is third from the start. The number is $35 \times k$.
+      - text: Small factors are easier to test, so look at the partner of 35. Since 35 is third from the end, its partner $k$ is third from the start. Her number is $N = 35 \times k$.
         figure:
           type: graph
           altText: An ordered list of factors. The first pairs with the last, the second with the second to last, and the third, k, with 35.
@@ -125,7 +125,7 @@ examples:
             third: {at: [2, 0], text: k, fill: yellow}
             thirdLast: {at: [3.6, 0], text: 35, fill: yellow}
             secondLast: {at: [4.6, 0]}
-            last: {at: [5.6, 0], text: '?'}
+            last: {at: [5.6, 0], text: 'N'}
           edges:
             - {from: first, to: last, bend: 0.36}
             - {from: second, to: secondLast, bend: 0.36}

@@ -3,11 +3,13 @@ body: |
 
   ### Which one do you need?
 
-  Use the GCF when something must **fit into** your numbers, like the longest hop or the most identical bags.
+  Use the GCF when something must **fit into** your numbers, like the longest hop that lands on them all.
 
-  Use the LCM when your numbers must **build up** to something, like the next time two bells ring together. After that, the whole pattern repeats: 24, 48, 72 and so on.
+  Use the LCM when your numbers must **build up** to something, like the next time two bells ring together. Then the pattern repeats: 8s and 12s line up at 24, 48, 72 and so on.
 
   ### Why primes give both
+
+  Write each number as a product of primes.
 
   $$\begin{aligned} 8 &= 2 \times 2 \times 2 \\ 12 &= 2 \times 2 \times 3 \end{aligned}$$
 
@@ -66,7 +68,7 @@ commonMistakes:
   - Stopping at a common factor that is not the greatest. Check that the leftover parts share no prime.
 examples:
   - gradeBand: 3-5
-    stem: Oren saws two planks, 42 inches and 70 inches long, into shelves that are all the same length. He wastes no wood and saws one plank at a time. What is the fewest cuts he can make?
+    stem: Oren saws two planks, 42 inches and 70 inches long, into shelves that are all the same length. He wastes no wood and saws one piece at a time. What is the fewest cuts he can make?
     figure:
       type: barModel
       altText: Two planks, 42 inches and 70 inches long.
@@ -74,7 +76,7 @@ examples:
         - {parts: [{size: 42, text: 42}]}
         - {parts: [{size: 70, text: 70}]}
     steps:
-      - text: Fewer cuts mean longer shelves. The length must fit into both planks, so it is their GCF. In primes, $42 = 2 \times 3 \times 7$ and $70 = 2 \times 5 \times 7$.
+      - text: Fewer cuts mean longer shelves. The longest length that fits exactly into both planks is their GCF. In primes, $42 = 2 \times 3 \times 7$ and $70 = 2 \times 5 \times 7$.
       - text: How long is each shelf?
         checkpoint:
           options:
@@ -139,5 +141,5 @@ examples:
             - {text: Exactly two, correct: true, feedback: 'The LCM takes the larger count, so one number must have both 3s.'}
             - {text: Exactly one, feedback: 'The counts do not add. With one 3 in each number, the LCM has just one.'}
       - text: It must supply the 5 as well. But 24 already has all three 2s, so the first clue allows anything from zero to three 2s.
-      - text: The GCF takes the smaller count. It has two 2s although 56 has three, so the locker number has exactly two.
+      - text: Now use the GCF, which takes the smaller count. It is 4, with two 2s, although 56 has three, so the locker number has exactly two.
       - text: The locker number is $2^2 \times 3^2 \times 5 = 180$.

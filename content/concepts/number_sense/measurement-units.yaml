@@ -23,7 +23,9 @@ body: |
 
   ### Square and cubic units
 
-  A square meter is 100 centimeters long **and** 100 wide. It holds $100 \times 100 = 10{,}000$ square centimeters. Area uses the length factor twice, and volume uses it three times.
+  A square meter is 100 centimeters long **and** 100 wide. It holds $100 \times 100 = 10{,}000$ square centimeters.
+
+  A cubic meter is also 100 centimeters tall, so for volume you multiply by 100 a third time.
 figure:
   type: barModel
   altText: Two bars of equal length. One is cut into 2 feet and the other into 24 inches, 12 under each foot.
@@ -52,7 +54,7 @@ commonMistakes:
 beginnerBody: |
   To **measure**, count steps of the same size.
 
-  This ribbon ends at 6. But it starts at 2, not at 0. Count the spaces under it. It is 4 inches long.
+  The ribbon on this ruler ends at 6. But it starts at 2, not at 0. Count the spaces under it. It is 4 inches long.
 
   With smaller steps, you need more of them. So use the **same** step to compare two things.
 beginnerFigure:

@@ -9,7 +9,7 @@ body: |
 
   ### Why big coins go first
 
-  A big coin does the job of several small ones. With plenty of all four kinds, you get the **fewest coins** by always taking the biggest that fits: $41 = 25 + 10 + 5 + 1$.
+  A big coin does the job of several small ones. With plenty of quarters, dimes, nickels and pennies, you get the **fewest coins** by always taking the biggest value that fits: $41 = 25 + 10 + 5 + 1$.
 
   If a kind is missing, that can fail. List the ways in order, from the most big coins down to none.
 
@@ -21,7 +21,9 @@ body: |
 
   ### The best buy
 
-  Compare prices for the **same amount**, or work out what each deal **saves**. Then compare whole bills. A mix of deals may win, and a pack with one to spare may cost less than singles.
+  Compare prices for the **same amount**, or work out what each deal **saves**. Then compare the total costs, because a mix of deals may win.
+
+  Buying extra can even be cheaper. Five single pens at 30¢ each cost more than a 140¢ pack of six.
 figure:
   type: scene
   altText: A quarter and a nickel, three dimes, and six nickels each equal 30 cents.
@@ -46,7 +48,7 @@ commonMistakes:
   - Answering with the value when the question asks for the number of coins.
   - Taking the biggest pack every time without pricing what is still needed.
 beginnerBody: |
-  Add what the coins are **worth**. Start with the biggest: 10, 15, 16, 17. These coins make 17 cents.
+  Add what the coins are **worth**. Start with the biggest number: 10, 15, 16, 17. These coins make 17 cents.
 
   More coins may not be more money. One 10 is worth two 5s.
 
@@ -106,11 +108,11 @@ examples:
           type: scene
           altText: Coins of 10, 10 and 1 cents.
           rows: [[2 coin 10¢, orange coin 1¢]]
-      - text: Dev needs more coins, but the same money. What can he trade one 10 for?
+      - text: Dev needs five coins, but the same money. What should he trade one 10 for?
         checkpoint:
           options:
             - {text: A 5 and a 1, feedback: That is only 6 cents. He would lose money.}
-            - {text: Ten 1s, feedback: 'That is 10 cents, but it is far too many coins.'}
+            - {text: Ten 1s, feedback: 'That is 10 cents, but then he has 12 coins. He needs five.'}
             - {text: Two 5s, correct: true, feedback: 'It is the same money, with one more coin.'}
       - text: One trade makes four coins. Trade the other 10 too, and there are five.
         figure:

@@ -11,11 +11,11 @@ body: |
 
   When the same things are grouped in a new way, **the total stays the same**. Multiply to find it, then divide. Six bags of 4 apples are 24 apples, which fill $24 \div 8 = 3$ bags of 8.
 
-  This works for days of food and minutes of turns too. For groups inside groups, multiply once for each level.
+  A day can be a group too: at 3 apples a day, those apples last 8 days. For groups inside groups, multiply again. Two crates of 6 bags hold $2 \times 6 \times 4 = 48$ apples.
 
   ### Make your own group
 
-  A toy car needs 4 wheels and 2 seats. Treat those 6 parts as one group. Then 30 parts make $30 \div 6 = 5$ cars, so $5 \times 2 = 10$ of the parts are seats.
+  A toy car needs 4 wheels and 2 seats. Treat those 6 parts as one group. If some cars have 30 parts in all, there are $30 \div 6 = 5$ cars. So $5 \times 2 = 10$ of the parts are seats.
 
   With 20 wheels but only 6 seats, divide each supply separately. The wheels are enough for 5 cars and the seats for 3. **What runs out first** decides, so you can build 3.
 figure:
@@ -65,7 +65,7 @@ beginnerWidget:
   maxColumns: 6
   adjustable: [rows]
   challenge:
-    prompt: Each row has 3 squares. Add rows until you have 15.
+    prompt: Each row has 3 squares. Add rows until you have 15 squares.
     success: 3, 6, 9, 12, 15. There are 5 groups of 3 in 15.
     area: 15
 beginnerRecognitionCues:
@@ -102,6 +102,27 @@ examples:
             - *cakeRow
             - [2 lemon]
       - text: Pim has $8 - 6 = 2$ lemons left.
+  - gradeBand: 1-2
+    stem: Jo fills some plates just like this one. She uses 15 fruits in all. How many pears does she use?
+    figure:
+      type: scene
+      altText: A plate with 3 apples and 2 pears.
+      rows: [[{group: &plateFruit [3 red-apple, 2 pear], in: plate, columns: 3}]]
+    steps:
+      - text: Each plate is one group. It has $3 + 2 = 5$ fruits.
+      - text: How many plates do 15 fruits fill?
+        checkpoint:
+          options:
+            - {text: '3', correct: true, feedback: 'Count by fives: 5, 10, 15.'}
+            - {text: '5', feedback: 'Each plate has 5 fruits, not 3. Count the pears too.'}
+            - {text: '10', feedback: That takes 5 away just once. Every plate needs 5.}
+      - text: Each plate has 2 pears. Jo uses $2 + 2 + 2 = 6$ pears.
+        figure:
+          type: scene
+          altText: Three plates, each with 3 apples and 2 pears.
+          rows:
+            - [{group: *plateFruit, in: plate, columns: 3, count: 2}]
+            - [{group: *plateFruit, in: plate, columns: 3}]
   - gradeBand: 3-5
     stem: A shop gets 4 cartons of candles. Each carton holds 3 boxes of 15. The candles are repacked in tins of 6, and 5 tins fill a shelf. How many shelves do they fill?
     figure:
@@ -132,7 +153,7 @@ examples:
         figure:
           type: scene
           altText: One group has four rides that cost 3 tickets each and one ride that costs 0.
-          rows: [[{group: [4 tile 3, yellow star 0], in: box, columns: 5, caption: Tickets for each ride}]]
+          rows: [[{group: [4 tile 3, yellow circle 0], in: box, columns: 5, caption: Tickets for each ride}]]
       - text: Which calculation counts the groups in 35 rides?
         checkpoint:
           options:
@@ -147,11 +168,9 @@ examples:
       - text: The band is an array, so one side and the total give the other side. With Zoe's own row there are $2 + 1 + 4 = 7$ rows, each with $63 \div 7 = 9$ players.
         figure:
           type: grid
-          altText: An array of 7 rows and 9 columns, with flags all around its edge.
-          rows: ['fffffffff', 'f.......f', 'f.......f', 'f.......f', 'f.......f', 'f.......f', 'fffffffff']
-          legend: {f: triangular-flag}
+          altText: An array of 7 rows and 9 columns, with one square for each player.
+          rows: ['.........', '.........', '.........', '.........', '.........', '.........', '.........']
           cell: 26
-          gridLines: light
       - text: The players with no flag form a smaller array. What size is it?
         checkpoint:
           options:
@@ -161,7 +180,7 @@ examples:
       - text: So $5 \times 7 = 35$ players carry no flag.
         figure:
           type: grid
-          altText: The inner 5 rows of 7 are shaded.
+          altText: Flags go all around the edge. The inner 5 rows of 7 are shaded.
           rows: ['fffffffff', 'f#######f', 'f#######f', 'f#######f', 'f#######f', 'f#######f', 'fffffffff']
           legend: {f: triangular-flag}
           cell: 26

@@ -9,7 +9,7 @@ body: |
 
   ### Gains and penalties
 
-  Think of a negative number as a penalty. Adding one moves your score left: $2 + (-5) = -3$.
+  Think of a negative number as a penalty. Adding a penalty lowers your score: $2 + (-5) = -3$.
 
   If the penalty is taken away again, your score goes back up: $-3 - (-5) = 2$. **Subtracting a number adds its opposite.**
 
@@ -44,7 +44,7 @@ recognitionCues:
 commonMistakes:
   - Thinking that $-9$ is greater than $-4$ because 9 is greater than 4.
   - Finding the distance from $-3$ to 5 as $5 - 3$. Across zero, the two parts add.
-  - Skipping the negative numbers when you want a great product. Two of them make a positive.
+  - Skipping the negative numbers when you want the greatest product. Two of them multiply to a positive.
   - Forgetting 0 when you count the integers in a range.
 examples:
   - gradeBand: 3-5
@@ -75,7 +75,7 @@ examples:
           jumps: [{from: -11, to: -8, text: '+3'}, {from: -8, to: -5, text: '+3'}]
       - text: At 8 AM it was $-11 + 6 = -5$ degrees.
   - gradeBand: 3-5
-    stem: An elevator in a mine starts at level 2. Ground level is 0, and the levels below it are negative. It goes down 6 levels, up 3, down 5, up 4 and up 5. How many levels apart are its highest and lowest stops?
+    stem: In a mine, ground level is 0, and the levels below it are negative. An elevator starts at level 2. It goes down 6 levels, up 3, down 5, up 4 and up 5. How many levels apart are its highest and lowest stops?
     steps:
       - text: The moves are changes, not levels, so follow them in order. Going down 6 takes 2 levels to reach the ground and 4 more below it.
         figure:
@@ -129,10 +129,10 @@ examples:
           points: [-105, 140]
           jumps: [{from: -105, to: 0, text: 105}, {from: 0, to: 140, text: 140}]
   - gradeBand: 6-8
-    stem: A lemonade stand makes a profit of $-20$ dollars on its first day, $-19$ on its second, and one dollar more each day after that. On one profitable day, its total so far reaches $-57$ dollars. How many days has it been open?
+    stem: A lemonade stand makes a profit of $-20$ dollars on its first day, $-19$ on its second, and one dollar more each day after that. After one day with a positive profit, its total so far is $-57$ dollars. How many days has it been open?
     steps:
       - text: Do not add the days in order. Each profit cancels an earlier loss, 1 with $-1$, 2 with $-2$, and so on. Only the largest losses are still unmatched.
-      - text: Since $-20 + (-19) + (-18) = -57$, exactly those three are unmatched. What is today's profit?
+      - text: Since $-20 + (-19) + (-18) = -57$, exactly those three are unmatched. What is the profit on the last day?
         checkpoint:
           options:
             - {text: 3 dollars, feedback: That would cancel only the three smallest losses.}

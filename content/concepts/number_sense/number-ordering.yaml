@@ -19,7 +19,7 @@ body: |
 
   ### Trap a hidden number
 
-  Each clue rules out part of the line. "More than 16" and "less than 20" leave only 17, 18 and 19, which fit both clues.
+  Each clue rules out part of the line. "More than 16" and "less than 20" leave only three whole numbers: 17, 18 and 19.
 
   A row in order gives clues too. If its whole numbers are all different, each is **at least 1 more** than the one before.
 figure:
@@ -39,7 +39,7 @@ widget:
   show: halfway
   adjustable: [b]
   challenge:
-    prompt: Move the blue dot so that 11 is halfway between the dots.
+    prompt: Move the blue dot so that 11 is halfway between it and the purple dot.
     success: From 4 to 11 is 7 steps, so the other end is 7 steps past 11.
     halfway: 11
 recognitionCues:
@@ -62,18 +62,19 @@ beginnerFigure:
   min: 0
   max: 10
   points: [2, 5, 8]
-  jumps: [{from: 2, to: 5, text: 3 hops}, {from: 5, to: 8, text: 3 hops}]
+  jumps: [{from: 2, to: 3, text: 1}, {from: 3, to: 4, text: 2}, {from: 4, to: 5, text: 3}, {from: 5, to: 6, text: 1}, {from: 6, to: 7, text: 2}, {from: 7, to: 8, text: 3}]
 beginnerWidget:
   type: numberLine
   min: 0
-  max: 10
-  a: 3
-  b: 5
+  max: 12
+  step: 2
+  a: 2
+  b: 6
   show: halfway
   adjustable: [b]
   challenge:
     prompt: Move the blue dot so that 6 is halfway.
-    success: 3 and 9 are both 3 hops from 6.
+    success: 2 and 10 are both 4 away from 6.
     halfway: 6
 beginnerRecognitionCues:
   - Numbers go from small to big.
@@ -125,11 +126,11 @@ examples:
       - text: At 11 it is a tie. The ball must go one more hop toward the dog.
         figure:
           type: numberLine
-          altText: It is 4 hops from 7 to 11, and 4 hops back from 15 to 11.
+          altText: It is 4 hops from 7 to 11, and 4 hops from 11 to 15.
           min: 7
           max: 15
           points: [7, 11, 15]
-          jumps: [{from: 7, to: 11, text: 4 hops}, {from: 15, to: 11, text: 4 hops}]
+          jumps: [{from: 7, to: 11, text: 4 hops}, {from: 11, to: 15, text: 4 hops}]
       - text: The smallest number is **12**.
         figure:
           type: numberLine

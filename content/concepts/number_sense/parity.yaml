@@ -3,7 +3,9 @@ body: |
 
   ### Why only the odd numbers matter
 
-  Whether a number is odd or even is its **parity**. In a sum, an even number brings no leftover, and each odd number brings one. So just **count the odd numbers**.
+  Whether a number is odd or even is its **parity**. Even numbers end in 0, 2, 4, 6 or 8.
+
+  In a sum, an even number brings no leftover, and each odd number brings one. So just **count the odd numbers**.
 
   - An even count of them gives an even sum.
   - An odd count of them gives an odd sum.
@@ -41,7 +43,7 @@ widget:
   show: product
   adjustable: [start, jumpCount]
   challenge:
-    prompt: Land on 19 with jumps of 4. Can you do it from an even start?
+    prompt: Change the start and the number of jumps to land on 19. Must the start be odd or even?
     success: Only an odd start can work. Adding even numbers never changes whether a total is odd or even.
     end: 19
 recognitionCues:
@@ -70,13 +72,15 @@ beginnerFigure:
     - [{text: 7 is odd}]
     - [{group: [2 running-shoe], in: box, columns: 2, count: 3}, running-shoe]
 beginnerWidget:
-  type: factorPairs
-  tileCount: 11
-  columns: 6
+  type: numberJumps
+  min: 0
+  max: 10
+  start: 9
+  jumpSize: -2
   challenge:
-    prompt: Is 11 odd or even? Make each row a pair to find out.
-    success: There are 5 pairs and 1 left over. So 11 is odd.
-    columns: 2
+    prompt: Is 9 odd or even? Each jump takes away one pair. Take away all the pairs you can.
+    success: You took 4 pairs, and 1 is left over. So 9 is odd.
+    end: 1
 beginnerRecognitionCues:
   - Two kids share, with nothing left over.
   - Something flips over again and again.
@@ -94,7 +98,7 @@ examples:
           - {group: [8 cookie], in: box, columns: 2, caption: 8}
           - {group: [7 cookie], in: box, columns: 2, caption: 7}
     steps:
-      - text: Two friends can share only an even number. Look at the pairs. 8 has no leftover. 5 and 7 each have one.
+      - text: Two equal shares need an even number. Look at the pairs. 8 has no leftover. 5 and 7 each have one.
       - text: Which two boxes make an even number?
         checkpoint:
           options:
@@ -112,7 +116,7 @@ examples:
     stem: Remi tosses 5 beanbags. Each one scores 3, 7 or 10 points, and her total is 34. How many of her beanbags score 7?
     steps:
       - text: Use parity to cut down the guessing. The scores 3 and 7 are odd, and the total 34 is even.
-      - text: How many of the 5 beanbags could have an odd score?
+      - text: For the total to be even, how many of the 5 scores must be odd?
         checkpoint:
           options:
             - {text: '0, 2 or 4', correct: true, feedback: Odd scores must pair up to make an even total.}
@@ -190,7 +194,7 @@ examples:
             - {text: Only when both are even, feedback: 'Two odd totals work too, as 23 and 3 just did.'}
             - {text: When their parities match, correct: true, feedback: 'Either there are no leftovers, or the two leftovers cancel.'}
             - {text: When their parities differ, feedback: 'Then one leftover remains, as in $16 - 11 = 5$.'}
-      - text: The three even totals make 3 pairs. The four odd totals make $3 + 2 + 1 = 6$ pairs.
+      - text: There are 3 ways to pick two of the three even totals. There are $3 + 2 + 1 = 6$ ways to pick two of the four odd totals.
         figure:
           type: scene
           altText: The even totals are 0, 16 and 34. The odd totals are 3, 11, 23 and 25.

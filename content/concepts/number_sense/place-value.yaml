@@ -3,19 +3,19 @@ body: |
 
   ### Trade ten for one
 
-  Ten ones make a ten, and ten tens make a hundred. So 24 tens are 2 hundreds and 4 tens. A trade keeps the value but changes the number of pieces by 9.
+  Ten ones make a ten, and ten tens make a hundred. So 24 tens are 2 hundreds and 4 tens. Trading ten pieces for one keeps the value, but leaves 9 fewer pieces.
 
   The pattern goes on past the decimal point, with tenths and then hundredths.
 
   ### Why you build from the left
 
-  One hundred outweighs the most that the tens and ones can hold: $400 > 399$. So to make the greatest or least number, **settle the leftmost digit first**, then the next.
+  The tens and ones make at most 99, so one more hundred always wins: $400 > 399$. So to make the greatest or least number, **settle the leftmost digit first**, then the next.
 
   To get close to a target, build the best number below it and the best above it. Then compare.
 
   ### A rounded number is a range
 
-  To **round**, look one place to the right. A digit of 5 or more rounds up.
+  To **round** to the nearest hundred, look at the next place, the tens. Round up for 5 or more, and otherwise down.
 
   Contests often run this backward. A whole number that rounds to 600, to the nearest hundred, is anything from 550 through 649.
 
@@ -48,7 +48,7 @@ recognitionCues:
   - You are told a rounded number and asked what it could have been.
 commonMistakes:
   - Starting a number with 0. The least number made from 0, 3 and 7 is 307.
-  - Forgetting the numbers that round **up**. Both 550 and 649 round to 600.
+  - Forgetting the numbers that round **up**. To the nearest hundred, 550 rounds to 600 too.
   - Treating a change in the tens digit as a change of ones.
 beginnerBody: |
   The number 23 has two **digits**. The 2 counts **tens**. The 3 counts **ones**.
@@ -69,8 +69,8 @@ beginnerWidget:
   type: placeValue
   start: 14
   challenge:
-    prompt: 14 uses 5 pieces. Use 5 pieces to make a number between 30 and 40.
-    success: 3 tens and 2 ones make 32. More of the pieces are tens, so the number is bigger.
+    prompt: 1 ten and 4 ones are 5 blocks. Use 5 blocks to make a number between 30 and 40.
+    success: 3 tens and 2 ones make 32. More of the blocks are tens, so the number is bigger.
     value: 32
 beginnerRecognitionCues:
   - Things come in packs of 10.

@@ -5,11 +5,11 @@ body: |
 
   A **square root** finds the side of a square: $\sqrt{49} = 7$. Numbers like 49, with whole roots, are **perfect squares**.
 
-  Trap any other number between two of them. Since $49 < 55 < 64$, the root of 55 lies between 7 and 8. To test a closer guess, square it. Cubes work the same way.
+  Trap any other number between two of them. Since $49 < 55 < 64$, the root of 55 lies between 7 and 8. To test a closer guess, square it. **Perfect cubes**, like 8, 27 and 64, work the same way.
 
   ### From one square to the next
 
-  A square of side $n$ grows by two strips and a corner, or $2n + 1$ tiles. So $11^2 = 100 + 21$, and the gaps keep widening.
+  A square of side $n$ grows by two strips and a corner, or $2n + 1$ tiles. So $11^2 = 10^2 + 21$, and the gaps keep widening.
 
   ### Why the exponent rules work
 
@@ -28,7 +28,7 @@ body: |
 
   Do not work out huge powers. Rewrite them with the **same base**, as in $8^4 = 2^{12}$, or with the **same exponent**.
 
-  For a sum, pull out a common power: $3^8 + 3^9 = 4 \times 3^8$.
+  In a sum, count the smaller power. Since $3^9 = 3 \times 3^8$, you get $3^8 + 3^9 = 4 \times 3^8$.
 figure:
   type: panels
   altText: A square of 4 by 4 tiles holds 16. A cube of 4 by 4 by 4 blocks holds 64.
@@ -103,16 +103,16 @@ examples:
           points: [{at: 196, text: 14²}, {at: 216, text: 6³}, {at: 225, text: 15²}]
       - text: So $216 - 196 = 20$ dice are left.
   - gradeBand: 6-8
-    stem: A square picture has $8^7$ blue pixels, $4^{10}$ green pixels, $4^{10}$ white pixels and no others. How many pixels wide is it?
+    stem: A square picture has $8^5$ blue pixels, $4^7$ green pixels, $4^7$ white pixels and no others. How many pixels wide is it?
     steps:
-      - text: Both 8 and 4 are made of 2s, so use base 2. Then $8^7 = (2^3)^7 = 2^{21}$ and $4^{10} = 2^{20}$.
+      - text: Both 8 and 4 are made of 2s, so use base 2. Then $8^5 = (2^3)^5 = 2^{15}$ and $4^7 = (2^2)^7 = 2^{14}$.
       - text: How many pixels are green or white?
         checkpoint:
           options:
-            - {text: '$2^{21}$', correct: true, feedback: 'Two copies of $2^{20}$ have one more factor of 2.'}
-            - {text: '$2^{40}$', feedback: Exponents add when powers are multiplied. These are added.}
-            - {text: '$8^{10}$', feedback: Doubling the base doubles all ten factors. The sum doubles just once.}
-      - text: That matches the blue pixels, so the total doubles again, to $2^{21} + 2^{21} = 2^{22}$.
+            - {text: '$2^{15}$', correct: true, feedback: 'Adding $2^{14}$ to itself doubles it, which gives one more factor of 2.'}
+            - {text: '$2^{28}$', feedback: Exponents add when powers are multiplied. These are added.}
+            - {text: '$8^7$', feedback: Doubling the base doubles all seven factors. The sum doubles just once.}
+      - text: That matches the blue pixels, so the total doubles again, to $2^{15} + 2^{15} = 2^{16}$.
         figure:
           type: geometry
           altText: A square that is half blue, one quarter green and one quarter white.
@@ -121,7 +121,7 @@ examples:
             - {rect: [0, 0, 2, 4], fill: blue, label: Blue}
             - {rect: [2, 2, 2, 2], fill: green, label: Green}
             - {rect: [2, 0, 2, 2], fill: white, label: White}
-      - text: The width is the square root, which keeps half of the 22 copies. The picture is $2^{11} = 2{,}048$ pixels wide.
+      - text: The width is the square root, which keeps half of the 16 copies. The picture is $2^8 = 256$ pixels wide.
   - gradeBand: 6-8
     stem: Three locks have $2^{42}$, $5^{18}$ and $11^{12}$ possible codes. Which lock has the most?
     steps:

@@ -13,15 +13,15 @@ body: |
 
   ### How many factors?
 
-  An **exponent** counts copies, as in $60 = 2^2 \times 3 \times 5$. To build a factor, take zero, one or two 2s. Then take the 3 or not, and the 5 or not. That gives $3 \times 2 \times 2 = 12$ factors.
+  A raised **exponent** counts copies: $60 = 2^2 \times 3^1 \times 5^1$. To build a factor, take zero, one or two 2s. Then take the 3 or not, and the 5 or not. That gives $3 \times 2 \times 2 = 12$ factors.
 
   So **add 1 to each exponent and multiply**. For square factors, allow only even exponents. For cubes, allow 0, 3, 6 and so on.
 
   ### Long products
 
-  Count one prime at a time. In $10!$, the product of 1 through 10, five numbers bring a 2. Both 4 and 8 bring a second, and 8 brings a third: $5 + 2 + 1 = 8$.
+  Count one prime at a time. In $10!$, the product of 1 through 10, five numbers bring a 2. Both 4 and 8 bring a second, and 8 brings a third: $5 + 2 + 1 = 8$ copies.
 
-  Each 2 paired with a 5 makes one final zero.
+  Each 2 paired with a 5 makes 10, adding one zero at the end.
 figure:
   type: panels
   altText: Two factor trees for 60. One starts with 6 and 10, and the other with 4 and 15. Both end in 2, 2, 3 and 5.
@@ -43,7 +43,7 @@ recognitionCues:
   - Two products must be equal, or one must divide the other.
   - The problem asks how many factors a number has, or how many zeros end it.
 commonMistakes:
-  - Calling 1 a prime, or forgetting that 2 is one.
+  - Calling 1 a prime, or forgetting that 2 is prime.
   - Stopping at a number that only looks prime. $51 = 3 \times 17$ and $91 = 7 \times 13$.
   - Forgetting the choice of zero copies when you count factors.
   - Counting one 5 in 25. It brings two.
@@ -146,5 +146,5 @@ examples:
           options:
             - {text: '8', feedback: 'There are 8 multiples of 3, but some bring a second 3.'}
             - {text: '9', feedback: 'The number 9 brings a second 3, and so does 18.'}
-            - {text: '10', correct: true, feedback: 'Eight multiples of 3 bring one each, and 9 and 18 bring another.'}
+            - {text: '10', correct: true, feedback: 'Eight multiples of 3 bring one each, and 9 and 18 each bring a second.'}
       - text: The 3s would last for 10 divisions. The 2s go three at a time, and $22 = 7 \times 3 + 1$. So the computer makes **7 divisions**.

@@ -5,11 +5,11 @@ body: |
 
   Five leftover tiles would make another row. So as you add tiles one by one, the remainder goes 0, 1, 2, 3, 4 and then drops back to 0.
 
-  Take the remainder away, and what is left is an exact multiple.
+  Take the remainder away, and the rest divides exactly.
 
   ### Why only the leftovers matter
 
-  Rows of 5 leave 2 from 17 tiles and 4 from 14 tiles. Join the two sets, and the full rows stay full. Only the leftovers mix: $2 + 4 = 6$ makes one more row, with remainder 1.
+  In rows of 5, 17 tiles leave 2 and 14 tiles leave 4. Join the two sets, and the full rows stay full. Only the leftovers mix: $2 + 4 = 6$ makes one more row, with remainder 1.
 
   Multiplying is repeated adding, so it works too. For $17 \times 14$, use $2 \times 4 = 8$, which leaves 3. In a sum or product, **replace each number by its remainder**.
 
@@ -19,9 +19,9 @@ body: |
 
   ### Two divisors at once
 
-  List the numbers that fit one clue, and test them against the other. The pair of remainders **repeats** at the least common multiple of the divisors. If they share no factor except 1, every possible pair turns up once before that.
+  List the numbers that fit one clue, and test them against the other. For 4 and 5, both remainders **repeat** every 20, the least number that both divide. Since 4 and 5 share no factor except 1, each pair of remainders appears once in every 20 numbers.
 
-  A remainder for 12 also fixes the remainder for each **factor** of 12. Rows of 12 split neatly into 4s, so a remainder of 7 for 12 means a remainder of 3 for 4.
+  Rows of 12 split neatly into 4s. So a number that leaves 7 in rows of 12 leaves $7 - 4 = 3$ in rows of 4.
 figure:
   type: grid
   altText: Seventeen tiles make three full rows of 5 and a last row of 2.
@@ -50,7 +50,7 @@ examples:
   - gradeBand: 3-5
     stem: Gwen deals 52 cards around a table, giving everyone the same number and as many as she can. She has 4 cards left. What is the most cards that each player could have?
     steps:
-      - text: Take away the remainder. The other $52 - 4 = 48$ cards were shared exactly, so the number of players is a factor of 48.
+      - text: Take away the remainder. The other $52 - 4 = 48$ cards were shared exactly, so the number of players divides 48 with nothing left.
         figure:
           type: barModel
           altText: The 52 cards are 48 that were dealt and 4 left over.
@@ -60,7 +60,7 @@ examples:
           options:
             - {text: '4', feedback: The 4 leftover cards would give everyone one more.}
             - {text: '5', feedback: Five players cannot share 48 cards equally.}
-            - {text: '6', correct: true, feedback: It is the first factor of 48 that is greater than the remainder.}
+            - {text: '6', correct: true, feedback: 'There must be more players than leftover cards, and 6 is the next number that divides 48.'}
       - text: Each player has at most $48 \div 6 = 8$ cards.
         figure:
           type: grid
@@ -93,7 +93,7 @@ examples:
   - gradeBand: 6-8
     stem: A stadium section has 43 rows of 68 seats, and all but 5 seats are taken. After the game, its fans fill shuttles of 23, one shuttle at a time. How many fans ride in the last shuttle?
     steps:
-      - text: We need the remainder of $43 \times 68 - 5$ for 23. Removing 23s from a factor does not change that remainder, even if the factor goes below zero.
+      - text: We need the remainder when $43 \times 68 - 5$ is divided by 23. Removing 23s from a factor does not change that remainder, even if the factor goes below zero.
       - text: Both factors are just short of a multiple of 23, since $43 = 46 - 3$ and $68 = 69 - 1$. Replace them by $-3$ and $-1$.
       - text: The expression becomes $(-3) \times (-1) - 5 = -2$. What does that say about the fans?
         checkpoint:
@@ -102,22 +102,22 @@ examples:
             - {text: The last shuttle has 2 fans, feedback: 'That would be $+2$. A negative result counts back from a full shuttle.'}
       - text: The last shuttle carries $23 - 2 = 21$ fans.
   - gradeBand: 6-8
-    stem: Dara has between 200 and 300 photos. At 8 to a page, 5 are left over. At 6 to a page, 3 are left over. At 5 to a page, 2 are left over. How many photos does she have?
+    stem: Dara has between 200 and 300 photos. At 8 to a page, 5 are left over. At 6 to a page, 3 are left over. At 5 to a page, 3 are left over. How many photos does she have?
     steps:
-      - text: Combine two clues at a time, starting with the largest divisor. The first clue allows 5, 13, 21, 29 and so on. The first of these that leaves 3 for 6 is 21.
+      - text: Combine two clues at a time, starting with the largest divisor. The first clue allows 5, 13, 21, 29 and so on. The first of these that leaves 3 when divided by 6 is 21.
       - text: How far apart are the numbers that fit both of these clues?
         checkpoint:
           options:
             - {text: '14', feedback: Adding 14 changes both remainders. The step must be a multiple of 8 and of 6.}
             - {text: '24', correct: true, feedback: It is the least number that fills whole pages of 8 and whole pages of 6.}
             - {text: '48', feedback: 'That skips half of them, because 8 and 6 share a factor.'}
-      - text: Step by 24 until the third clue fits too. That happens at 117.
+      - text: Step by 24 until the third clue fits too. That happens at 93.
         figure:
           type: table
-          altText: The numbers 21, 45, 69, 93 and 117 leave 1, 0, 4, 3 and 2 when divided by 5.
+          altText: The numbers 21, 45, 69 and 93 leave 1, 0, 4 and 3 when divided by 5.
           title: At 5 to a page
           header: column
           rows:
-            - [Photos, 21, 45, 69, 93, {text: 117, fill: yellow}]
-            - [Left, 1, 0, 4, 3, {text: 2, fill: yellow}]
-      - text: All three remainders repeat every $24 \times 5 = 120$. Dara has $117 + 120 = 237$ photos.
+            - [Photos, 21, 45, 69, {text: 93, fill: yellow}]
+            - [Left, 1, 0, 4, {text: 3, fill: yellow}]
+      - text: All three remainders repeat every $24 \times 5 = 120$. Dara has $93 + 120 = 213$ photos.
