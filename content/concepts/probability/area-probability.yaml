@@ -14,7 +14,7 @@ body: |
   Often nothing is shaded for you. Find the points where it is an exact **tie**, then test one point to see which side wins.
 
   - Closer to one of two spots: the border runs halfway between them.
-  - Closer to one of two walls: it cuts their corner in half.
+  - Closer to one of two walls that meet: it cuts their angle in half.
   - Within reach: draw a circle around a spot, or a band along a wall.
   - In sight: draw the line that just grazes the corner.
 
@@ -60,7 +60,7 @@ examples:
       - text: In the gap from 2:40 to 3:00, how long is the stretch where her wait is more than 15 minutes?
         checkpoint:
           options:
-            - {text: 5 minutes, correct: true, feedback: 'The tie is at 2:45, and she must arrive before that.'}
+            - {text: 5 minutes, correct: true, feedback: 'At 2:45 her wait is exactly 15 minutes, so she must arrive before that.'}
             - {text: 15 minutes, feedback: 'In the last 15 minutes of the gap, her wait is shorter than 15.'}
             - {text: 20 minutes, feedback: 'Not all of the gap works. At 2:55 she waits only 5 minutes.'}
       - text: The 30-minute gap gives $30 - 15 = 15$ more minutes. The 10-minute gap is too short to give any.
@@ -139,7 +139,7 @@ examples:
         checkpoint:
           options:
             - {text: 12 by 8, feedback: The center can never be closer than 1 inch to a wall.}
-            - {text: 10 by 6, correct: true, feedback: The center stays 1 inch from all four walls.}
+            - {text: 10 by 6, correct: true, feedback: The center stays at least 1 inch from each of the four walls.}
             - {text: 11 by 7, feedback: Each direction has a wall at both ends.}
       - text: The chip touches a line when its center is within 1 inch of it, on either side. So each line rules out a band 2 inches wide.
         figure:

@@ -5,17 +5,17 @@ body: |
 
   Something must happen, and that whole chance counts as 1. The 8 parts share it equally, so each gets $\frac{1}{8}$, and three parts get $\frac{3}{8}$.
 
-  Each possible result is an **outcome**. The ones you want are **favorable**.
+  Each possible result is an **outcome**. The ones you want are **favorable**. When all outcomes are equally likely, the probability is:
 
   $$\frac{\text{favorable outcomes}}{\text{all outcomes}}$$
 
-  An impossible event has probability 0. A certain one has probability 1.
+  Something impossible has probability 0. Something certain has probability 1.
 
   ### Ask what is being picked
 
   The spinner has two kinds of picture, yet a star's chance is not $\frac{1}{2}$. The parts are equally likely, and the kinds are not.
 
-  Find the thing that is chosen at random. It may be a piece, a line, a person or a pair. Count those for the bottom of the fraction, leaving out any that are gone. Then test each one for the top.
+  Find what is chosen **at random**, meaning with equal chances. It may be a piece, a line, a person or a pair. Count those for the bottom of the fraction, leaving out any that are gone. Then count the favorable ones for the top.
 
   ### Go backward
 
@@ -53,7 +53,7 @@ examples:
       altText: Digit magnets make the numbers 6, 7, 8, 9, 10, 11, 12 and 13.
       rows: ['6__7__8__9_', '___________', '10_11_12_13']
     steps:
-      - text: A magnet falls, not a whole number. So the equally likely outcomes are the magnets.
+      - text: The random choice is one magnet, not one of the numbers. So the equally likely outcomes are the magnets.
       - text: How many outcomes are there?
         checkpoint:
           options:

@@ -1,5 +1,5 @@
 body: |
-  Sometimes the ways to fail are easier to count than the ways to succeed. With two dice, the rolls with no six form a tidy block of 25 cells. Everything else has **at least one** six, so that chance is $1 - \frac{25}{36} = \frac{11}{36}$.
+  Sometimes the ways to fail are easier to count than the ways to succeed. With two dice, the rolls with no six form a tidy block of 25 cells out of 36. Everything else has **at least one** six, so that chance is $1 - \frac{25}{36} = \frac{11}{36}$.
 
   ### Why you subtract from 1
 
@@ -18,7 +18,7 @@ body: |
 
   Ask what a failure has to look like. Often every try must miss. If the tries do not affect each other, multiply: three dice all miss the six in $5 \times 5 \times 5 = 125$ of their 216 rolls.
 
-  In harder problems, avoiding success forces a pattern. Fix one choice and follow what it forces. If a few separate patterns remain, count each and add them. Then subtract from 1.
+  In harder problems, avoiding success forces a pattern. Fix one choice and follow what it forces. If a few separate patterns remain, add their chances. Then subtract that total from 1.
 figure:
   type: grid
   altText: A 6 by 6 table of two dice. An outlined 5 by 5 block has no six. The 11 shaded cells of the last row and last column have at least one six.
@@ -36,7 +36,7 @@ widget:
   show: complement
   adjustable: [yellow, green]
   challenge:
-    prompt: Make the chance of **not** picking purple $\frac{4}{5}$.
+    prompt: Change the bag until the chance of **not** picking purple is $\frac{4}{5}$.
     success: The mix of yellow and green does not matter. Once purple is 2 out of 10, everything else is $1 - \frac{1}{5} = \frac{4}{5}$.
     complement: 4/5
 recognitionCues:
@@ -117,6 +117,6 @@ examples:
         checkpoint:
           options:
             - {text: '3', feedback: 'Those have a single 2. There are just as many with a single 1.'}
-            - {text: '6', correct: true, feedback: 'Of the 8 strings of 1s and 2s, only 111 and 222 miss a number.'}
+            - {text: '6', correct: true, feedback: 'Of the 8 ways to spin only 1s and 2s, just 111 and 222 miss a number.'}
             - {text: '8', feedback: 'That includes 111 and 222, which are already counted.'}
       - text: There are $4 + 4 \times 6 = 28$ losses. Farid wins with probability $1 - \frac{28}{64} = \frac{9}{16}$.

@@ -9,10 +9,11 @@ body: |
 
   ### Test every case
 
-  List everything that could happen: every card, every pair or every position. Then check each one.
+  List all the equally likely cases: every card, every pair or every position. Then check each one.
 
   - Certain: all of them work.
   - Likely: more than half work.
+  - Fifty-fifty: exactly half work.
   - Unlikely: some work, but fewer than half.
   - Impossible: none of them works.
 
@@ -22,7 +23,7 @@ body: |
 
   A big part of a spinner beats a small part. Cut the picture into equal pieces before you count.
 
-  When a path splits, pretend that 4 or 8 travelers set out. Send half each way at every fork, and see where the most end up.
+  When a path keeps splitting in two, pretend that 4 or 8 travelers set out. Send half each way at every fork, and see where the most end up.
 figure:
   type: scene
   altText: Five jars of four marbles. Black is impossible with 0 black marbles, unlikely with 1, fifty-fifty with 2, likely with 3 and certain with 4.
@@ -54,11 +55,11 @@ commonMistakes:
 beginnerBody: |
   Shut your eyes and pick one fruit. Will it be an apple?
 
-  All apples? It is **certain**.
+  All apples? It is **certain**. It must happen.
 
   Mostly apples? It is **likely**. You could still get a pear.
 
-  No apples? It is **impossible**.
+  No apples? It is **impossible**. It cannot happen.
 
   Count each kind. The kind with the most is the **most likely**.
 beginnerFigure:
@@ -82,7 +83,7 @@ beginnerRecognitionCues:
   - You see the word likely, certain or impossible.
 beginnerCommonMistakes:
   - Likely does not mean certain. Check every one.
-  - One big part can beat many small parts.
+  - On a spinner, one big part can beat many small parts.
 examples:
   - gradeBand: 1-2
     stem: Kit spins the arrow one time. Which animal is it most likely to stop on?
@@ -104,7 +105,7 @@ examples:
           altText: The spinner cut into eight equal parts, with four frogs, three fish and one bee.
           sectors: [&frog {object: frog}, *frog, *frog, *frog, *fish, *fish, *bee, *fish]
   - gradeBand: 1-2
-    stem: A pony walks along the arrows. When the path splits, it is just as likely to go each way. Which is more likely, a carrot or an apple? Or are they the same?
+    stem: A pony walks along the arrows. When the path splits, the pony is just as likely to go each way. Which is more likely, a carrot or an apple? Or are they the same?
     figure:
       type: graph
       altText: The pony's path splits in two. One way ends at a carrot. The other way splits again, and both of those paths end at an apple.

@@ -13,9 +13,9 @@ body: |
 
   ### Add the paths that work
 
-  Only one whole path can happen, so different paths add. One marble of each color is PY or YP, with chance $\frac{6}{20} + \frac{6}{20} = \frac{3}{5}$.
+  Two different paths cannot both happen, so their chances add. One marble of each color is PY or YP, with chance $\frac{6}{20} + \frac{6}{20} = \frac{3}{5}$.
 
-  When paths are equally likely, find one and count the rest. A single head in 3 tosses has 3 possible positions, so its chance is $3 \times \frac{1}{8} = \frac{3}{8}$.
+  When paths are equally likely, find the chance of one and multiply by the number of paths that work. A single head in 3 tosses has 3 possible positions, so its chance is $3 \times \frac{1}{8} = \frac{3}{8}$.
 
   ### Keep the tree small
 
@@ -43,7 +43,7 @@ widget:
   event: same
   challenge:
     prompt: The first marble stays out. Change the bag so that the chance of a match is exactly $\frac{1}{2}$.
-    success: The first pick uses up a marble of its own color, so an even bag matches less than half the time. It takes a lopsided bag, with 1 or 6 purple.
+    success: The first pick uses up a marble of its own color, so a half-and-half bag matches less than half the time. It takes a lopsided bag, with 1 or 6 purple.
     probability: 1/2
 recognitionCues:
   - Things happen in order, one draw, toss or turn at a time.

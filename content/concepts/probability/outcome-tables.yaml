@@ -1,5 +1,5 @@
 body: |
-  When two things happen by chance, give one the rows of a table and the other the columns. Each **cell** is one outcome. Spinners numbered 1 to 3 and 1 to 4 make 12 cells, and 3 cells have a sum of 5, so that sum has probability $\frac{3}{12} = \frac{1}{4}$.
+  When two separate things happen by chance, give one the rows of a table and the other the columns. Each **cell** is one outcome. Spinners numbered 1 to 3 and 1 to 4 make 12 cells, and 3 cells have a sum of 5, so that sum has probability $\frac{3}{12} = \frac{1}{4}$.
 
   ### Why cells are fair and sums are not
 
@@ -13,15 +13,15 @@ body: |
 
   ### Look for the shape
 
-  You seldom need to fill in every cell. Go row by row, and find where the winners start and stop.
+  You seldom need to fill in every cell. Go row by row, and find where the winners start and stop. With two ordinary dice:
 
   - Equal sums lie along a **diagonal**, and so do ties.
-  - "Mine beats yours" fills a **triangle**. With two dice, it has $1 + 2 + 3 + 4 + 5 = 15$ cells.
-  - One rule for each die fills a **rectangle**, so multiply its sides.
+  - "Mine beats yours" fills a **triangle** of 15 cells.
+  - "Mine is below 3 and yours is below 5" fills a **rectangle** of $2 \times 4 = 8$ cells.
 
   ### Rebuild a hidden table
 
-  Turn a given probability into a number of cells. With two dice, $\frac{1}{4}$ means 9 of the 36 cells. Then ask which faces could fill exactly that many. Start with the smallest or largest result, which has the fewest ways to happen.
+  Turn a given probability into a number of cells. With two dice, $\frac{1}{4}$ means 9 of the 36 cells. Then ask which faces could fill exactly that many. The smallest sum is a good start, because it needs the smallest number on each die.
 figure:
   type: table
   altText: A table of sums with rows 1 to 3 and columns 1 to 4. The three cells with a sum of 5 are highlighted along a diagonal.

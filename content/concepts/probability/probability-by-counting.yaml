@@ -3,9 +3,9 @@ body: |
 
   ### Count without listing
 
-  - **Orders:** 5 different things line up in $5! = 120$ ways.
+  - **Orders:** 5 different things line up in $5 \times 4 \times 3 \times 2 \times 1$ ways, written $5!$.
   - **Teams:** 3 of 7 things can be chosen in $\frac{7 \times 6 \times 5}{3!} = 35$ ways, written $\binom{7}{3}$.
-  - **Walks:** choose which of the steps go up.
+  - **Routes:** to go 4 blocks right and 3 up, choose which 3 of the 7 steps go up. That is 35 again.
 
   Build a favorable outcome part by part, and multiply the choices. If it comes in several kinds, add cases that do not overlap.
 
@@ -19,7 +19,7 @@ body: |
 
   In a shuffled line of 20 people, Al, Bea and Cy are equally likely to stand in any of their $3! = 6$ orders. So Al is ahead of both others with probability $\frac{2}{6} = \frac{1}{3}$, wherever the other 17 stand.
 
-  Likewise, if an event can happen at several spots but never at two at once, find the chance for each spot and add.
+  If an event can happen at several spots but never at two at once, find the chance for each spot and add.
 figure:
   type: panels
   altText: Each row shows one way to choose two of five seats. Four rows have neighboring seats, and six rows have seats apart.
@@ -33,7 +33,7 @@ widget:
   kind: teams
   favorable: ['123', '125', '134', '145', '235', '345']
   challenge:
-    prompt: Is the sum of three random cards even half the time? Build every set of three. Even sums turn green.
+    prompt: How often do three random cards have an even sum? Build every set of three. Even sums turn green.
     success: It is even in 6 of the 10 sets. You need two of the three odd cards and one of the two even cards, and $3 \times 2 = 6$.
     found: 10
 recognitionCues:
@@ -42,6 +42,7 @@ recognitionCues:
   - All routes or arrangements are equally likely, and there are too many to list.
 commonMistakes:
   - Counting the favorable outcomes without order and the total with order.
+  - Ignoring order when results can repeat. With two dice, a 1 and a 2 is twice as likely as two 1s.
   - Counting one outcome twice because it can be built in two ways.
   - Arranging everything when only a few items matter.
 examples:
@@ -56,7 +57,7 @@ examples:
         - &pegs {dots: a b c d e f g h}
     steps:
       - text: The order of picking does not change the triangle, so count sets of pegs throughout. There are $\binom{8}{3} = 56$ in all.
-      - text: Both pegs of one column make a right angle with any third peg. How many sets are like that?
+      - text: The two pegs of one column make a right triangle with any third peg. How many sets are like that?
         figure:
           type: geometry
           altText: A right triangle uses both pegs of the first column and one more peg.
@@ -71,7 +72,7 @@ examples:
             - {text: '12', feedback: The third peg can be in either row.}
             - {text: '24', correct: true, feedback: 'There are 4 columns and 6 other pegs, and $4 \times 6 = 24$.'}
             - {text: '48', feedback: 'That counts each column twice, once from each of its pegs. The 56 sets ignore order.'}
-      - text: In the other case, no side is upright. Two diagonals must then meet at one of the 4 middle pegs, which gives 4 more sets.
+      - text: In the other case, no side is upright. The right angle then needs two diagonals of small squares, meeting at one of the 4 middle pegs, which gives 4 more sets.
         figure:
           type: geometry
           altText: A right triangle has its right angle at a middle peg of the top row and its longest side along the bottom row.
