@@ -4,7 +4,7 @@ body: |
   ### Where to start
 
   - The **ones column** has no carry coming in. List the digits that fit, and test each in the next column.
-  - If two numbers add up to a longer number, it starts with 1.
+  - If a sum of two numbers is longer than both, it starts with 1.
   - In a product, use the last digit, then estimate the size.
   - Rewrite a subtraction as an addition.
 
@@ -12,7 +12,9 @@ body: |
 
   Two digits and a carry make at most $9 + 9 + 1 = 19$. So when two numbers are added, every **carry** is 0 or 1. Three numbers can carry 2.
 
-  If the column $A + B$ shows A again below the line, then B is 0, or B is 9 with a carry coming in. If matching columns give different digits, they received different carries.
+  Suppose the column $A + B$ shows A again below the line. Then A gained either nothing or a whole ten. So B is 0, or B is 9 with a carry coming in.
+
+  If two columns add the same letters but end in different digits, their carries were different.
 
   ### Use place value
 
@@ -20,9 +22,11 @@ body: |
 
   ### Hidden factors and digit sums
 
-  - AAA is $A \times 3 \times 37$.
-  - ABAB is AB times 101.
-  - ABBA is $1001 \times A + 110 \times B$, a multiple of 11, since $1001 = 7 \times 11 \times 13$.
+  Repeated letters give away factors, which leaves fewer numbers to test.
+
+  - AAA is A times 111, and $111 = 3 \times 37$.
+  - ABAB is AB times 101, as in $2323 = 23 \times 101$.
+  - ABBA is $1001 \times A + 110 \times B$. Both parts are multiples of 11, since $1001 = 7 \times 11 \times 13$.
 
   Each carry trades 10 for 1, so it lowers the **digit sum** by 9. In $57 + 25 = 82$, digits totaling 19 become digits totaling 10.
 figure:
@@ -135,7 +139,7 @@ examples:
             - {text: Only 0, feedback: 'A carry might come in from the ones, and $1 + 1 + 9 = 11$ also ends in 1.'}
             - {text: 0 or 5, feedback: 'With 5, the column would make 6 or 7.'}
             - {text: 0 or 9, correct: true, feedback: 'It is 0 with no carry coming in, or 9 with one.'}
-      - text: The hundreds column decides. It makes at most $1 + 9 + 1 = 11$, never 19, so $Y = 0$. The tens then carry nothing, so $S + 1 = 10$ and $S = 9$.
+      - text: If Y were 9, the hundreds column would have to make 19. It makes at most $1 + 9 + 1 = 11$, so $Y = 0$. The tens then carry nothing, so $S + 1 = 10$ and $S = 9$.
         figure:
           type: columnArithmetic
           altText: 91A plus 101 equals 1019, with the ones column highlighted.

@@ -1,9 +1,9 @@
 body: |
-  To make one amount as large as possible, make the others **as small as the rules allow**. Build four towers of different heights from 13 blocks. The three short ones need at least $1 + 2 + 3 = 6$, so the tallest can have at most 7.
+  To make one part of a total as large as possible, make the other parts **as small as the rules allow**. Build four towers of different heights from 13 blocks. The three short ones need at least $1 + 2 + 3 = 6$, so the tallest can have at most 7.
 
   ### Why an answer has two halves
 
-  A **bound** is a reason that nobody can do better: a tower of 8 would need $6 + 8 = 14$ blocks. An **example** shows that the bound can be reached: 1, 2, 3 and 7.
+  A **bound** is a limit that nobody can beat. Here it is 7, because a tower of 8 would need $6 + 8 = 14$ blocks. An **example** shows that the bound can be reached: 1, 2, 3 and 7.
 
   An example alone might be beaten. A bound alone might be out of reach. When the two meet, you are done.
 
@@ -11,15 +11,15 @@ body: |
 
   To make the tallest tower as **short** as possible, spread the blocks as evenly as the rules allow. If the bound is not a whole number, round toward the side that works: "at most $6\frac{1}{2}$" means 6, and "at least $6\frac{1}{2}$" means 7.
 
-  Sometimes pushing one number helps in one way and hurts in another. Then list its values, and find the best result for each.
+  Sometimes raising a number helps in one way and hurts in another. Then try each of its values, and compare the best results.
 
   ### Where bounds come from
 
   - **A supply.** Count something that gets used up, such as seats, points or shared sides. With 14 wheels you can build at most 4 tricycles.
-  - **Small groups.** Split the puzzle into pairs or rows, limit each one, and add the limits.
+  - **Small groups.** Split the puzzle into pairs or rows. If each of 3 rows holds at most 2 coins, the board holds at most 6.
   - **Things that cannot share.** If no lamp can light two of 3 dark corners, you need at least 3 lamps.
 
-  If your example falls short, look for a tighter bound at the scarcest item or the busiest spot.
+  If no example reaches your bound, ask what runs out first. That may give a better bound.
 figure:
   type: grid
   altText: Four towers of 1, 2, 3 and 7 blocks. The tallest is highlighted.
@@ -28,15 +28,13 @@ figure:
   legend: {y: yellow}
   bottom: [1, '', 2, '', 3, '', 7]
 widget:
-  type: statistics
-  values: [2, 2, 3, 4, 4]
-  show: [mean, median]
+  type: ratioBar
+  bars: [{label: Mia, extra: 17}, {label: Leo, extra: 2}]
+  adjustable: [moved]
   challenge:
-    prompt: Make one bar as tall as you can. The total must end at 15 (mean 3), with 3 as the middle number (median).
-    success: The other bars cannot go below 1, 1, 3 and 3. That leaves $15 - 8 = 7$, so nobody can beat your example.
-    mean: 3
-    median: 3
-    range: 6
+    prompt: Mia and Leo share 19 stickers. Give Leo as many as you can, but Mia must keep at least twice as many as Leo.
+    success: Leo can have 6, with 13 for Mia. For him to have 7, they would need $7 + 14 = 21$ stickers, and there are only 19.
+    second: 6
 recognitionCues:
   - The problem asks for the "greatest possible," "least possible" or "at most."
   - A fixed total is shared out under a rule, such as "all different."
@@ -95,7 +93,7 @@ examples:
           options:
             - {text: You need at least 5, correct: true, feedback: Each of them needs its own cactus.}
             - {text: Any 5 will do, feedback: The crocodile has other places too. Badly placed cactuses would leave one open.}
-      - text: Now find an example. Plant on every third diagonal. Each row and each column is left with at most 2 empty squares together.
+      - text: Now find an example. Plant along two slanted lines, with one cactus in each marked place. Each row and each column is left with at most 2 empty squares together.
         figure:
           type: grid
           altText: Five cactuses stand in row 1 column 2, row 2 columns 1 and 4, row 3 column 3, and row 4 column 2. Each outlined place has one.
@@ -108,9 +106,10 @@ examples:
     steps:
       - text: Sort the amounts and call the least $x$. To leave as much as possible for $x$, make every other amount as small as the rules allow.
         figure:
-          type: grid
+          type: table
+          header: none
           altText: Seven boxes in order. The first holds x and the middle one holds 14.
-          cells: [[{text: x, fill: yellow}, ., ., {text: 14, fill: shade}, ., ., .]]
+          rows: [[{text: x, fill: yellow}, '?', '?', {text: 14, fill: shade}, '?', '?', '?']]
       - text: What is the least possible total of the three amounts above the median?
         checkpoint:
           options:
@@ -119,15 +118,17 @@ examples:
             - {text: '48', correct: true, feedback: '$15 + 16 + 17 = 48$.'}
       - text: That leaves at most $84 - 14 - 48 = 22$ for the lowest three. They are at least $x$, $x + 1$ and $x + 2$, so $3x + 3 \le 22$.
         figure:
-          type: grid
+          type: table
+          header: none
           altText: The boxes hold x, x plus 1, x plus 2, 14, 15, 16 and 17.
-          cells: [[{text: x, fill: yellow}, x+1, x+2, {text: 14, fill: shade}, 15, 16, 17]]
+          rows: [[{text: x, fill: yellow}, x+1, x+2, {text: 14, fill: shade}, 15, 16, 17]]
       - text: So $x \le 6\frac{1}{3}$, and a whole number can be at most 6.
       - text: The example $6 + 7 + 9 = 22$ reaches that bound. The greatest number is **6**.
         figure:
-          type: grid
+          type: table
+          header: none
           altText: The boxes hold 6, 7, 9, 14, 15, 16 and 17.
-          cells: [[{text: 6, fill: yellow}, 7, 9, {text: 14, fill: shade}, 15, 16, 17]]
+          rows: [[{text: 6, fill: yellow}, 7, 9, {text: 14, fill: shade}, 15, 16, 17]]
   - gradeBand: 6-8
     stem: Thirty climbers each try four walls. The graph shows how many reach the top of each wall. Anyone who tops at least three walls earns a badge. What is the greatest possible number of badges?
     figure:

@@ -3,25 +3,27 @@ body: |
 
   ### Why odd dots matter
 
-  Passing through a dot uses two lines, one in and one out. So a trip along every **line** exactly once can have odd degrees only at its start and its end.
+  Passing through a dot uses two lines, one in and one out. So if a trip uses every **line** exactly once, only its first and last dots can have an odd degree.
 
-  A round trip through every **dot** once uses two lines at each. If a dot has only two, both are used.
+  A round trip through every **dot** once needs two lines at each. If a dot has only two, draw both first.
 
   ### Loops
 
-  A line in a **loop** can be cut, because there is another way around. You can even treat a one-way loop as a single dot. A line in no loop is the only link between two sides. Crossing it takes you nearer to everything ahead and farther from everything behind.
+  In the first picture, A, B and C form a **loop**. Cut one of its lines, and there is still a way around. One-way streets that circle a loop still let you reach all its dots.
 
-  ### Shortest routes
+  The line from C to D is in no loop. Every trip between its two sides must cross it.
 
-  Write 0 at the start and work outward, nearest dot first. Give each dot the **smallest total** that reaches it. A slower way to that dot can never help later. For the same reason, a shortest route has no shortcut between any two of its dots.
+  ### Best routes
 
-  If roads have weight limits, erase the weakest ones until the route is about to break.
+  Write 0 at the start and work outward, nearest dot first. Label each dot with the **smallest total** that reaches it. Forget slower ways to that dot, because they can never help later.
+
+  For a heavy truck, erase the weakest roads one by one. The road whose loss first cuts off the trip sets the weight limit.
 
   ### Coloring
 
-  Give joined dots different colors. With three colors, a dot that touches two of them must get the third.
+  Suppose joined dots need different colors. If A is red and B is blue, C needs a third color.
 
-  Two colors are enough unless some loop has an odd number of dots. With two colors, every step switches color, so an even number of steps ends on the starting color. If one line spoils the coloring, watch how that line is used.
+  Two colors are enough unless some loop has an odd number of dots. With two colors, every step switches color. So after an even number of steps, you are back on your starting color.
 figure:
   type: panels
   altText: Two drawings of one graph. In both, A, B and C form a loop, and D is joined only to C. Dot C has three lines and is highlighted.
@@ -172,7 +174,7 @@ examples:
       nodes: {A: [0, 3.2], B: [2, 3.2], C: [4, 3.2], D: [2, 2], E: [0, 1], F: [4, 1], G: [2, 1], H: [2, 0]}
       edges: &bridges [[A, B], [B, C], [A, E], [C, F], [B, D], [D, E], [D, F], [E, G], [G, F], [E, H], [H, F]]
     steps:
-      - text: Failed tries cannot prove that all eight are impossible, but a coloring can. Color B, E and F black. Every bridge now joins a black platform to a white one.
+      - text: A few failed tries do not prove that she must miss a platform, but a coloring can. Color B, E and F black. Every bridge now joins a black platform to a white one.
         figure:
           type: graph
           altText: B, E and F are black. A, C, D, G and H are white.

@@ -9,18 +9,19 @@ body: |
 
   ### What to watch
 
-  Make one move, and compare before with after. Try:
+  Make one move, and compare before with after.
 
-  - a **sum**, difference or product
-  - odd or even, called **parity**, or another remainder
-  - which piece follows which around a ring
-  - the totals on the two colors of a **checkerboard**, when moves use neighbors
+  - Moving a block between towers keeps their **sum**.
+  - Doubling one number and halving another keeps their **product**.
+  - Adding 2 keeps a number odd or even. That is its **parity**.
+  - Turning a ring of beads keeps their **order**.
+  - On a **checkerboard**, adding 1 to two side-by-side squares raises both colors equally.
 
-  A total that changes by the same amount each move is just as useful, because it counts the moves. When numbers spread out or merge, try the sum of their squares.
+  A steady change helps too. If every cut adds one piece, the pieces tell how many cuts were made.
 
   ### Winning a game
 
-  Work backward from the end. A position is **winning** if some move hands your opponent a losing one. It is **losing** if no move does. When the players have different moves, keep a list for each.
+  Work backward from the end. On your turn, a position is **winning** if some move leaves your opponent in a losing one. It is **losing** if no move does. When the players have different moves, keep a list for each.
 
   A strategy is often a fact that you make true again on every turn. With two equal piles, **copy** your opponent's move on the other pile. Whenever they can move, so can you.
 figure:
@@ -122,33 +123,10 @@ examples:
             - [[2, 4], [2, 1], [3, 1], [3, 5]]
       - text: The plant could stand on any shaded square, and no other. That is **8** squares.
   - gradeBand: 6-8
-    stem: A video game starts with blobs of sizes 1, 2, 3, 4 and 5. A move merges any two blobs into one, adding their sizes, and scores the product of the two sizes. What is the total score when one blob is left?
-    steps:
-      - text: The sum of the sizes never changes, so the last blob has size $1 + 2 + 3 + 4 + 5 = 15$. To track products too, look at the squares of the sizes.
-      - text: Merging $a$ and $b$ scores $ab$. It replaces $a^2 + b^2$ with $(a + b)^2$. How much does the sum of squares grow?
-        figure:
-          type: geometry
-          altText: A square with side a plus b is made of a square a squared, a square b squared and two highlighted rectangles.
-          shapes:
-            - {rect: [0, 2, 3, 3], fill: shade, label: a²}
-            - {rect: [3, 0, 2, 2], fill: shade, label: b²}
-            - {rect: [3, 2, 2, 3], fill: cream}
-            - {rect: [0, 0, 3, 2], fill: cream}
-            - {text: a, at: [1.5, 5], side: n}
-            - {text: b, at: [4, 5], side: n}
-            - {text: a, at: [0, 3.5], side: w}
-            - {text: b, at: [0, 1], side: w}
-        checkpoint:
-          options:
-            - {text: Not at all, feedback: The big square holds two rectangles as well as the two small squares.}
-            - {text: By $ab$, feedback: That is one of the rectangles. There are two.}
-            - {text: By $2ab$, correct: true, feedback: It grows by exactly twice the points scored.}
-      - text: The sum of squares starts at $1 + 4 + 9 + 16 + 25 = 55$ and ends at $15^2 = 225$. It grows by $225 - 55 = 170$.
-      - text: That is twice the score, in any order of moves. The total score is $170 \div 2 = 85$.
-  - gradeBand: 6-8
     stem: A launch counter shows 12. Tia and Rob take turns lowering it by 1, 2 or 6, never below 0. Whoever reaches 0 launches the rocket and wins. Tia goes first. Which move makes her sure to win?
     steps:
-      - text: Work backward, marking each number W (win) or L (lose) for the player about to move. Facing 0, you have lost. From 1, 2 or 6 you can reach 0. From 3 you can reach only W numbers, so 3 is L, and 4 and 5 are W.
+      - text: Work backward, marking each number W (win) or L (lose) for the player about to move. Facing 0, you have lost. The numbers 1, 2 and 6 are W, because one move reaches 0.
+      - text: From 3 you can reach only 2 or 1, which are both W. So 3 is L. Then 4 and 5 are W, because they can reach 3.
         figure:
           type: grid
           altText: The numbers 0 and 3 are marked L. The numbers 1, 2, 4, 5 and 6 are marked W. The number 7 has a question mark.

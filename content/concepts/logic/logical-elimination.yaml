@@ -1,5 +1,5 @@
 body: |
-  When you cannot see the right answer, **cross out** the wrong ones. Ana, Ben and Cy each own a different pet: Ana's has no fur, and Ben's does not bark. That leaves the fish for Ana, then the cat for Ben, then the dog for Cy.
+  When you cannot see the right answer, **cross out** the wrong ones. Ana, Ben and Cy own a cat, a dog and a fish, one each. Ana's pet has no fur, and Ben's does not bark. That leaves the fish for Ana, then the cat for Ben, then the dog for Cy.
 
   ### Why the last one must be right
 
@@ -15,7 +15,7 @@ body: |
 
   Find a spot with few choices. Suppose one is right, and follow what it forces. If a clue breaks, you have a **contradiction**, and that choice is out.
 
-  With scored guesses, compare two rows. Where they agree, both are right or both are wrong. Where they differ, at most one is right.
+  Some puzzles list guesses and tell how many parts of each are right. Compare two guesses part by part. Where they agree, both are right or both are wrong. Where they differ, at most one is right.
 
   ### "I don't know" is a clue
 
@@ -124,6 +124,29 @@ examples:
             - [{object: fox}, *out, *match, *out]
             - [{object: bear}, *match, *out, *out]
             - [{object: frog}, *out, *out, *match]
+  - gradeBand: 1-2
+    stem: Meg picks one of these stickers. She tells Sam just its **shape**. Sam says, "Now I know which one!" Which one did she pick?
+    figure:
+      type: scene
+      altText: A blue star, a white circle, a white star, a blue heart and a blue circle.
+      rows: [[blue star, white circle, white star, blue heart, blue circle]]
+    steps:
+      - text: Try each shape. What if Meg said "star"?
+        checkpoint:
+          options:
+            - {text: Sam would know, feedback: There are two stars. It could be the blue one or the white one.}
+            - {text: Sam would have to guess, correct: true, feedback: It could be the blue star or the white star.}
+      - text: But Sam does know. So cross out the stars. There are two circles, so cross them out too.
+        figure:
+          type: scene
+          altText: Both stars and both circles are crossed out. The heart is left.
+          rows:
+            - - {shape: star, fill: blue, crossed: true}
+              - {shape: circle, fill: white, crossed: true}
+              - {shape: star, fill: white, crossed: true}
+              - blue heart
+              - {shape: circle, fill: blue, crossed: true}
+      - text: Just one sticker is left. Meg picked the **heart**.
   - gradeBand: 3-5
     stem: Ira, Jo, Kit and Lou hang their coats on hooks 14, 17, 22 and 25, one each. Ira's and Jo's numbers add up to 39. Kit's number is odd, and it is less than Jo's. Which hook is Lou's?
     steps:

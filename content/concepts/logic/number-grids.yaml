@@ -5,11 +5,13 @@ body: |
 
   A full line shows the sum. A line with **one gap** can then be finished, which helps each line that crosses it.
 
-  Next, try very small or large totals. With different numbers from 1 to 9, three that make 7 must be 1, 2 and 4. A number with few possible neighbors needs a square with few neighbors. For products, a number must divide both its row's product and its column's.
+  Next, try very small or large totals. With different numbers from 1 to 9, three that make 7 must be 1, 2 and 4. If few numbers may sit beside 9, try it in a corner, which has the fewest neighbors.
+
+  If lines show products, a number must divide both its row's product and its column's.
 
   ### Why adding whole lines works
 
-  The **grand total** is the same however you group the numbers. The numbers 1 to 9 total 45, so each row of their magic square makes $45 \div 3 = 15$. So does each column. Equal rows or equal columns must always share the total evenly.
+  The **grand total** is the same however you group the numbers. In a **magic square**, every row, column and long diagonal has the same sum. The numbers 1 to 9 total 45, so each of their three rows makes $45 \div 3 = 15$.
 
   When lines cross, adding them **counts shared squares twice**. Put 1 to 5 in a cross with both lines making 10. The lines total 20 and the numbers only 15, so the middle is $20 - 15 = 5$.
 
@@ -17,7 +19,7 @@ body: |
 
   ### Number walls
 
-  Each brick is the sum of the two below it, so inner bricks are used more often. A bottom row of 2, 5, 3 gives a top of $2 + 5 + 5 + 3 = 15$. Four bottom bricks count 1, 3, 3 and 1 times. Mirror positions behave alike, so treat them as a pair.
+  Each brick is the sum of the two below it, so inner bricks are used more often. A bottom row of 2, 5, 3 gives a top of $2 + 5 + 5 + 3 = 15$. With four bottom bricks, the top uses each end brick once and each inner brick three times.
 figure:
   type: grid
   altText: A cross of five squares. The row holds 4, a star and 9. The column holds 6, the same star and 7.
@@ -98,6 +100,31 @@ examples:
           type: pyramid
           altText: The full wall has 2, 3 and 4 at the bottom, 5 and 7 in the middle, and 12 on top.
           rows: [[12], [5, 7], [2, 3, {text: 4, fill: yellow}]]
+  - gradeBand: 1-2
+    stem: Bo has cards 1, 2, 4 and 6. He puts three of them in the boxes. The line across adds up to 5. The line down adds up to 10. Which card goes in the **?** box?
+    figure:
+      type: grid
+      altText: Two boxes across make 5, and two boxes down make 10. The corner box is in both lines and has a question mark.
+      cell: 54
+      rows: ['.?', '_.']
+      left: &acrossTotal ['5 →', '']
+      top: &downTotal ['', '10 ↓']
+    steps:
+      - text: Start with the small total. Only two of the cards make 5. They are 1 and 4.
+      - text: Which two cards make 10?
+        checkpoint:
+          options:
+            - {text: 4 and 6, correct: true, feedback: $4 + 6 = 10$.}
+            - {text: 2 and 6, feedback: That makes $2 + 6 = 8$. You need 10.}
+            - {text: 1 and 9, feedback: 'They make 10, but Bo has no 9.'}
+      - text: The **?** box is in both lines. So its card must be in both sums. That card is **4**.
+        figure:
+          type: grid
+          altText: The line across holds 1 and 4. The line down holds the same 4 and a 6.
+          cell: 54
+          cells: [[1, {text: 4, fill: yellow}], [_, 6]]
+          left: *acrossTotal
+          top: *downTotal
   - gradeBand: 3-5
     stem: Every row and every column of this grid holds 1, 2, 3 and 4. The small number in each outlined pair is the sum of its two squares. What number goes at the question mark?
     figure:
@@ -129,7 +156,7 @@ examples:
       cell: 54
       rows: ['._.', '._.', '.?.']
     steps:
-      - text: No line can be finished yet, so use totals. The seven numbers make $1 + 2 + 3 + 4 + 5 + 6 + 7 = 28$. The three lines make $3 \times 11 = 33$.
+      - text: No line can be finished yet, so use totals. The numbers 1 to 7 add up to 28. The three lines make $3 \times 11 = 33$.
       - text: The lines have $33 - 28 = 5$ extra. What is that 5?
         checkpoint:
           options:

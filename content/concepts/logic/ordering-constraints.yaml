@@ -20,7 +20,7 @@ body: |
 
   ### Gaps and circles
 
-  When clues say how far apart people are, put one person at 0 on a number line and measure from there. A gap with no direction could go either way.
+  When clues say how far apart people are, put one person at 0 on a number line and measure from there. "3 feet from Al" could be on either side of him, so try both.
 
   A circle has no first seat. **Fix one person** anywhere, then place the rest from that seat.
 figure:
@@ -58,7 +58,7 @@ widget:
     - {text: Ben is not last., rule: notAt, item: Ben, positions: [5]}
   challenge:
     prompt: Link the first three clues into a chain. Then find a place for Ben.
-    success: The chain is Cleo, Dev, Ava, Eli. Ben could not split Dev and Ava, so only one gap was left for him.
+    success: The chain is Cleo, Dev, Ava, Eli. Ben could not stand by Cleo, split Dev and Ava, or go last. Only one gap was left for him.
     complete: true
 recognitionCues:
   - Clues compare two things at a time, with words like taller, before or above.
@@ -97,6 +97,7 @@ beginnerRecognitionCues:
 beginnerCommonMistakes:
   - Find the front of the line before you count.
   - '**Behind** can be far back. **Right behind** is the very next spot.'
+  - Can a pal sit by just one other pal? Then put it at an end.
 examples:
   - gradeBand: 1-2
     stem: Four pals line up for the bus. The duck is right behind the pig. The cow is somewhere behind the duck. The rabbit is not first or last. Who is third?

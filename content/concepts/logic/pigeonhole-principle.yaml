@@ -19,9 +19,9 @@ body: |
 
   Hard problems hide their boxes. They might be the possible scores, the columns of a grid, or the 3 stretches that 2 gaps leave in a fence.
 
-  If certain things must not be picked together, link them into chains or loops, and make each one a box. Find how many each box can safely hold, and add those limits.
+  Say you need two cards that add up to 7, from cards 1 to 6. Make three boxes: 1 and 6, 2 and 5, 3 and 4. You can fail with one card from each, but a fourth card completes a box. If the pairs link into longer chains, make each chain a box.
 
-  When one thing lands in **two boxes at once**, the boxes fill twice as fast. Always check that your unlucky handful can really be made.
+  When one thing lands in **two boxes at once**, like a game that counts for both players, the boxes fill twice as fast. Always check that your unlucky handful can really be made.
 figure:
   type: scene
   altText: Three boxes hold 2 stars, 2 hearts and 2 circles. A seventh pick above them must join one of the boxes.
@@ -81,7 +81,7 @@ examples:
           align: left
           rows: [[3 star, {shape: star, count: 2, fill: white, crossed: true}], [4 circle], [3 heart]]
   - gradeBand: 3-5
-    stem: Each of 20 hikers packs two fruits from a crate of apples, bananas and pears. The two may be the same kind. Hikers with matching snacks walk together. How many hikers are **sure** to be in the biggest group?
+    stem: Each of 20 hikers packs two fruits from a crate of apples, bananas and pears. The two may be the same kind. Hikers with matching snacks walk together. You can be **sure** that some group has at least how many hikers?
     steps:
       - text: The hikers are the pigeons, and the possible snacks are the boxes. How many different snacks are there?
         checkpoint:
@@ -106,7 +106,7 @@ examples:
           options:
             - {text: '4', correct: true, feedback: Even one more hiker makes a group of 4.}
             - {text: '5', feedback: 'That could happen, but the two might pick different snacks.'}
-      - text: The groups could be 4, 4, 3, 3, 3 and 3. So the biggest group is sure to have **4** hikers, but not 5.
+      - text: The groups could be 4, 4, 3, 3, 3 and 3. So some group is sure to have at least **4** hikers, but none has to have 5.
         figure:
           type: scene
           altText: Two snacks have 4 hikers each, and the other four have 3 each.
@@ -116,7 +116,7 @@ examples:
               - *twoPears
             - *mixedSnacks
   - gradeBand: 6-8
-    stem: A craft kit has twelve chimes, one of each whole length from 1 to 12 inches. Two chimes sound good together if one is exactly twice as long as the other. How many must Idris take, without looking, to be sure of such a pair?
+    stem: A craft kit has twelve chimes, one of each whole length from 1 to 12 inches. Two chimes sound good together if one is exactly twice as long as the other. What is the least number that Idris must take, without looking, to be sure of such a pair?
     steps:
       - text: The boxes have to be invented. Link each length to its double. Chimes in different chains can never make a pair, so each chain is a box.
         figure:
@@ -161,7 +161,7 @@ examples:
           edges: *doubles
       - text: Any larger handful puts some chain over its limit. He must take $8 + 1 = 9$ chimes.
   - gradeBand: 6-8
-    stem: Seven friends share a table tennis table, playing one against one in any order. What is the least number of games that guarantees that somebody has played at least 4 times?
+    stem: Seven friends play table tennis, one against one, in any order. What is the least number of games that guarantees that somebody has played at least 4 times?
     steps:
       - text: The friends are the boxes. In the worst case nobody gets past 3 games, so there is room for $7 \times 3 = 21$ turns at the table.
       - text: At most how many games fit into 21 turns?

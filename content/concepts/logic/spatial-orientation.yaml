@@ -20,7 +20,9 @@ body: |
 
   ### A turn swings the whole route
 
-  Start out facing a new way, and the same steps and turns draw the same shape, only turned. Turn left instead of right just once, and you face backward. The rest of your route swings halfway around that corner.
+  Start out facing a new way, and the same steps and turns draw the same shape, only turned.
+
+  Now suppose you turn left where you should turn right. You face the opposite way from the one you wanted, so every later step goes the opposite way too. The rest of your route swings halfway around that corner.
 figure:
   type: panels
   altText: A ladybug walking up the page has its left on the left. A ladybug walking down the page has its left on the right.
@@ -52,7 +54,7 @@ widget:
   start: B
   end: I
   challenge:
-    prompt: Walk down to E. At the next four dots, turn **right**, turn **left**, turn **left** and go **straight**.
+    prompt: Walk down to E and turn **right**. At the next dot, turn **left**. At the next, turn **left** again. Then go **straight** to the finish.
     success: You came into E walking down, so your right turn went to the left side of the map.
     length: 5
 recognitionCues:
@@ -87,7 +89,7 @@ beginnerWidget:
   start: G
   end: I
   challenge:
-    prompt: Get from Start to End. Stay on the lines.
+    prompt: Get from Start to Finish. Stay on the lines.
     success: The way that looked short was a dead end. You had to go around.
 beginnerRecognitionCues:
   - You see a maze, a path or mixed-up strings.

@@ -13,11 +13,13 @@ body: |
 
   A sentence is true or false, with no third choice. Suppose it is true, and follow what that forces. If you reach something impossible, a **contradiction**, it must be false. If both choices lead to the same fact, that fact is certain.
 
-  When a guess also decides who lies, check that the liars are exactly the ones whose sentences came out false.
+  Finish by checking every speaker. Each liar's sentence must come out false, and everyone else's true.
 
   ### Compare two sentences
 
-  "It is odd" and "it is even" are **opposites**, so exactly one is true. "It is less than 10" **forces** "it is less than 20." If only one of those two is true, it has to be the second.
+  "It is odd" and "it is even" are **opposites**, so exactly one is true.
+
+  If "it is less than 10" is true, then "it is less than 20" is true too. So if only one of those two is true, it has to be the second.
 
   ### If-then sentences
 
@@ -106,11 +108,11 @@ examples:
           type: scene
           altText: A trial with a fox at door 1, an owl at door 2 and a fox at door 3.
           rows: [*doors, [fox, owl, fox]]
-      - text: Door 3 says, "Door 1 hides a fox." Does that fit this try?
+      - text: Door 3 says, "Door 1 hides a fox." What does that tell you about this try?
         checkpoint:
           options:
-            - {text: It does not fit, correct: true, feedback: A fox would be telling the truth. That is a contradiction.}
-            - {text: It fits, feedback: 'The sentence is true, but look at who says it. Foxes always lie.'}
+            - {text: The try fails, correct: true, feedback: A fox would be telling the truth. That is a contradiction.}
+            - {text: The try works, feedback: 'The sentence is true, but look at who says it. Foxes always lie.'}
       - text: So door 1 hides an owl. You can believe it, so door 2 hides a fox. Door 3 called the owl a fox, which is a lie.
       - text: The doors hide **an owl, a fox and a fox**. Doors 1 and 3 are different, so the fox at door 2 lied, just as it should.
         figure:

@@ -15,17 +15,19 @@ body: |
 
   ### Start from any two terms
 
-  The 4th and 10th terms are $10 - 4 = 6$ steps apart. If they are 19 and 43, one step is $24 \div 6 = 4$. Any other 6 steps also add 24.
+  The 4th and 10th terms are $10 - 4 = 6$ steps apart. Say they are 19 and 43 in another list. The rise is 24, so one step is $24 \div 6 = 4$. Any other 6 steps also add 24.
 
   A sum can give you a term. Three terms in a row that total 60 have 20 in the middle, because one neighbor is a step lower and the other a step higher.
 
   ### Lists made from lists
 
+  A new list made from an old one often has equal steps too.
+
   - Take every second term of 5, 8, 11, 14, 17, … and you get 5, 11, 17, …, with steps of 6.
-  - Subtract each term's position and you get 4, 6, 8, …, with steps of $3 - 1 = 2$.
+  - Subtract 1 from the 1st term, 2 from the 2nd, and so on. You get 4, 6, 8, …, with steps of $3 - 1 = 2$.
   - Give fractions one denominator, and the numerators take equal steps: $\frac{1}{6}, \frac{1}{2}, \frac{5}{6}$ is 1, 3, 5 sixths.
 
-  Steps of 3 never change the remainder after dividing by 3. Two such lists with different remainders share no terms.
+  Steps of 3 never change the remainder after dividing by 3. So 5, 8, 11, … and 4, 7, 10, … share no terms.
 figure:
   type: geometry
   altText: Five numbers in a row, 5, 8, 11, 14 and 17, labeled 1st to 5th. Four arrows between them each add 3.
@@ -51,17 +53,17 @@ figure:
 widget:
   type: numberJumps
   min: 0
-  max: 45
-  start: 3
+  max: 30
+  start: 2
   jumpSize: 3
-  jumpCount: 4
+  jumpCount: 3
   show: product
   adjustable: [jumpSize, jumpCount]
   challenge:
-    prompt: The 1st number of this list is 3. Set the jumps so that you stop on its 8th number, and that number is 38.
-    success: The 8th number is only 7 jumps away. They cover $38 - 3 = 35$, so each jump is 5.
-    end: 38
-    jumpCount: 7
+    prompt: The 1st number of a list is 2, and its 7th number is 26. Set the jumps to go from one to the other.
+    success: The 7th number is only 6 jumps away. They cover $26 - 2 = 24$, so each jump is 4.
+    end: 26
+    jumpCount: 6
 recognitionCues:
   - Each row, turn or stacked object adds “the same amount.”
   - You need a faraway term, or the number of terms in a list.

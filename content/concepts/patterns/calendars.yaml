@@ -1,17 +1,17 @@
 body: |
-  A week has 7 days, so dates that are 7 apart fall on the same weekday. If the 3rd is a Tuesday, so are the 10th, 17th, 24th and 31st. One date with its weekday fixes the whole month.
+  A week has 7 days, so dates that are 7 apart fall on the same day of the week, or **weekday**. If the 3rd is a Tuesday, so are the 10th, 17th, 24th and 31st. One date with its weekday fixes the whole month.
 
   ### Move around the page
 
   One square right adds 1. One square **down adds 7**. So you can read the gap between two squares even when they are blank. Two down and one left is $14 - 1 = 13$ days later.
 
-  Side-by-side columns differ by 1 in every row, except where a month begins or ends.
+  Each Tuesday's date is 1 more than that of the Monday before it, unless a new month begins between them.
 
   ### Why only leftover days matter
 
   A whole week passes through every weekday once and brings you back. Since $45 = 6 \times 7 + 3$, going 45 days past a Monday is like going 3 days, to Thursday.
 
-  Other weeks work the same way. For school days, skip 5 at a time.
+  If you count only school days, a whole week is 5 days. Then skip 5 at a time.
 
   ### Four weeks and a bit
 
@@ -198,7 +198,7 @@ examples:
       - text: April has 30 days. Which date has the same weekday as May 21?
         checkpoint:
           options:
-            - {text: March 5, correct: true, feedback: 'It is March $31 + 30 + 21 = 82$, and $82 - 77 = 5$.'}
+            - {text: March 5, correct: true, feedback: 'It is March $31 + 30 + 21 = 82$. Going back eleven weeks gives $82 - 77 = 5$.'}
             - {text: March 7, feedback: 'That matches March 21. The extra days of March and April shift the dates in May.'}
       - text: Sunday comes right after Saturday, and only the 5th and 6th are neighbors. So March 5 is a Saturday.
         figure:

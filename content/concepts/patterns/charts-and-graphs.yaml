@@ -5,7 +5,7 @@ body: |
 
   One space or picture can stand for many things. If its value is missing, use a **difference**. A bar that is 3 spaces taller and has 12 more votes makes each space worth 4, even if the scale does not start at 0.
 
-  The slices of a circle graph total 100%. Two circles can have different totals, so compare counts, not slices.
+  The slices of a circle graph total 100%. Two circles can have different totals, so turn slices into counts before comparing them.
 
   ### Say what one bar means
 
@@ -23,7 +23,7 @@ body: |
 
   ### A dot is two numbers
 
-  Read one below it and one to its left. A dot that is lower and farther left than another has less of both.
+  From a dot, look straight down to the bottom scale for one number, and straight across to the side scale for the other. A dot that is lower and farther left than another has less of both.
 figure:
   type: barChart
   altText: The jar holds 2 dollars on Monday, 8 on Tuesday, 10 on Wednesday and 12 on Thursday.
@@ -64,14 +64,15 @@ beginnerFigure:
   values: [3, 5, 2]
   y: {step: 1, max: 6, label: Pets}
 beginnerWidget:
-  type: statistics
-  values: [3, 5, 4]
-  fixedCount: 2
-  show: [range]
+  type: ratioBar
+  bars: [{label: Cats, units: 3}, {label: Dogs, units: 3}]
+  unitValue: 2
+  show: [difference]
+  adjustable: [secondUnits]
   challenge:
-    prompt: Make the last bar show 5 more than the first bar.
-    success: The last bar is 8. It sticks up 5 above the first bar, since $8 - 3 = 5$.
-    range: 5
+    prompt: These bars go sideways. Each box is 2 pets. Show 6 more dogs than cats.
+    success: The dog bar is just 3 boxes longer. Each box is 2 pets, and $2 + 2 + 2 = 6$.
+    second: 12
 beginnerRecognitionCues:
   - You see bars with numbers along the side.
   - The names are missing. Try each bar until all the clues fit.

@@ -20,7 +20,7 @@ body: |
   ### Take a hard picture apart
 
   1. Split it into strips, rectangles and staircases. Sort sticks into flat and upright, or border and inside.
-  2. Tie the size of each part to the picture's number.
+  2. Describe each part using the picture's number. In Picture 3, each arm of the T has 3 tiles.
   3. Use the clue to find which picture it is. To compare two parts, match their rows or follow the gap between them.
   4. Count the part you were asked about.
 figure:
@@ -63,11 +63,12 @@ beginnerFigure:
 beginnerWidget:
   type: growingPattern
   pattern: cross
-  maxStage: 5
+  stage: 2
+  maxStage: 6
   challenge:
-    prompt: Grow the picture until it has 13 tiles. Watch where the new tiles go.
-    success: Each of the 4 arms gets 1 new tile. So it goes 1, 5, 9, 13.
-    count: 13
+    prompt: Grow the picture until it has 17 tiles. Watch where the new tiles go.
+    success: Each of the 4 arms gets 1 new tile. So it goes 5, 9, 13, 17.
+    count: 17
 beginnerRecognitionCues:
   - Each picture is like the last one, but bigger.
   - You need a picture that is not drawn.
@@ -169,19 +170,19 @@ examples:
             - {text: Flag 8, feedback: 'The pole grows 8 times, but it starts from Flag 1.'}
             - {text: Flag 9, correct: true, feedback: 'From 3 to 19 is 8 steps of 2, and 8 steps after Flag 1 comes Flag 9.'}
             - {text: Flag 17, feedback: 'The pole gains 2 tiles each time, not 1.'}
-      - text: The cloth of Flag 9 has rows of 1, 2, 3, and so on up to 9. A rectangle is easier to count than a staircase, so fit a second copy against it.
-        figure:
-          type: grid
-          altText: A shaded staircase with rows of 1 to 9 tiles. A second copy, upside down, completes a rectangle.
-          cell: 18
-          rows: ['#yyyyyyyyy', '##yyyyyyyy', '###yyyyyyy', '####yyyyyy', '#####yyyyy', '######yyyy', '#######yyy', '########yy', '#########y']
-          legend: *tiles
+      - text: The cloth of Flag 9 has rows of 1, 2, 3, and so on up to 9. A rectangle is easier to count than a staircase, so turn a second copy upside down and fit the two together.
       - text: How big is the rectangle?
         checkpoint:
           options:
             - {text: 9 by 10, correct: true, feedback: 'The row of 1 meets the row of 9, so every row has 10 tiles.'}
             - {text: 9 by 9, feedback: The bottom row has 9 tiles from the cloth and 1 more from the copy.}
       - text: The cloth is half of the rectangle. It has $9 \times 10 \div 2 = 45$ tiles.
+        figure:
+          type: grid
+          altText: A shaded staircase with rows of 1 to 9 tiles. A second copy, upside down, completes a rectangle.
+          cell: 18
+          rows: ['#yyyyyyyyy', '##yyyyyyyy', '###yyyyyyy', '####yyyyyy', '#####yyyyy', '######yyyy', '#######yyy', '########yy', '#########y']
+          legend: *tiles
   - gradeBand: 6-8
     stem: Anton lays out larger and larger podiums with matchsticks. The first three are shown. How many matchsticks are in Podium 10?
     figure:

@@ -9,7 +9,7 @@ body: |
 
   ### Skip whole cycles
 
-  The power $2^{23}$ means 23 twos multiplied together. Since $23 = 5 \times 4 + 3$, it makes five full turns and stops on the third digit, 8. No remainder means the **last** digit of the cycle.
+  The **power** $2^{23}$ means 23 twos multiplied together, and 23 is its **exponent**. Since $23 = 5 \times 4 + 3$, it makes five full turns and stops on the third digit, 8. With no remainder, you stop at the **end** of the cycle, on 6.
 
   ### Every ending has a cycle
 
@@ -24,7 +24,7 @@ body: |
 
   ### Combine and undo
 
-  For a sum or product, find the last digit of each part first. You may trade factors with the same ending: two 3s act like one 9.
+  For a sum or product, find the last digit of each part first. In a product, you may trade factors that give the same ending. Since $7 \times 7 = 49$, two 7s act like one 9.
 
   Multiplying by 3, 7 or 9 sends every digit to a different ending, so you can go backward. If 3 times a number ends in 2, that number ends in 4.
 figure:
@@ -46,7 +46,7 @@ widget:
   cycle: {powerBase: 7}
   max: 40
   challenge:
-    prompt: Find the largest power of 7 below $7^{30}$ that ends in 3.
+    prompt: The **exponent** tells how many 7s are multiplied. Find the largest exponent below 30 that makes the product end in 3.
     success: The ending 3 comes back every 4 steps, at 3, 7, 11, …, 27. All of these leave remainder 3 when divided by 4.
     count: 27
 recognitionCues:

@@ -3,7 +3,7 @@ body: |
 
   ### What the jumps tell you
 
-  - **Equal jumps** mean skip counting. In $5, \square, \square, 23$, three jumps cover 18, so each is 6. However many numbers are hidden, the jump must go evenly into every gap.
+  - **Equal jumps** mean skip counting. In $5, \square, \square, 23$, three jumps cover 18, so each is 6. Any two numbers in the list are a whole number of jumps apart.
   - **Jumps that take turns** are two rules. Study the rises and the falls separately. Adding 5 and then taking away 2 acts like one jump of 3.
   - **Jumps that grow fast** hint at multiplying, as in 2, 6, 18, 54.
 
@@ -11,13 +11,13 @@ body: |
 
   A machine multiplies, then adds. It turns 2 into 11 and 3 into 15.
 
-  The added number is the same both times, so only the multiplying can change the gap. One more going in made 4 more come out, so it multiplies by 4. Then $2 \times 4 + 3 = 11$ shows that it adds 3.
+  The added number is the same both times, so the gap between the results comes only from the multiplying. One more going in made 4 more come out, so it multiplies by 4. Then $2 \times 4 + 3 = 11$ shows that it adds 3.
 
   Two of these machines in a row would stretch a gap $4 \times 4 = 16$ times.
 
   ### If jumps do not help
 
-  Write each result as a product: 4, 9, 25 are $2 \times 2$, $3 \times 3$, $5 \times 5$. Try adding or multiplying the digits. In a code, compare two examples that differ by one symbol.
+  Write each result as a product: 4, 9, 25 are $2 \times 2$, $3 \times 3$, $5 \times 5$. If 34 turns into 7 or 12, its digits may have been added or multiplied. In a code, compare two examples that differ by one symbol.
 
   ### Test, then use
 
@@ -116,7 +116,7 @@ examples:
         - [card 5, →, top-hat, →, card 10]
         - [card 7, →, top-hat, →, '?']
     steps:
-      - text: The hat turns 2 into 4. Is the rule “add 2”?
+      - text: The hat turns 2 into 4. Maybe the rule is “add 2.” Test it on the next two rows. What do you find?
         checkpoint:
           options:
             - {text: It fits every row, feedback: 'Test the next row. $3 + 2 = 5$, but the hat made 6.'}

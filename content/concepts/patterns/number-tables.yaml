@@ -7,7 +7,7 @@ body: |
 
   ### Rows that repeat
 
-  In rows of 6, a step down adds 6. Numbers in one column differ by a multiple of the row length.
+  When rows of 6 all run the same way, a step down adds 6. So numbers in one column differ by a multiple of 6.
 
   If the layout repeats every two rows or two pages, treat those as one block. Divide by its size, and the remainder gives the spot.
 
@@ -22,7 +22,7 @@ body: |
 
   An outward spiral fills bigger and bigger squares, so its laps end at 9, 25, 49, … An inward spiral leaves smaller squares empty. On a 7 by 7 board, its first lap ends at $49 - 25 = 24$.
 
-  From one lap to the next, each of the four sides changes by 2. So the gap between side-by-side laps changes by 2 at each corner, and by 8 in a full lap.
+  Each side of a lap is 2 squares longer than the side just inside it. So the difference between neighbors in two laps changes by 2 at each corner, and by 8 in a full lap.
 figure:
   type: grid
   altText: The numbers 1 to 27 in rows of six. The row ends 6, 12, 18 and 24 are shaded. The number 27 is third in row 5.
@@ -35,15 +35,15 @@ figure:
   left: [Row 1, Row 2, Row 3, Row 4, Row 5]
 widget:
   type: hundredChart
-  count: 50
-  columns: 10
-  selected: 38
+  count: 40
+  columns: 5
+  selected: 31
   show: position
   adjustable: [columns]
   challenge:
-    prompt: Change the number of columns until 38 is in the same column as 3.
-    success: The gap $38 - 3 = 35$ must be made of whole rows. That is why rows of 5 or 7 work.
-    column: 3
+    prompt: Change the number of columns until 31 is in the same column as 4.
+    success: The gap $31 - 4 = 27$ must be made of whole rows. Three rows of 9 fill it exactly.
+    column: 4
 recognitionCues:
   - The counting numbers fill rows, a triangle or a spiral, and only the start is drawn.
   - You need the row, the column or a neighbor of a large number.

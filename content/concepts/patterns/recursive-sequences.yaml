@@ -17,13 +17,13 @@ body: |
 
   When a row or a crowd gets too big to draw, track how many it has of each kind. Say each bud becomes a flower, and each flower stays and grows 2 buds. Then 2 buds and 3 flowers become 6 buds and 5 flowers.
 
-  If everything splits in two, the count doubles until some pieces stop splitting.
+  If every piece splits in two, the count doubles each round.
 
-  ### Reaching a faraway term
+  ### Reaching a faraway number
 
-  Write out a few terms, and factor them. Several steps together may always do the same thing. In 1, 2, 6, 12, 36, every two steps multiply by 6.
+  Write out the first few numbers, and compare their factors. Several steps together may always do the same thing. In 1, 2, 6, 12, 36, every two steps multiply by 6.
 
-  Try an easier start, too. With a rule like “double the total so far,” starting from 5 gives 5 times the list that starts from 1.
+  Try an easier start, too. The rule “double the total so far” gives 1, 2, 6, 18. Starting from 5 makes every number 5 times as large.
 figure:
   type: geometry
   altText: A frog on a starting stone, then stones showing 1, 2, 3, 5 and 8 ways. Arrows lead to the 8 from the 3 and from the 5.
@@ -44,8 +44,8 @@ widget:
   columns: 4
   rows: 2
   challenge:
-    prompt: Here each corner adds the counts to its left and below it. Close one corner so that the last count becomes 6.
-    success: Each count is built from earlier ones, so one change passes along to every corner that it leads to.
+    prompt: Here the last move comes from the left or from below, so each corner adds those two counts. Close one corner so that 6 routes reach the finish.
+    success: The later counts were rebuilt from the earlier ones, ending with $4 + 2 = 6$. You never had to list a route.
     paths: 6
     blockedCount: 1
 recognitionCues:
@@ -55,7 +55,7 @@ recognitionCues:
 commonMistakes:
   - Adding the last two counts out of habit. The allowed moves decide which counts to add.
   - Miscounting a small case. Every later number inherits the mistake.
-  - Going one step too far. Write each term's position beside it.
+  - Going one step too far. Write each number's position beside it.
 examples:
   - gradeBand: 3-5
     stem: Leo's toy train has short cars 1 inch long and long cars 3 inches long. He has plenty of each. How many different lines of cars, from front to back, are exactly 8 inches long?

@@ -15,13 +15,13 @@ body: |
 
   ### Two patterns at once
 
-  One pattern starts over after 4, 8, 12, … shapes. Another starts over after 3, 6, 9, 12, … Both are back at the start after 12, so together they make one longer pattern. Write out those 12 once.
+  One pattern starts over after 4, 8 and 12 shapes. Another starts over after 3, 6, 9 and 12. Both are back at the start after 12, so together they make one longer pattern. Write out those 12 once.
 
   ### When the group is hidden
 
-  If a group has just one star, any two stars are whole groups apart. Stars 10 apart and stars 15 apart point to a group of 5.
+  If a group has just one star, any two stars are whole groups apart. If some stars are 10 apart and others 15 apart, the group's length must go into both. That points to a group of 5.
 
-  Counts are clues too. Say beads repeat in fours, and 7 of the first 9 are black. That is two groups and one bead, so each group has 3 black beads and starts with one.
+  Counts are clues too. Say beads repeat in fours, and 7 of the first 9 are black. That is two groups and one bead. The only way is $3 + 3 + 1 = 7$, so each group has 3 black beads and starts with a black one.
 figure:
   type: scene
   altText: Fourteen numbered shapes in rows of four, repeating star, square, circle, heart. Shapes 2, 6, 10 and 14 line up, and all are squares.

@@ -5,7 +5,7 @@ body: |
 
   As you move inward, one number rises by a step and its partner falls by the same step. Their total cannot change. Even uneven gaps work, if they are the same from both ends.
 
-  Write the list twice, once backward, and every number gets a partner. That doubles the sum, so for an odd or even count the sum is
+  Write the list twice, once backward, and every number gets a partner. That doubles the sum, so halve it. With **count** meaning how many numbers there are, the sum is
 
   $$\frac{(\text{first} + \text{last}) \times \text{count}}{2}$$
 
@@ -152,11 +152,11 @@ examples:
 
           $$\text{count} \times (\text{first} + \text{last}) = 140.$$
       - text: The last number is at least the count, so the count is the smaller factor. That leaves $2 \times 70$, $4 \times 35$, $5 \times 28$, $7 \times 20$ and $10 \times 14$.
-      - text: Try a count of 10. The two ends are then 9 apart. Can they add up to 14?
+      - text: Try a count of 10. The two ends are then 9 apart. They also need to add up to 14. What does that give?
         checkpoint:
           options:
-            - {text: They can, feedback: 'They would have to be 2.5 and 11.5, and those are not ticket numbers.'}
-            - {text: They cannot, correct: true, feedback: 'With an even count, one end is odd and the other is even, so their total is odd.'}
+            - {text: One strip, feedback: 'The ends would have to be 2.5 and 11.5, and those are not ticket numbers.'}
+            - {text: No strip, correct: true, feedback: 'With an even count, one end is odd and the other is even, so their total is odd.'}
       - text: That also rules out $2 \times 70$. Each of the other three products gives one strip.
         figure:
           type: table

@@ -9,15 +9,17 @@ body: |
 
   Every middle number is subtracted once and added once. The sum **telescopes**: it folds up until only its ends are left.
 
-  If you know sums of neighbors instead, take turns adding and subtracting them. Then $(a + b) - (b + c) + (c + d)$ leaves $a + d$.
+  If you know sums of neighbors instead, take turns adding and subtracting them. Only $a + d$ is left of
+
+  $$(a + b) - (b + c) + (c + d).$$
 
   ### Split a fraction to make a chain
 
-  Subtracting two unit fractions puts their gap over their product:
+  The three hops are $\frac{1}{2}$, $\frac{1}{6}$ and $\frac{1}{12}$ long. A problem usually gives only those lengths, and you must find the chain. Subtracting two unit fractions puts the gap between their denominators over the product:
 
   $$\frac{1}{a} - \frac{1}{b} = \frac{b - a}{a \times b}$$
 
-  Read that backward. Since $35 = 5 \times 7$ and the gap is 2, $\frac{2}{35} = \frac{1}{5} - \frac{1}{7}$. If the numerator is not the gap, scale: $\frac{1}{35}$ is half as much.
+  Read that backward. Since $35 = 5 \times 7$ and the gap is 2, $\frac{2}{35} = \frac{1}{5} - \frac{1}{7}$. For $\frac{1}{35}$, take half of that difference.
 
   ### Products fold up too
 
@@ -44,17 +46,6 @@ figure:
   points: [1/4, 1/3, 1/2, 1]
   jumps: [{from: 1, to: 1/2}, {from: 1/2, to: 1/3}, {from: 1/3, to: 1/4}]
   ranges: [{from: 1/4, to: 1}]
-widget:
-  type: fractionBars
-  first: [1, 3]
-  second: [1, 4]
-  operation: subtract
-  adjustable: [firstSplit, secondSplit]
-  challenge:
-    prompt: Which single fraction hides the hop from $\frac{1}{3}$ to $\frac{1}{4}$? Cut both bars until their pieces match.
-    success: The hop is $\frac{1}{3 \times 4}$. So $\frac{1}{1 \times 2} + \frac{1}{2 \times 3} + \frac{1}{3 \times 4}$ is the three hops in disguise, and it equals $\frac{3}{4}$.
-    result: 1/12
-    samePieceSize: true
 recognitionCues:
   - A long sum or product follows a pattern, and neighboring terms share a number.
   - The denominators are products, such as 6, 12, 20, 30.
@@ -102,27 +93,27 @@ examples:
       - text: The sum is $\frac{4}{13} \div 4 = \frac{1}{13}$.
   - gradeBand: 6-8
     stem: |
-      Each denominator below is 1 less than a square, from $2^2$ up to $10^2$. What is the product?
+      The denominators below are $3 \times 4$, $4 \times 5$, and so on up to $11 \times 12$. Each numerator is 6 less than its denominator. What is the product?
 
-      $$1\frac{1}{3} \times 1\frac{1}{8} \times 1\frac{1}{15} \times \dots \times 1\frac{1}{99}$$
+      $$\frac{6}{12} \times \frac{14}{20} \times \frac{24}{30} \times \dots \times \frac{126}{132}$$
     steps:
-      - text: Mixed numbers cannot cancel, so write them as $\frac{4}{3}$, $\frac{9}{8}$, $\frac{16}{15}$, and so on up to $\frac{100}{99}$.
-      - text: No chain shows yet, so factor. For example, $\frac{9}{8} = \frac{3}{2} \times \frac{3}{4}$. Every term splits like this, which makes two chains.
+      - text: No chain shows yet, so factor the numerators too. They are $1 \times 6$, $2 \times 7$, $3 \times 8$, and so on up to $9 \times 14$.
+      - text: Now each term splits in two. For example, $\frac{14}{20} = \frac{2}{4} \times \frac{7}{5}$. The first parts make one chain, and the second parts make another.
         figure:
           type: table
-          altText: The terms 4/3, 9/8, 16/15 up to 100/99 split into a first chain 2/1, 3/2, 4/3 up to 10/9 and a second chain 2/3, 3/4, 4/5 up to 10/11.
+          altText: The terms 6/12, 14/20, 24/30 up to 126/132 split into a first chain 1/3, 2/4, 3/5 up to 9/11 and a second chain 6/4, 7/5, 8/6 up to 14/12.
           header: column
           rows:
-            - [Term, 4/3, 9/8, 16/15, …, 100/99]
-            - [First, 2/1, 3/2, 4/3, …, 10/9]
-            - [Second, 2/3, 3/4, 4/5, …, 10/11]
-      - text: In the first chain, each numerator cancels the next denominator, leaving $\frac{10}{1}$. What does the second chain leave?
+            - [Term, 6/12, 14/20, 24/30, …, 126/132]
+            - [First, 1/3, 2/4, 3/5, …, 9/11]
+            - [Second, 6/4, 7/5, 8/6, …, 14/12]
+      - text: In the first chain, each denominator cancels the numerator two terms later. That leaves $\frac{1 \times 2}{10 \times 11} = \frac{1}{55}$. What does the second chain leave?
         checkpoint:
           options:
-            - {text: '$\frac{10}{3}$', feedback: This chain cancels the other way. Each denominator cancels the next numerator.}
-            - {text: '$\frac{1}{11}$', feedback: 'The first numerator is 2, and no denominator in this chain cancels it.'}
-            - {text: '$\frac{2}{11}$', correct: true, feedback: Only the first numerator and the last denominator have no partners.}
-      - text: The product is $10 \times \frac{2}{11} = \frac{20}{11}$.
+            - {text: '$\frac{14}{4}$', feedback: 'The partners are two terms apart, so two numbers survive at each end.'}
+            - {text: '$\frac{6 \times 7}{11 \times 12}$', feedback: This chain cancels the other way. The numerators 6 and 7 cancel later denominators.}
+            - {text: '$\frac{13 \times 14}{4 \times 5}$', correct: true, feedback: Only the last two numerators and the first two denominators have no partners.}
+      - text: The second chain leaves $\frac{91}{10}$. The product is $\frac{1}{55} \times \frac{91}{10} = \frac{91}{550}$.
   - gradeBand: 6-8
     stem: |
       Each denominator below is a product of three consecutive numbers. What is the sum of all seven fractions?
