@@ -3,15 +3,15 @@ body: |
 
   ### Why adding works
 
-  Good cases are like drawers, and every outcome goes in **exactly one** drawer. Before you add, ask two questions. Does every outcome fit somewhere? Could any outcome fit in two places?
+  An **outcome** is one way that things can turn out. Good cases are like drawers, and every outcome goes in **exactly one** drawer. Before you add, ask two questions. Does every outcome fit somewhere? Could any outcome fit in two places?
 
   ### Split on what you wish you knew
 
-  When you catch yourself saying “it depends,” you have found your cases. Multiply inside a case, and add the cases at the end. Keep them few by grouping those that act alike.
+  When you catch yourself saying “it depends,” you have found your cases. Multiply inside a case, and add the cases at the end. Here are three useful ways to split.
 
   - By **position**. A 3 by 3 board has nine squares but only three kinds: corner, edge and center.
-  - By **how many**, such as how many odd numbers or how many blocks of one color.
-  - By **which values**, putting them in order afterward. The set 1, 2, 3 has 6 orders, but 1, 1, 4 has only 3.
+  - By **how many**. Two rolls can show no odd numbers, one or two.
+  - By **which numbers**. Three rolls that total 5 are either two 1s and a 3, or two 2s and a 1. Each case has 3 orders.
 
   ### Count the opposite
 
@@ -77,7 +77,7 @@ examples:
             - [$2 ball, 2, 4, {text: 8, fill: yellow}]
             - [$4 ball, 1, 1, {text: 1, fill: yellow}]
   - gradeBand: 3-5
-    stem: Dex paints each of the three steps to his porch white, yellow or blue. He wants at least two steps that are next to each other to match. In how many ways can he paint them, including this one?
+    stem: Dex's porch has three steps. He paints each one white, yellow or blue. At least two neighboring steps must match. In how many ways can he paint them, including this one?
     figure:
       type: grid
       altText: Three steps. The top two are yellow and the bottom one is blue.
@@ -87,23 +87,23 @@ examples:
       gridLines: none
       cell: 28
     steps:
-      - text: The top two could match, or the bottom two, or all three. The opposite is a single case, so count that. With no rule, there are $3 \times 3 \times 3 = 27$ ways.
-      - text: Which paintings does Dex **not** want?
+      - text: The top two could match, or the bottom two, or all three. It is quicker to count the opposite. Start with all $3 \times 3 \times 3 = 27$ ways to paint, then take away those that break the rule.
+      - text: Which ways **break** the rule?
         checkpoint:
           options:
-            - {text: Those where no neighbors match, correct: true, feedback: That is the exact opposite of his wish.}
-            - {text: Only those with three different colors, feedback: 'Blue, white, blue has just two colors, and he does not want it either.'}
+            - {text: Those where no neighbors match, correct: true, feedback: That is the exact opposite of the rule.}
+            - {text: Only those with three different colors, feedback: 'Blue, white, blue has just two colors, and it breaks the rule too.'}
       - text: For those, the bottom step has 3 options. Each step above it must differ from the one below, so there are $3 \times 2 \times 2 = 12$.
       - text: Dex can paint the steps in $27 - 12 = 15$ ways.
   - gradeBand: 6-8
-    stem: A lamp on this fixed board shines along the diagonals through its square. A moth lands on another square, which must be in the light. In how many ways can the lamp and the moth be placed, including this one?
+    stem: A lamp on this fixed board shines along the diagonals through its square. A butterfly lands on another square, which must be in the light. In how many ways can the lamp and the butterfly be placed, including this one?
     figure:
       type: grid
-      altText: A 4 by 4 board. A lamp in the top row lights three squares along its diagonals, and a moth is on one of them.
+      altText: A 4 by 4 board. A lamp in the top row lights three squares along its diagonals, and a butterfly is on one of them.
       rows: ['.l..', 'y.y.', '...m', '....']
       legend: {l: light-bulb, y: cream, m: {object: butterfly, fill: cream}}
     steps:
-      - text: The moth's options depend on where the lamp is. Turning or flipping the board shows that there are only three kinds of square.
+      - text: The butterfly's options depend on where the lamp is. Turning or flipping the board shows that there are only three kinds of square.
         figure:
           type: grid
           altText: The board has 4 corner squares marked C, 8 edge squares marked E and 4 middle squares marked M.
@@ -153,7 +153,7 @@ examples:
     stem: On each of six days, Marek either practices the cello or skips it. He earns a badge if he practices on at least three days in a row. How many different six-day records earn the badge?
     steps:
       - text: Cases such as “days 1 to 3” and “days 2 to 4” overlap, since a long streak fits both. Split by the day on which the streak **begins**. Six days cannot hold two separate streaks of three.
-      - text: If it begins on day 1, the last three days are free, giving $2^3 = 8$ records. Write P for practice and S for skip.
+      - text: Write P for practice and S for skip. If the streak begins on day 1, each of the last three days is free to be P or S, giving $2^3 = 8$ records.
         figure:
           type: grid
           altText: Days 1 to 3 are practice days, and days 4 to 6 are free. That gives 8 records.

@@ -3,7 +3,7 @@ body: |
 
   ### Why you divide
 
-  Every team is overcounted by the same amount, once for each order of its members. So count the ordered picks, then divide by the orders of one team. For 3 people out of 7, we say “7 **choose** 3” and write
+  Every team is listed the same number of times, once for each order of its members. So count the lists, then divide by the number of orders of one team. For 3 people out of 7, we say “7 **choose** 3” and write
 
   $$\binom{7}{3} = \frac{7 \times 6 \times 5}{3 \times 2 \times 1} = 35.$$
 
@@ -15,13 +15,13 @@ body: |
 
   ### Teams with rules
 
-  - If someone **must be in**, put them in and choose only the rest.
-  - With **two groups**, find how many come from each. Choose separately and multiply.
+  - If someone **must be in**, choose only the rest. Of those 35 teams, $\binom{6}{2} = 15$ include Ana.
+  - With **two groups**, choose from each and multiply. Taking 2 of 3 cats and 1 of 4 dogs gives $3 \times 4 = 12$ teams.
   - For **at least**, add the cases that work, or subtract the bad teams from all teams.
 
   ### Teams in disguise
 
-  The members might be points, days or positions in a row. If the order is **automatic**, choosing is all there is to do. Any three different digits from 1 to 9 make exactly one increasing number, so there are $\binom{9}{3} = 84$ such numbers.
+  The members might be points, days or positions in a row. If the order is **automatic**, choosing is all there is to do. Any three different digits from 1 to 9 make exactly one number whose digits rise, such as 258. So there are $\binom{9}{3} = 84$ such numbers.
 
   Always check that each choice gives one result. If two choices give the same result, subtract the repeats.
 figure:
@@ -84,7 +84,7 @@ examples:
         - &nailBoard {rect: [-1, -0.5, 6, 4], round: 0.2, fill: light, color: none}
         - &nails {dots: a b c d e f g h}
     steps:
-      - text: Three nails make one triangle in whatever order he picks them, unless they lie on a line. So start with all $\binom{8}{3} = 56$ sets, and remove the flat ones.
+      - text: Three nails make one triangle in whatever order he picks them, unless they lie on a line. Call such a set **flat**. Start with all $\binom{8}{3} = 56$ sets, and remove the flat ones.
         figure:
           type: geometry
           altText: One triangle joins two nails of the top bar to a nail of the stem.
@@ -149,7 +149,7 @@ examples:
         - [{group: [2 white circle, black circle, 2 white circle, black circle, white circle, 2 black circle], in: string, caption: The same wand}]
     steps:
       - text: Hold the wand still at first. A pattern is a choice of 4 positions for the black beads, so there are $\binom{9}{4} = 126$ patterns.
-      - text: Most patterns pair up with their reverses, so we would like to halve. But a symmetric pattern is its own partner. Its black beads come in mirror pairs, around a white middle bead.
+      - text: Most patterns pair up with their reverses, so we would like to halve. But a **symmetric** pattern reads the same from both ends, so it has no partner. Its black beads come in mirror pairs, around a white middle bead.
         figure:
           type: geometry
           altText: A symmetric wand. Arcs join its four mirror pairs of beads, and two of the pairs are black.

@@ -3,11 +3,11 @@ body: |
 
   ### Why slots work
 
-  Each way to fill the slots makes a different number, so counting the fillings counts the numbers. A free slot has 10 options. The first slot has only 9, because a number **cannot start with 0**.
+  Each way to fill the slots makes a different number. A slot with no rule has 10 options, 0 to 9. The first slot has only 9, because a number **cannot start with 0**.
 
   ### Digits that depend on each other
 
-  Fill the slot with the strictest rule first. A digit that is decided by another has 1 option. A **palindrome** such as 474 must end with its first digit, so there are $9 \times 10 \times 1 = 90$ with three digits.
+  Fill the slot with the strictest rule first. A digit that is decided by another has 1 option. A **palindrome**, such as 474, reads the same backward. Its last digit copies its first, so there are $9 \times 10 \times 1 = 90$ with three digits.
 
   If special digits can sit in different places, count each pattern separately and add. Make sure that no number fits two patterns.
 
@@ -15,14 +15,13 @@ body: |
 
   To count how often a digit is written, follow **one place at a time**. From 1 to 99, a 3 appears 10 times in the ones place and 10 times in the tens place.
 
-  For page numbers, group by length. Pages 1 to 25 use $9 + 16 \times 2 = 41$ digits.
+  Pages 1 to 25 have 9 one-digit and 16 two-digit numbers. They use $9 + 32 = 41$ digits.
 
   ### Turn the story into digit rules
 
-  - **Comparing** two numbers of equal length depends on the first place where they differ.
-  - **Rounding** depends on the next digit to the right.
-  - Each **carry** trades 10 for 1, so it lowers the digit sum by 9.
-  - For **multiples of 3**, only each digit's remainder matters. The digits 1, 4 and 7 all act alike.
+  Ask which digit decides. The tens digit makes 582 greater than 549. It also makes 582 round up to 600.
+
+  In adding, each **carry** trades 10 for 1, so the sum of the digits drops by 9. The digits of 27 and 5 total 14, but those of $27 + 5 = 32$ total only 5.
 figure:
   type: geometry
   altText: Three slots. The hundreds slot can hold 1 to 9, the tens slot only 7, and the ones slot 0, 2, 4, 6 or 8. Below them is 9 times 1 times 5.
@@ -89,7 +88,7 @@ examples:
     stem: Ms. Ito numbers the library's puzzles from 1 to 145, using one sticker for each digit. How many stickers with a 4 does she need?
     steps:
       - text: Some numbers need one 4 and some need two. To avoid mixing them up, count one place at a time.
-      - text: In the ones place, a 4 appears in 4, 14, 24, and so on up to 144. The part in front of it runs from 0 to 14, so that is 15 stickers.
+      - text: In the ones place, a 4 appears in 4, 14, 24, and so on. That happens 10 times up to 94, and 5 more times from 104 to 144. It takes 15 stickers.
       - text: How many times is a 4 in the tens place?
         figure:
           type: table
@@ -120,13 +119,13 @@ examples:
           type: grid
           altText: Five slots hold a, b, c, b and a. The last two copy the first two.
           cells: &palindromeSlots [[{text: a, fill: shade}, {text: b, fill: shade}, {text: c, fill: shade}, {text: b}, {text: a}]]
-      - text: The last digit is $a$, so $a$ is 2, 4, 6 or 8. Let $b$ be any of the 9 nonzero digits, and save $c$ to fix the digit sum.
+      - text: The last digit is $a$, and it must be even, so $a$ is 2, 4, 6 or 8. Let $b$ be any of the 9 nonzero digits, and save $c$ to fix the digit sum.
       - text: Once $a$ and $b$ are chosen, how many values of $c$ make the sum a multiple of 3?
         checkpoint:
           options:
             - {text: Always 1, feedback: 'If 2 works, then so do 5 and 8.'}
-            - {text: Always 3, correct: true, feedback: 'Exactly one of the families (1, 4, 7), (2, 5, 8) and (3, 6, 9) has the remainder that is needed.'}
-            - {text: It depends, feedback: 'Which digits work depends on $a$ and $b$, but 1 to 9 has equally many of each remainder.'}
+            - {text: Always 3, correct: true, feedback: 'The digits 1 to 9 give nine sums in a row, and every third one is a multiple of 3.'}
+            - {text: It depends, feedback: 'Which digits work depends on $a$ and $b$, but how many does not. Every third digit works.'}
       - text: There are $4 \times 9 \times 3 = 108$ such palindromes.
         figure:
           type: grid
@@ -160,7 +159,7 @@ examples:
         checkpoint:
           options:
             - {text: $6 \times 6 \times 6$, feedback: From 0 through 6 there are seven digits.}
-            - {text: $7 \times 7 \times 7$, feedback: That includes strings such as 042.}
+            - {text: $7 \times 7 \times 7$, feedback: 'That includes 042, which is not a three-digit number.'}
             - {text: $6 \times 7 \times 7$, correct: true, feedback: 'Only the first slot loses the 0, which gives 294.'}
       - text: Those with no 6 use only 0 through 5. There are $5 \times 6 \times 6 = 180$ of them.
       - text: The other $294 - 180 = 114$ numbers have 6 as their greatest digit.

@@ -3,7 +3,7 @@ body: |
 
   ### Why one is left over
 
-  Pair each post with the gap on its right. The last post has no partner, so a row has one more post than gaps. Three separate rows have three more.
+  Pair each post with the gap on its right. The last post has no partner, so a row has one more post than gaps. With three separate rows, three posts are left over.
 
   ### Check the ends
 
@@ -15,15 +15,15 @@ body: |
 
   From 12 to 20 there are $20 - 12 = 8$ gaps. That means 9 numbers counting both ends, and 7 numbers **between** them.
 
-  For bigger steps, divide. The list 12, 15, …, 30 has $18 \div 3 = 6$ gaps, so it has 7 numbers.
+  For bigger steps, divide. Counting by 3s from 12 to 30 goes up by 18. That is $18 \div 3 = 6$ gaps, so there are 7 numbers.
 
-  A line of people splits into those ahead of you, those behind you, and you.
+  With 4 people ahead of you and 2 behind, your line has $4 + 1 + 2 = 7$.
 
   ### Calculate with gaps
 
-  Change posts into gaps before you add, multiply or divide, and change back at the end. If climbing from floor 1 to floor 3 takes 10 seconds, each gap takes 5. Floor 6 is 5 gaps up, so it takes 25 seconds.
+  Change posts into gaps first. If climbing from floor 1 to floor 3 takes 20 seconds, each gap takes 10. Floor 6 is 5 gaps up, so it takes 50 seconds.
 
-  A stretch need not start at a post. If it holds exactly 4 posts of a long fence, it is at least 3 gaps long and less than 5.
+  A bus parked beside exactly 4 posts of a long fence is at least 3 gaps long, but less than 5.
 figure:
   type: geometry
   altText: A fence of five numbered posts. Each of its four gaps is 3 meters, and the whole fence is 12 meters.
@@ -63,9 +63,9 @@ commonMistakes:
 beginnerBody: |
   Here are 4 trees in a row. A bunny sits in each **gap**. There are only 3 bunnies.
 
-  No gap comes after the last tree. So a row has **one less** gap than trees.
+  A row has **one less** gap than trees. Fence **posts** work the same way.
 
-  Cuts work like that too. Cut a stick 3 times and you get 4 pieces. A loop is different. Its first cut only opens it.
+  Cuts are like gaps. Cut a stick 3 times and you get 4 pieces. A loop is different. Its first cut only opens it.
 beginnerFigure:
   type: scene
   altText: Four trees in a row, with a bunny in each of the three gaps.
@@ -113,6 +113,51 @@ examples:
           altText: Five houses with four trees between them. Mia's house is second and Leo's is last.
           rows:
             - [house, evergreen-tree, {object: house, caption: Mia}, evergreen-tree, house, evergreen-tree, house, evergreen-tree, {object: house, caption: Leo}]
+  - gradeBand: 1-2
+    stem: Five kids sit in a ring. Three dogs sit in a row. Dad puts one ball in each gap of the ring and the row. How many balls does he use?
+    figure:
+      type: geometry
+      altText: Five kids sit in a ring. Beside them, three dogs sit in a row.
+      shapes:
+        - &ringRug {circle: [0, 0], r: 1.7, fill: light, color: gray}
+        - &firstKid {object: girl-medium, at: [0, 1.7], size: 1.1}
+        - &secondKid {object: boy-dark, at: [1.62, 0.53], size: 1.1}
+        - &thirdKid {object: girl-light, at: [1, -1.38], size: 1.1}
+        - &fourthKid {object: boy-medium, at: [-1, -1.38], size: 1.1}
+        - &fifthKid {object: girl-dark, at: [-1.62, 0.53], size: 1.1}
+        - {rect: [2.8, -0.8, 4.8, 1.6], round: 0.3, fill: light, color: none}
+        - {object: dog-face, at: [3.6, 0], size: 1.1}
+        - {object: dog-face, at: [5.2, 0], size: 1.1}
+        - {object: dog-face, at: [6.8, 0], size: 1.1}
+    steps:
+      - text: Start with the row. The 3 dogs have only 2 gaps.
+        figure:
+          type: scene
+          altText: Three dogs in a row, with a ball in each of the two gaps.
+          size: 38
+          rows:
+            - [dog-face, soccer-ball, dog-face, soccer-ball, dog-face]
+      - text: Now go around the ring. How many gaps do the 5 kids have?
+        checkpoint:
+          options:
+            - {text: '4', feedback: That is for a row. A ring has one more gap. It goes from the last kid back to the first.}
+            - {text: '5', correct: true, feedback: A ring has no ends. A gap comes after every kid.}
+      - text: The ring needs 5 balls. The row needs 2. Dad uses $5 + 2 = 7$ balls.
+        figure:
+          type: geometry
+          altText: Five kids in a ring, with a ball in each of the five gaps.
+          shapes:
+            - *ringRug
+            - *firstKid
+            - *secondKid
+            - *thirdKid
+            - *fourthKid
+            - *fifthKid
+            - {object: soccer-ball, at: [1, 1.38], size: 0.6}
+            - {object: soccer-ball, at: [1.62, -0.53], size: 0.6}
+            - {object: soccer-ball, at: [0, -1.7], size: 0.6}
+            - {object: soccer-ball, at: [-1.62, -0.53], size: 0.6}
+            - {object: soccer-ball, at: [-1, 1.38], size: 0.6}
   - gradeBand: 3-5
     stem: A beaver chews 3 logs into 14 pieces in all. Each cut goes through one log and takes 4 minutes. She rests for 2 minutes between cuts. How many minutes does the job take?
     steps:
@@ -198,11 +243,11 @@ examples:
     stem: A ribbon has 21 evenly spaced dots along its top edge and 16 along its bottom edge. Both rows have a dot at each end. Felix cuts straight across the ribbon at every dot except those at the ends. How many pieces does he get?
     steps:
       - text: Some top and bottom dots line up and share a cut. To find them, switch to gaps. The top has 20 and the bottom has 15.
-      - text: Wherever two dots line up, the pattern starts over. Into how many equal sections do those places split the ribbon?
+      - text: Wherever two dots line up, the pattern starts over. Those places split the ribbon into equal sections, each with a whole number of top gaps and of bottom gaps. How many sections are there?
         checkpoint:
           options:
             - {text: '1', feedback: 'The dot counts 21 and 16 share no factor above 1, but lengths depend on the gaps.'}
-            - {text: '5', correct: true, feedback: 'Each section holds whole gaps of both kinds, and 5 is the greatest number that divides 20 and 15.'}
+            - {text: '5', correct: true, feedback: 'The greatest number that divides both 20 and 15 is 5.'}
             - {text: '6', feedback: 'The dots line up in 6 places, counting both ends. The sections lie between those.'}
       - text: One section has 4 top gaps and 3 bottom gaps. Inside it are $3 + 2 = 5$ cuts, which make 6 pieces.
         figure:

@@ -15,13 +15,15 @@ body: |
 
   ### Start with the strictest rule
 
-  Make the pickiest choice first, then work outward from it. If a count still depends on an earlier choice, split into cases and add them. If only a few results are forbidden, count everything and subtract those.
+  If only 2 of the 4 colors suit the roof, paint the roof **first**. Then 3 colors are always left for the door, giving $2 \times 3 = 6$ ways.
+
+  If only a few results break a rule, count everything and subtract those.
 
   ### Change who chooses
 
-  To hand 4 different prizes to 3 children, let each **prize** choose a child. That gives $3 \times 3 \times 3 \times 3 = 81$ ways.
+  Three children enter a raffle for 4 different prizes, and anyone may win several. Let each **prize** choose a child. That gives $3 \times 3 \times 3 \times 3 = 81$ ways.
 
-  Primes can choose too. A factor of 12 takes zero, one or two 2s, and zero or one 3. So 12 has $3 \times 2 = 6$ factors.
+  To build a factor of $12 = 2 \times 2 \times 3$, use zero, one or two 2s. Then take the 3 or leave it. That makes $3 \times 2 = 6$ factors.
 figure:
   type: scene
   altText: Twelve stickers in three rows of four. Hearts, stars and circles each come in white, yellow, blue and black.
@@ -92,7 +94,7 @@ examples:
         - {line: [[-5, 0], [8, 0]], color: gray}
         - {object: crescent-moon, at: [6, 7.3]}
     steps:
-      - text: Very few patterns break the rule. So count all the patterns first, and take those away afterward.
+      - text: Very few patterns break the rule. So count all the patterns first, and then take away the ones that break it.
       - text: Each of the four windows has 2 options. How many patterns are there in all?
         checkpoint:
           options:
@@ -111,7 +113,7 @@ examples:
       altText: Twelve lockers, numbered 1 to 12, in three rows of four.
       cells: [[1, 2, 3, 4], [5, 6, 7, 8], [9, 10, 11, 12]]
     steps:
-      - text: If Ana chose first, Ben might have 5 options or 6, and we could not multiply. So start with the pickiest. Cy has 3 options.
+      - text: If Ana chose first, the number of options for Ben would depend on her locker, and we could not multiply. So start with the pickiest. Cy has 3 options.
         figure:
           type: grid
           altText: The two columns of even lockers are shaded. The column with 4, 8 and 12 is marked for Cy.

@@ -11,7 +11,7 @@ body: |
 
   The same animals can be sorted by kind, by place or by the way they face. When two of these matter at once, make a **table**.
 
-  Then compare your counts. With 7 jars and 4 lids, the lids run out first. To make groups of 7 and 3 equal, move 2 across, because half of 10 is 5.
+  Then compare your counts. With 7 jars and 4 lids, the lids run out first. Groups of 7 and 3 hold 10 in all. Move 2 across, and each has half.
 
   ### Seen twice, counted once
 
@@ -21,7 +21,7 @@ body: |
 
   - Count **the others**. If 2 of 15 eggs are cracked, $15 - 2 = 13$ are not.
   - Count **parts**. Twelve wheels mean 6 bicycles.
-  - Count from **one side**. If every game has one cat and one dog, add up only the cats' games.
+  - Count from **one side**. If every race is one cat against one dog, the cats' races are all the races.
 figure:
   type: panels
   altText: A jumble of fruit is sorted into a row of 4 apples, a row of 3 bananas and a row of 2 pears.
@@ -53,7 +53,7 @@ widget:
     count: 9
 recognitionCues:
   - A picture shows many things all mixed up.
-  - Only things of one kind, in one place or facing one way count.
+  - You must count only one kind of thing, or only those that face one way.
   - The question asks how many more, or how many are left over.
 commonMistakes:
   - Jumping around the picture and losing track.
@@ -103,25 +103,27 @@ beginnerCommonMistakes:
   - Look out for the word **not**.
 examples:
   - gradeBand: 1-2
-    stem: Mo spills his beads. How many beads are black but **not** round?
+    stem: Mo spills his beads. How many beads are blue but **not** round?
     figure:
       type: scene
-      altText: Twelve mixed beads in three rows. They are circles, stars and squares, and each is black or white.
+      altText: Twelve mixed beads in three rows. They are circles, stars and squares, and each is blue or white.
       size: 42
+      align: columns
       rows:
-        - [black star, white circle, black circle, black square]
-        - [white square, black circle, black star, white star]
-        - [black circle, black square, white circle, white square]
+        - [blue star, white circle, blue circle, blue square]
+        - [white square, blue circle, blue star, white star]
+        - [blue circle, blue square, white circle, white square]
     steps:
-      - text: There are two rules. Use one at a time. First, keep only the black beads.
+      - text: There are two rules. Use one at a time. First, keep only the blue beads.
         figure:
           type: scene
-          altText: The white beads are gone. The black circles, stars and squares are left.
+          altText: The white beads are gone. The blue circles, stars and squares are left.
           size: 42
+          align: columns
           rows:
-            - [black star, _, black circle, black square]
-            - [_, black circle, black star, _]
-            - [black circle, black square, _, _]
+            - [blue star, _, blue circle, blue square]
+            - [_, blue circle, blue star, _]
+            - [blue circle, blue square, _, _]
       - text: Which of these beads do we count?
         checkpoint:
           options:
@@ -131,11 +133,11 @@ examples:
       - text: There are 2 stars and 2 squares. That makes $2 + 2 = 4$ beads.
         figure:
           type: scene
-          altText: The black beads are sorted into 3 round ones and 4 that are not round.
+          altText: The blue beads are sorted into 3 round ones and 4 that are not round.
           size: 38
           rows:
-            - - {group: [3 black circle], in: box, columns: 2, fill: white, caption: Round}
-              - {group: [2 black star, 2 black square], in: box, columns: 2, fill: cream, caption: Not round}
+            - - {group: [3 blue circle], in: box, columns: 2, fill: white, caption: Round}
+              - {group: [2 blue star, 2 blue square], in: box, columns: 2, fill: cream, caption: Not round}
   - gradeBand: 1-2
     stem: Ren wants 2 strawberries on every cupcake. How many **more** strawberries does he need?
     figure:
@@ -186,7 +188,7 @@ examples:
       - text: How many kids are behind the sheet?
         checkpoint:
           options:
-            - {text: '3', correct: true, feedback: Every 2 shoes are one kid.}
+            - {text: '3', correct: true, feedback: Each kid has 2 shoes. Here $2 + 2 + 2 = 6$.}
             - {text: '6', feedback: That is the number of shoes. Each kid has 2.}
       - text: The rest of the 7 kids are in the tent. That is $7 - 3 = 4$ kids.
         figure:
@@ -248,7 +250,7 @@ examples:
       left: ['', '', 3, '', '']
     steps:
       - text: Every star is on a side, so adding the sides misses none. That gives $4 + 3 + 2 + 3 = 12$.
-      - text: But a corner card belongs to two sides. How many stars were counted twice?
+      - text: A corner card belongs to two sides. How many stars were counted twice?
         checkpoint:
           options:
             - {text: '3', correct: true, feedback: Each corner star was counted on both of its sides.}

@@ -9,7 +9,7 @@ body: |
 
   ### One newcomer at a time
 
-  Let the friends arrive in turn. Each greets only those who are already there, so nothing is counted twice.
+  Let the friends arrive in turn. Each greets only those who are already there, so nothing is counted twice. The second friend shakes 1 hand, the third shakes 2, and so on.
 
   $$1 + 2 + 3 + 4 = 10$$
 
@@ -18,15 +18,13 @@ body: |
   ### When only some pairs count
 
   - Between **two groups**, multiply and do not halve. Three cats and 4 dogs make $3 \times 4 = 12$ cat-and-dog pairs.
-  - If a few pairs are left out, subtract them. A hexagon's corners make 15 pairs, and 6 are sides. The other 9 are **diagonals**.
+  - If a few pairs are left out, subtract them. A hexagon's 6 corners make 15 pairs, and 6 of those are sides. The other 9 are **diagonals**.
 
   ### Count one total in two ways
 
-  The number of pairs often unlocks something else.
+  Let every pair of the five friends race once, with no ties. Each of the 10 races has one winner, so the friends' wins add up to 10.
 
-  - With no ties, every game has one winner, so 10 games mean 10 wins.
-  - Each of five numbers is in 4 pairs. Adding all the pair sums gives 4 times their total.
-  - A team of three holds 3 pairs. If teams of three use up 21 pairs, there are 7 teams.
+  Now weigh every pair together. Each friend is on the scale 4 times, so the readings add up to 4 times the weight of all five.
 figure:
   type: graph
   altText: Five friends in a ring, with a line between every two. The four lines of the top friend are highlighted.
@@ -50,6 +48,7 @@ figure:
 widget:
   type: pairGraph
   count: 4
+  showRule: true
   challenge:
     prompt: Four people make 6 handshakes. How many people make 28?
     success: Twice the people make more than four times the handshakes. Each of the 8 shakes 7 hands, and $8 \times 7 \div 2 = 28$.
@@ -101,39 +100,39 @@ examples:
             - {text: '12', correct: true, feedback: Three owls have 4 chats each.}
       - text: There are $6 + 12 = 18$ chats.
   - gradeBand: 3-5
-    stem: Five friends play checkers, and every two play one game. The winner gets 3 stickers and the loser gets 1. In a tie, each gets 2. The table shows what four of them earn. How many stickers does Eve earn?
+    stem: Six friends play checkers, and every two play one game. The winner gets 3 stickers and the loser gets 1. In a tie, each gets 2. The table shows what five of them earn. How many stickers does Fay earn?
     figure:
       type: table
-      altText: Ali earns 10 stickers, Bea 9, Cal 7 and Dov 6. Eve's number is unknown.
+      altText: Ali earns 13 stickers, Bea 12, Cal 10, Dov 9 and Eve 8. Fay's number is unknown.
       rows:
-        - [Ali, Bea, Cal, Dov, Eve]
-        - [10, 9, 7, 6, {text: '?', fill: yellow}]
+        - [Ali, Bea, Cal, Dov, Eve, Fay]
+        - [13, 12, 10, 9, 8, {text: '?', fill: yellow}]
     steps:
       - text: We cannot tell who beat whom. But every game hands out 4 stickers, however it ends. So count the games.
       - text: How many games are played?
         checkpoint:
           options:
-            - {text: '10', correct: true, feedback: 'Each friend plays 4 games, and $5 \times 4 \div 2 = 10$.'}
-            - {text: '20', feedback: That counts Ali against Bea and Bea against Ali as two games.}
-            - {text: '25', feedback: 'Each friend has only 4 opponents, and every game is shared by two friends.'}
-      - text: The games hand out $10 \times 4 = 40$ stickers. The other four friends have $10 + 9 + 7 + 6 = 32$ of them.
-      - text: Eve earns $40 - 32 = 8$ stickers.
+            - {text: '15', correct: true, feedback: 'Each friend plays 5 games, and $6 \times 5 \div 2 = 15$.'}
+            - {text: '30', feedback: That counts Ali against Bea and Bea against Ali as two games.}
+            - {text: '36', feedback: 'Each friend has only 5 opponents, and every game is shared by two friends.'}
+      - text: The games hand out $15 \times 4 = 60$ stickers. The other five friends have $13 + 12 + 10 + 9 + 8 = 52$ of them.
+      - text: Fay earns $60 - 52 = 8$ stickers.
   - gradeBand: 6-8
-    stem: An airline links 12 islands with two-way routes. Three of the islands have a route to every other island. Each of the rest has exactly 5 routes. How many pairs of islands have no route between them?
+    stem: An airline serves 12 islands. Each of its routes links two islands directly, in both directions. Three of the islands have a route to every other island. Each of the rest has exactly 5 routes. How many pairs of islands have no direct route?
     steps:
       - text: Count all the pairs, then remove those with a route. Twelve islands make $\frac{12 \times 11}{2} = 66$ pairs.
-      - text: There is no need for a map. Adding the routes island by island gives $3 \times 11 + 9 \times 5 = 78$.
+      - text: There is no need for a map. Three islands have 11 routes each, and the other nine have 5. Adding island by island gives $3 \times 11 + 9 \times 5 = 78$.
       - text: How many routes does the airline have?
         checkpoint:
           options:
             - {text: '39', correct: true, feedback: Each route was counted at both of its ends.}
             - {text: '75', feedback: 'Every route was counted twice, not only the 3 among the busiest islands.'}
             - {text: '78', feedback: That is more than the 66 pairs. It counts the ends of the routes.}
-      - text: So $66 - 39 = 27$ pairs of islands have no route.
+      - text: So $66 - 39 = 27$ pairs of islands have no direct route.
   - gradeBand: 6-8
     stem: A music camp has 10 singers, and every song in its concert is sung by 4 of them. Every two singers share exactly 2 songs. How many songs are in the concert?
     steps:
-      - text: Building the program would be hard. Instead, imagine that after each song, every two of its singers bump fists. Count the bumps in two ways.
+      - text: Working out who sings each song would be hard. Instead, imagine that after each song, every two of its singers bump fists. Count the bumps in two ways.
       - text: The camp has $\frac{10 \times 9}{2} = 45$ pairs of singers. Each pair bumps twice, making 90 bumps.
       - text: Now count song by song. How many bumps follow one song?
         figure:

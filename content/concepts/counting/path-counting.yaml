@@ -1,18 +1,18 @@
 body: |
-  How many routes cross this map, going only right or up? Instead of tracing them, write at each corner **how many ways lead there**. Start with 1, and keep adding the number on the left to the number below, until the finish gets $6 + 4 = 10$.
+  How many routes cross this map, going only right or up? Instead of tracing them, write at each corner **how many ways lead there**. The start gets 1, and each corner adds the numbers just left of it and just below it, until the finish gets $6 + 4 = 10$.
 
   ### Why adding works
 
-  Think about the **last step**. A route reaches the finish either from the left or from below, never both. Each route to one of those two corners continues in exactly one way, so their counts add.
+  Think about the **last step**. A route reaches the finish either from the left or from below, never both. Six routes arrive from the left and 4 from below. That is all of them, with none counted twice.
 
   ### Any one-way map
 
   The same rule works for trails, bricks and stepping stones. Ask, “Where could I have just come from?” and add those numbers.
 
   - Fill in a spot only after all the spots that lead to it.
-  - Where a trail splits, **both** branches carry its whole number.
+  - If 5 routes reach a fork, **each** branch carries all 5.
   - A **blocked** spot gets 0.
-  - At a bridge, where you cannot turn, each number passes straight across without being added.
+  - Where you may not turn, each number passes straight across without being added.
 
   ### Through one spot
 
@@ -20,7 +20,7 @@ body: |
 
   ### Routes are words
 
-  Write R for right and U for up. Every route on the first map is a word such as RURRU, with three Rs and two Us. Choosing 2 of the 5 positions for the Us gives $5 \times 4 \div 2 = 10$ routes again.
+  Write R for right and U for up. Every route on the first map is a word such as RURRU, with a U in 2 of its 5 positions. There are $5 \times 4 \div 2 = 10$ pairs of positions, so there are 10 routes again.
 figure:
   type: graph
   altText: A street map 3 blocks wide and 2 tall. From the bottom, its rows of corners read 1, 1, 1, 1, then 1, 2, 3, 4, then 1, 3, 6, 10. Arrows lead from the 6 and the 4 to the 10.
@@ -76,7 +76,7 @@ examples:
       legend: {r: rabbit-face, x: cactus, c: carrot}
     steps:
       - text: Write in each square how many routes reach it. The top row and the left column get 1, because the only way there is straight.
-      - text: Every other square is entered from above or from the left, so add those two numbers. The cactus counts as 0.
+      - text: Each of the other squares is entered from above or from the left, so add those two numbers. The cactus counts as 0.
         figure:
           type: grid
           altText: The rows read 1, 1, 1, 1, then 1, 2, cactus, 1, then 1, 3 and a question mark under the cactus.
@@ -210,7 +210,7 @@ examples:
             - *uprightStreets
             - *floodedStreet
             - *streetDots
-      - text: Ignore the flood for now. From $P$ to $B$ she rides 6 blocks, and any 3 of them can be the Us. That gives $\frac{6 \times 5 \times 4}{3 \times 2 \times 1} = 20$ ways.
+      - text: Ignore the flood for now. From $P$ to $B$ she rides 6 blocks, and any 3 of them can go up. Choosing those 3 gives $\frac{6 \times 5 \times 4}{3 \times 2 \times 1} = 20$ ways. Adding corner by corner gives 20 too.
       - text: There are 2 ways from $P$ to $X$ and 3 ways from $Y$ to $B$. How many of the 20 use the flooded street?
         checkpoint:
           options:

@@ -3,24 +3,26 @@ body: |
 
   ### Why the numbers count down
 
-  Whoever takes a spot is used up, so the next spot always has one choice fewer. Four different things have $4 \times 3 \times 2 \times 1 = 24$ orders. This is written $4!$ and read “4 **factorial**.” Next come $5! = 120$ and $6! = 720$.
+  Nobody can take two spots, so each spot has one choice fewer. Four different things have $4 \times 3 \times 2 \times 1 = 24$ orders. This is written $4!$ and read “4 **factorial**.” Next comes $5! = 120$.
 
   ### Deal with the rule first
 
-  - **Special spots.** Place anyone who has a rule, then line up the rest.
-  - **Together.** Glue neighbors into one block. Then multiply by the orders inside it.
-  - **Apart.** Line up the others, then slip newcomers into the gaps. A line of 3 has 4 gaps, counting both ends.
-  - **Groups.** Decide which spots each group gets. Then multiply the orders within the groups.
+  Line up A, B, C, D and E.
+
+  - **A at an end.** A has 2 spots, and the rest have 24 orders: $2 \times 24 = 48$.
+  - **A, B, C together.** Glue them into one block. Order it with D and E, then order its inside: $6 \times 6 = 36$.
+  - **A and B apart.** Order the other three. Counting the ends, A has 4 gaps, then B has 3: $6 \times 4 \times 3 = 72$.
+  - **A and B in front.** Order each group separately: $2 \times 6 = 12$.
 
   ### When orders look the same
 
   The letters of BOOK have 24 orders, but swapping the two Os changes nothing. Each word appears twice, so there are $24 \div 2 = 12$. For three identical letters, divide by $3! = 6$.
 
-  If turning a round table changes nothing, seat one person anywhere and line up the rest from there.
+  If turning a round table changes nothing, keep one person still and line up the rest.
 
   ### Swap and halve
 
-  Swapping Ana and Ben turns every order with Ana ahead into one with Ben ahead. So exactly half have Ana ahead. If the two can tie, remove the ties before you halve.
+  Swapping Ana and Ben turns each order with Ana ahead into one with Ben ahead. If the rules treat them alike, exactly half have Ana ahead. Remove any ties before you halve.
 figure:
   type: tree
   altText: A tree with 3 branches for the first animal, 2 from each for the second, and 1 for the last. It ends in six orders.
@@ -31,12 +33,12 @@ figure:
     - [{object: frog}, [{object: fox}, {object: panda}], [{object: panda}, {object: fox}]]
 widget:
   type: treeDiagram
-  labels: [Gold, Silver]
+  labels: [First, Second]
   counts: [2]
   pool: Runners
   challenge:
-    prompt: The gold and silver medals of a race can be won in 20 different ways. How many runners are there?
-    success: Any of 5 runners can win gold. That runner cannot also win silver, so there are $5 \times 4 = 20$ ways.
+    prompt: First and second place in a race can be won in 20 different ways. How many runners are there?
+    success: Any of 5 runners can be first. That runner cannot also be second, so there are $5 \times 4 = 20$ ways.
     outcomes: 20
 recognitionCues:
   - People or things go in a row, a stack, a schedule or a circle.
@@ -166,7 +168,7 @@ examples:
   - gradeBand: 6-8
     stem: Six students each give one speech. Priya must speak at some time before Quinn, and Rafael refuses to go first or last. How many speaking orders are possible?
     steps:
-      - text: Listing spots for Priya and Quinn would take many cases, so set their rule aside. Rafael has 4 spots, and the rest have $5! = 120$ orders. That makes 480.
+      - text: Listing spots for Priya and Quinn would take many cases, so set their rule aside. Rafael has 4 spots, and the rest have $5! = 120$ orders. That makes $4 \times 120 = 480$.
       - text: Take any of those orders and swap Priya with Quinn. Rafael does not move, so the 480 orders fall into pairs.
       - text: In each pair, how many of the two orders have Priya before Quinn?
         checkpoint:

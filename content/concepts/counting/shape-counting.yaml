@@ -1,5 +1,5 @@
 body: |
-  A triangle cut into 3 slices holds more than 3 triangles, because neighboring slices join into bigger ones. Count **one size at a time**, and you find $3 + 2 + 1 = 6$.
+  This triangle has 3 slices but holds more than 3 triangles, because neighboring slices join into bigger ones. Count **one size at a time**, and you find $3 + 2 + 1 = 6$.
 
   ### Why sizes help
 
@@ -9,7 +9,7 @@ body: |
 
   ### What counts as a shape?
 
-  You must be able to trace its whole outline. Lines running through its inside do no harm, and shapes may overlap. Where two outlines cross, look for a new shape between them.
+  You must be able to trace its whole outline. Lines running through its inside do no harm, and shapes may overlap. The part that two shapes share can be a new shape.
 
   ### Choose the sides instead
 
@@ -19,7 +19,7 @@ body: |
 
   ### Tangled pictures
 
-  Sort by something that each shape has just one of, such as its top corner, its longest side or the smallest upright triangle around it.
+  When sizes are hard to tell apart, sort another way. Pick one point. Count the shapes with a corner there, and then the rest. Or group shapes by the smallest frame that fits around them. Each shape must land in **exactly one** group.
 
   If the shapes must also follow a rule, first work out which sizes can pass. Search only for those.
 figure:
@@ -137,6 +137,44 @@ examples:
             - {type: grid, rows: ['##_', '##.', '_..']}
             - {type: grid, rows: ['.._', '.##', '_##']}
   - gradeBand: 3-5
+    stem: Wren designs this flag for her hiking club. How many triangles of any size can be traced along its lines?
+    figure:
+      type: geometry
+      altText: A rectangular flag. Lines join the middle of its top to both bottom corners, and a diagonal runs from the bottom left to the top right.
+      points: &flagPoints {a: [0, 0], b: [7, 0], c: [7, 4], d: [0, 4], m: [3.5, 4], p: {intersect: a c b m}}
+      shapes:
+        - {polygon: a b c d, fill: light}
+        - &flagLines {line: c a m b}
+    steps:
+      - text: Sort the triangles by how many pieces they use. Number the pieces. All 5 are triangles.
+        figure:
+          type: geometry
+          altText: Piece 1 is at the top left. Pieces 2, 3, 4 and 5 go clockwise around the point where two lines cross, with 2 next to 1.
+          points: *flagPoints
+          shapes:
+            - {polygon: a m d, fill: light, label: 1}
+            - {polygon: a p m, fill: light, label: 2}
+            - {polygon: m p c, fill: light, label: 3}
+            - {polygon: p b c, fill: light, label: 4}
+            - {polygon: a b p, fill: light, label: 5}
+      - text: Now try each pair of pieces that share a side. How many pairs make a triangle?
+        checkpoint:
+          options:
+            - {text: '2', feedback: 'Triangles may overlap. Piece 2 makes one with piece 3 and another with piece 5.'}
+            - {text: '4', correct: true, feedback: Every pair of neighbors works except 1 and 2.}
+            - {text: '5', feedback: Trace around pieces 1 and 2. That shape has four sides.}
+      - text: Here are those 4. With three pieces, only 1, 2 and 3 make a triangle. No triangle uses more pieces.
+        figure:
+          type: panels
+          altText: Five copies of the flag. Four shade a triangle of two pieces, and the last shades the triangle of three pieces.
+          panels:
+            - {type: geometry, caption: 2 and 3, points: *flagPoints, shapes: [{polygon: a c m, fill: shade}, &flagOutline {polygon: a b c d, fill: none}, *flagLines]}
+            - {type: geometry, caption: 3 and 4, points: *flagPoints, shapes: [{polygon: m b c, fill: shade}, *flagOutline, *flagLines]}
+            - {type: geometry, caption: 4 and 5, points: *flagPoints, shapes: [{polygon: a b c, fill: shade}, *flagOutline, *flagLines]}
+            - {type: geometry, caption: 5 and 2, points: *flagPoints, shapes: [{polygon: a b m, fill: shade}, *flagOutline, *flagLines]}
+            - {type: geometry, caption: '1, 2 and 3', points: *flagPoints, shapes: [{polygon: a c d, fill: yellow}, *flagOutline, *flagLines]}
+      - text: The flag has $5 + 4 + 1 = 10$ triangles.
+  - gradeBand: 3-5
     stem: A cat naps in one cubby of this shelf. How many rectangles along the lines of the shelf have the cat inside? Squares count as rectangles.
     figure:
       type: grid
@@ -227,7 +265,7 @@ examples:
         - {polygon: t e h, fill: light}
         - &quiltSeams {line: a b f c d g a, width: thin}
     steps:
-      - text: The parallel sides can run in three directions. The patch looks the same after a third of a turn, so count the level trapezoids and triple the result.
+      - text: The parallel sides can run in three directions. The patch looks the same after a third of a turn, so count the trapezoids whose parallel sides are level, and triple the result.
       - text: Start with those that are wider at the bottom, and sort by the lengths of the parallel sides. The smallest fits in 3 places, and the other two fit once each.
         figure:
           type: panels

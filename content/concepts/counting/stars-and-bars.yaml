@@ -5,7 +5,7 @@ body: |
 
   Each row shows one sharing, and each sharing makes one row. Two dividers side by side, or one at an end, mean that someone gets nothing.
 
-  The row has $5 + 2 = 7$ positions, and any 2 can hold the dividers. So there are $\binom{7}{2} = 21$ ways. You always need **one fewer divider than shares**.
+  The row has $5 + 2 = 7$ positions, and any 2 can hold the dividers. That is “7 choose 2,” or $\binom{7}{2} = \frac{7 \times 6}{2} = 21$ ways. You always need **one fewer divider than shares**.
 
   ### Minimum shares
 
@@ -15,13 +15,13 @@ body: |
 
   ### Upper limits
 
-  - If some stars may go **unused**, add an extra share to hold them.
-  - If every share is close to its limit, share out what is **missing** instead.
+  - If some stars may go **unused**, add an extra share to hold them. That takes one more divider.
+  - If every share is close to its limit, share out what is **missing** instead. Three dice that total 16 are just 2 dots short of 18.
   - Otherwise ignore the limit, then subtract the sharings that break it.
 
   ### Find the hidden stars
 
-  Stars can be days, empty seats, or the 2s in a power of 2. Dividers can be anything that separates them, even parked cars or marked people. If those dividers are all different and can come in any order, multiply by their orders.
+  Stars can be days, empty seats, or the 2s in a power of 2. Dividers are whatever separates them. Three people in a row of seats divide the empty ones into 4 shares. People are not identical, so also multiply by their 6 orders.
 figure:
   type: grid
   altText: Three rows, each with five stars and two dividers in seven positions. They show the shares 2, 1, 2, then 1, 3, 1, then 3, 0, 2.
@@ -57,7 +57,7 @@ examples:
   - gradeBand: 6-8
     stem: A keeper throws 13 identical fish to a mother seal and her three pups, Ash, Bay and Cove. The mother catches at least 4, each pup catches at least 1, and no fish is missed. In how many ways can the fish be shared?
     steps:
-      - text: Dividers allow empty shares, so remove the minimums first. Give the mother 4 fish and each pup 1. That leaves $13 - 7 = 6$ to share freely.
+      - text: Dividers allow empty shares, so hand out the minimums first. Give the mother 4 fish and each pup 1. That leaves $13 - 7 = 6$ to share freely.
         figure:
           type: scene
           altText: The six fish that are left to share.
@@ -144,6 +144,6 @@ examples:
         checkpoint:
           options:
             - {text: '10', feedback: Strength or magic could be the one that goes over.}
-            - {text: '30', correct: true, feedback: 'Each skill gives 10. Two skills cannot both go over, since that takes 10 points.'}
+            - {text: '30', correct: true, feedback: 'Each skill goes over in 10 ways. With only 7 points, two skills cannot both go over, so none is counted twice.'}
             - {text: '40', feedback: The saved share has no limit.}
       - text: Noa can set the skills in $120 - 30 = 90$ ways.

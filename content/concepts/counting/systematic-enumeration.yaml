@@ -3,7 +3,7 @@ body: |
 
   ### Why nothing goes missing
 
-  In an **organized list**, every answer has just one place, like a word in a dictionary. A repeat would land on top of its twin. And when the first choice runs out, you know that you are done.
+  In an **organized list**, every answer has just one place, like a word in a dictionary. So a gap or a repeat is easy to see. When you have tried every first choice, you know that you are done.
 
   ### Draw a tree
 
@@ -12,14 +12,14 @@ body: |
   ### Decide what is different
 
   - If order does not matter, write each answer from small to large. List 1, 2, 4 and never 2, 1, 4.
-  - If turning a thing leaves it the same, always read it from one starting point, such as its smallest number.
+  - If turning a ring of numbers does not make it new, always read it clockwise from its smallest number. When that number appears twice, check for repeats.
   - If you need different **results**, cross out repeats. Both $1 + 4$ and $2 + 3$ give the one total 5.
 
   ### Shorten a long list
 
   Before you write, ask what the rules force. Then sort by the choice with the fewest options, often the biggest or the smallest piece. One long search becomes a few short lists.
 
-  If swapping two names or using a mirror turns one list into another, write one and double its count.
+  Two lists may be twins. If Ana and Ben follow the same rules, as many orders start with Ben as with Ana. Write one list and double its count.
 figure:
   type: tree
   altText: A tree. The first card 2 leads to 25 and 28, the first card 5 to 52 and 58, and the first card 8 to 82 and 85.
@@ -150,7 +150,7 @@ examples:
       rows: ['__#', '_##', '_##', '_##', '_##', '###']
       cell: 26
     steps:
-      - text: The short tower has the fewest options, so hold it at 1. Grow the middle tower one block at a time, and give the rest to the tall one.
+      - text: Sort by the short tower, because it has the fewest options. First hold it at 1. Grow the middle tower one block at a time, and give the rest to the tall one.
         figure:
           type: table
           altText: With a short tower of 1, the other two are 2 and 9, 3 and 8, 4 and 7, or 5 and 6.
@@ -177,6 +177,34 @@ examples:
             - ['1, 4, 7', '', '']
             - ['1, 5, 6', '', '']
       - text: Suri can build $4 + 2 + 1 = 7$ staircases.
+  - gradeBand: 3-5
+    stem: Ivy's toy robot shows the number 1. One button adds 3 to its number, and the other button doubles it. In how many different ways can she press buttons to reach exactly 10?
+    steps:
+      - text: Each press depends on the number before it, so draw a tree. The first press makes $1 + 3 = 4$ or $1 \times 2 = 2$.
+      - text: Finish one branch at a time. From 4 she gets 7 or 8. Adding 3 to the 7 makes 10. The 8 is a dead end, because both buttons go past 10.
+        figure:
+          type: tree
+          altText: From 1, branches lead to 4 and 2. From 4, one branch goes through 7 to 10, and the other stops at 8.
+          direction: right
+          root:
+            - 1
+            - &branchFromFour [4, [7, &reachedTen {text: 10, fill: yellow}], &deadEnd {text: 8, fill: gray, note: stuck}]
+            - {text: 2, note: '?'}
+      - text: Now follow the other branch. How many ways lead from 2 to 10?
+        checkpoint:
+          options:
+            - {text: '1', feedback: From 2 she can get 5 or 4. Follow both to the end.}
+            - {text: '2', correct: true, feedback: 'One goes through 5, and the other through 4 and 7.'}
+            - {text: '4', feedback: 'Two of those four branches stop at 8. Dead ends do not count.'}
+      - text: Count only the branches that end at 10. Ivy has $1 + 2 = 3$ ways.
+        figure:
+          type: tree
+          altText: The whole tree. Three branches reach 10, and three stop at 8.
+          direction: right
+          root:
+            - 1
+            - *branchFromFour
+            - [2, [5, *deadEnd, *reachedTen], *branchFromFour]
   - gradeBand: 6-8
     stem: A safe's code has four different digits from 1 through 6. Digits that are next to each other differ by at least 3. How many codes are possible?
     steps:

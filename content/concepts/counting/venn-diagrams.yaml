@@ -5,7 +5,7 @@ body: |
 
   Count the cat circle, then the dog circle. The children in the middle get counted **twice**, so take one count away.
 
-  This also works backward. If the circles add up to 13 but hold only 11 children, the extra 2 must be the overlap. The same goes for adding up their ages or their coins.
+  This also works backward. If the circles add up to 13 but hold only 11 children, the extra 2 must be the overlap. If you add up the ages in each circle, the ages in the overlap are counted twice too.
 
   ### Give each region a number
 
@@ -110,10 +110,10 @@ examples:
       - text: Then $26 - x$ adults have a bike. How many of the 36 adults do not?
         checkpoint:
           options:
-            - {text: $10 + x$, correct: true, feedback: Each bike that a child has is one that an adult does not.}
+            - {text: $10 + x$, correct: true, feedback: 'The adult row totals 36, and $36 - (26 - x) = 10 + x$.'}
             - {text: $10 - x$, feedback: 'Subtracting $26 - x$ takes away 26 and gives back $x$.'}
             - {text: $10$, feedback: That would give all 26 bikes to adults.}
-      - text: That cell also equals $3x$. So $3x = 10 + x$, and $x = 5$.
+      - text: There are three times as many of these adults as children with a bike. So $3x = 10 + x$, which gives $2x = 10$ and $x = 5$.
       - text: The other $24 - 5 = 19$ children have no bike.
         figure:
           type: table
@@ -125,7 +125,7 @@ examples:
             - [Child, 5, {text: 19, fill: yellow}, 24]
             - [Total, 26, 34, 60]
   - gradeBand: 6-8
-    stem: Of 33 scouts, 3 stay in camp. The rest each climb at least one of three peaks and sign its logbook once. The books gain 19, 16 and 13 names, and 4 scouts sign all three. How many scouts climb exactly one peak?
+    stem: Of 33 scouts, 3 stay in camp. The rest each climb at least one of three peaks, signing the logbook once on every peak they climb. The books gain 19, 16 and 13 names, and 4 scouts sign all three. How many scouts climb exactly one peak?
     steps:
       - text: There are too few clues to fill every region. Instead, mark how many times a scout in each region signs.
         figure:
