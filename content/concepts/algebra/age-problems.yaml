@@ -15,7 +15,7 @@ body: |
 
   A total of ages gains **1 a year for each person**. In 5 years, the total for three children grows by $3 \times 5 = 15$, while their dad gains only 5.
 
-  If a total grows less than you expect, someone was born along the way, left, or was replaced by someone younger.
+  Check who was there the whole time. A baby born 2 years ago adds only 2 to the total, not 5.
 
   ### "When I was your age"
 
@@ -32,13 +32,13 @@ widget:
   type: ratioBar
   bars: [{label: Aunt, extra: 22}, {label: Kit, extra: 4}]
   max: 16
-  show: [difference, ratio]
+  show: [difference]
   addedLabel: Years later
   adjustable: [added]
   challenge:
     prompt: Kit is 4 and his aunt is 22. Let years pass until she is exactly 3 times as old as he is.
-    success: The gap stayed 18. At 3 times as old, the gap is twice Kit's age, so Kit is 9.
-    ratio: '3:1'
+    success: The gap stayed 18. At 3 times as old, the gap is twice Kit's age. So he is 9, and she is $3 \times 9 = 27$.
+    second: 9
 recognitionCues:
   - The story jumps in time, with "years ago" or "in 5 years".
   - One person is, was or will be some number of times as old as another.

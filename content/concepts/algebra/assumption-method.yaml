@@ -18,11 +18,15 @@ body: |
 
   ### When one kind takes away
 
-  A right answer wins 5 points and a wrong one loses 2. Turning a right answer into a wrong one costs the 5 **and** 2 more, so one swap changes the score by 7. The same happens when you track how far one kind is ahead of another.
+  A right answer wins 5 points and a wrong one loses 2. Turning a right answer into a wrong one costs the 5 **and** 2 more, so one swap changes the score by 7.
+
+  A lead works the same way. Swap a bag of 5 red beads for a bag of 2 blue beads, and red's lead drops by 7.
 
   ### More than two kinds
 
-  First set aside anything that you already know. Then get down to one sort of swap. Kinds that are worth the same can count as one kind. Kinds that come in matching numbers can be swapped in together, as a **bundle**.
+  First set aside anything that you already know. Goats and sheep both have 4 legs, so they can count as one kind.
+
+  If there are as many beetles as goats, swap them in as a **bundle**. One goat and one 6-legged beetle replace two hens, which adds $10 - 4 = 6$ legs.
 figure:
   type: geometry
   altText: Five bodies with two dark legs each. Three of them get two extra orange legs and become goats. The other two stay hens.
@@ -73,7 +77,7 @@ recognitionCues:
   - You know how many there are in all, and their total legs, points or cost.
   - The question asks how many there are of one kind.
 commonMistakes:
-  - Dividing the spare legs by a goat's 4. A swap adds only the difference, 2.
+  - Dividing the spare legs by a goat's 4 legs. A swap adds only the difference, 2.
   - Answering for the wrong kind. If you assumed hens, the swaps count goats.
   - Treating "win 5 or lose 2" as a difference of 3. The results are 7 apart.
 examples:

@@ -13,7 +13,7 @@ body: |
 
   Leveling only moves blocks. Every block taken from a tall tower fills a hole in a short one. So **the amounts above the mean equal the amounts below it**. In the picture, 5 blocks above fill 5 holes below.
 
-  That is why a new value equal to the mean changes nothing. It is also why evenly spaced numbers have their mean halfway between the first and the last.
+  That is why a new value equal to the mean leaves the mean where it is. It is also why evenly spaced numbers have their mean halfway between the first and the last.
 
   ### Combining groups
 
@@ -21,7 +21,7 @@ body: |
 
   $$\frac{3 \times 10 + 30}{4} = 15$$
 
-  The mean lands **closer to the bigger group**. It is 5 from the children and 15 from the adult, 3 times as far, because there are 3 times as many children.
+  The mean lands **closer to the bigger group**. Here it is 5 above the children's mean and 15 below the adult's age. With 3 times as many children, the adult must be 3 times as far away.
 
   If two groups overlap, adding their totals counts the shared members twice.
 figure:
@@ -42,7 +42,7 @@ widget:
   type: mean
   values: [8, 4, 5, 1, 7]
   challenge:
-    prompt: Guess the mean, then level the towers to check.
+    prompt: The dashed line marks the mean. Move blocks until all the towers are level.
     success: The 5 blocks above the mean filled the 5 holes below it. The middle tower was at the mean from the start.
     level: true
 recognitionCues:

@@ -10,7 +10,7 @@ body: |
   - add the same thing to both pans,
   - double or halve both pans.
 
-  After these moves, a tipped scale still tips the same way.
+  The same moves work on a tipped scale. Its heavy side stays heavier.
 
   ### Aim for one kind of thing
 
@@ -22,7 +22,7 @@ body: |
 
   Say 2 cups balance 3 spoons. Then 4 cups balance 6 spoons, and 6 cups balance 9.
 
-  Every copy changes the count in the same way. Here each trade of cups for spoons gives you 1 more thing than you had. So 5 more things means 5 trades.
+  Every copy changes the count in the same way. Trade 2 cups for 3 spoons, and you hold 1 more thing than before. If you end up with 5 more things, you made 5 trades.
 
   ### Moving across counts twice
 
@@ -70,7 +70,7 @@ beginnerWidget:
   left: {boxes: 1, weight: 2}
   right: {weight: 7}
   challenge:
-    prompt: Get the box all alone on its side. Make the scale level.
+    prompt: Take weight off until the box is all alone. End with a level scale.
     success: You took 2 off both sides. The box weighs 5.
     boxesAlone: 1
 beginnerRecognitionCues:

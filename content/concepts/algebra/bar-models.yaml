@@ -1,5 +1,5 @@
 body: |
-  Draw each amount as a **bar**, and line the bars up on the left. Ana and Bo have 26 shells, and Ana has 6 more than Bo. Cut off her extra 6, and two equal boxes share 20, so Bo has 10 and Ana has 16.
+  Draw each amount as a **bar**, and line the bars up on the left. Ana and Bo have 26 shells in all, and Ana has 6 more than Bo. Cut off her extra 6, and two equal boxes share 20, so Bo has 10 and Ana has 16.
 
   ### Why the boxes must be equal
 
@@ -12,11 +12,11 @@ body: |
   - The **total** covers $3 + 1 = 4$ boxes.
   - The **difference** covers $3 - 1 = 2$ boxes.
 
-  If the things cannot be cut, this total must be a multiple of 4.
+  Each box holds a whole number of shells, so this total must be a multiple of 4.
 
   ### Watch the gap
 
-  When both bars grow or shrink by the same amount, the gap between them stays the same. When equal bars lose 2 and 9, a gap of 7 opens.
+  When both bars grow or shrink by the same amount, the gap between them stays the same. If two bars start equal, and one loses 2 while the other loses 9, a gap of 7 opens.
 
   Giving is different. If Ana gives Bo 3 shells, her bar shrinks by 3 while his grows by 3. That closes a gap of **6**.
 
@@ -50,19 +50,19 @@ commonMistakes:
   - Dividing a total by 3 for "3 times as many". The two bars have 4 boxes.
   - Stopping at one box when the question asks for a longer bar or the total.
 beginnerBody: |
-  Ana and Bo have 10 shells. Ana has 2 more than Bo.
+  Ana and Bo have 10 apples in all. Ana has 2 more than Bo.
 
   Draw a **bar** for each child. Cut off the **extra** 2. That leaves 8.
 
   Now the bars are the **same**, so each is 4.
 
-  Bo has 4 shells. Ana has $4 + 2 = 6$.
+  Bo has 4 apples. Ana has $4 + 2 = 6$.
 beginnerFigure:
   type: barModel
-  altText: Ana's bar has 4 shells and 2 extra shells. Bo's bar has 4 shells. Together they have 10.
+  altText: Ana's bar has 4 apples and 2 extra apples. Bo's bar has 4 apples. Together they have 10.
   bars:
-    - {name: Ana, fill: shade, parts: [{object: spiral-shell, count: 4}, {object: spiral-shell, count: 2, fill: yellow}], braces: [{text: extra, from: 4, above: true}]}
-    - {name: Bo, fill: shade, parts: [{object: spiral-shell, count: 4}]}
+    - {name: Ana, fill: light, parts: [{object: red-apple, count: 4}, {object: red-apple, count: 2, fill: yellow}], braces: [{text: extra, from: 4, above: true}]}
+    - {name: Bo, fill: light, parts: [{object: red-apple, count: 4}]}
   total: 10
 beginnerWidget:
   type: ratioBar

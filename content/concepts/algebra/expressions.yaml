@@ -3,29 +3,26 @@ body: |
 
   ### Why like terms combine
 
-  Three boxes and two more of the same box are five boxes, whatever is inside. So $3n + 2n = 5n$. A plain number is not a box, so it is counted separately.
+  Three boxes and two more of the same box are five boxes, whatever is inside. So $3n + 2n = 5n$. Pieces that count the same thing are **like terms**. A plain number is not a box, so it is counted separately.
 
   Parentheses make a package:
 
   - Doubling doubles all of it, so $2(n + 4) = 2n + 8$.
   - Subtracting removes all of it, so $9 - (n + 4) = 5 - n$.
 
-  **Simplify before you substitute.** The arithmetic gets easier, and a letter may cancel completely.
+  To **simplify**, open the packages and combine like terms. Do it before you substitute. The arithmetic gets easier, and a letter may cancel completely.
 
   ### A made-up symbol is a recipe
 
   Suppose that $a \star b$ means $2a + b$. It says, "Double the left number, then add the right one." So $3 \star 4$ is 10, but $4 \star 3$ is 11.
 
-  Work inside parentheses first, and feed that result into the next step. If the recipe is in words, write out what it does. If it says "the larger", try both cases and check each answer.
+  Work inside parentheses first, and feed that result into the next step. If a recipe uses "the larger number" and you cannot tell which that is, try both and check each answer.
 
   ### When the direct way is too long
 
-  Test the rule on small numbers or on letters, and look for:
+  Try small numbers and watch what the rule does. The rule $n \times (10 - n)$ turns both 3 and 7 into 21. Numbers that add to 10 always give the same result.
 
-  - two inputs that give the same result,
-  - a number that the rule leaves unchanged,
-  - a hidden product: $ab - 5a$ is $a(b - 5)$, so when $b$ is 5, the value of $a$ makes no difference,
-  - a result that depends only on a ratio, which lets you pick easy numbers.
+  Or rewrite the rule. Since $ab$ means $a \times b$, you can write $ab - 5a$ as $a \times (b - 5)$. When $b$ is 5, that is 0, whatever $a$ is.
 figure:
   type: barModel
   altText: Three boxes marked n and a piece of 2 make 3n plus 2. With 5 in each box, the same bar makes 17.
@@ -89,21 +86,24 @@ examples:
             - {name: Pia, fill: shade, parts: [{size: 6, text: n, count: 3}, {size: 4, text: 4, count: 3, fill: yellow}], braces: [{text: 12, from: 3}]}
       - text: Pia's answer is always $12 - 5 = 7$ greater.
   - gradeBand: 6-8
-    stem: Define $x \odot y = 2x - y$. When $k = 836$, what is $k \odot (k \odot (k \odot 1600))$?
+    stem: |
+      Define $x \star y = 2x - y$. What is the value of this expression when $k = 836$?
+
+      $$k \star (k \star (k \star 1600))$$
     steps:
-      - text: The same step, $k \odot$, happens three times. Before using big numbers, see what doing it twice does to any number $y$.
+      - text: The same step happens three times. It turns a number $y$ into $k \star y$. Before using big numbers, see what doing it twice does.
       - text: Doing it once gives $2k - y$. Doing it again gives $2k - (2k - y)$. What is that, simplified?
         checkpoint:
           options:
-            - {text: $y$, correct: true, feedback: 'You subtract $y$ less than $2k$, so $y$ is left.'}
+            - {text: $y$, correct: true, feedback: 'Without parentheses it is $2k - 2k + y$, so only $y$ is left.'}
             - {text: $-y$, feedback: 'The minus sign acts on the whole package, so $-y$ becomes $+y$.'}
             - {text: $4k - y$, feedback: 'The second $2k$ is subtracted, so the two cancel.'}
-      - text: So two steps undo each other, and three steps do the same as one. Only $k \odot 1600$ is left.
+      - text: So two steps undo each other, and three steps do the same as one. Only $k \star 1600$ is left.
       - text: Now substitute. The value is $2 \times 836 - 1600 = 72$.
   - gradeBand: 6-8
     stem: Let $\spadesuit(x) = 10x - 63$. Dara starts with 11 and applies $\spadesuit$ twenty times, each time to her last result. How many zeros does her final number have?
     steps:
-      - text: Twenty rounds are too many, so look for a number that the rule leaves unchanged. Since $10 \times 7 - 63 = 7$, try measuring from 7.
+      - text: Twenty rounds are too many, so look for a number that the rule leaves unchanged. If $10x - 63 = x$, then $9x = 63$, so that number is 7. Try measuring from 7.
       - text: Write the input as $7 + d$. What is $10(7 + d) - 63$?
         checkpoint:
           options:

@@ -7,7 +7,9 @@ body: |
 
   $$\begin{aligned} (a + b)^2 &= a^2 + 2ab + b^2 \\ (a - b)^2 &= a^2 - 2ab + b^2 \end{aligned}$$
 
-  Likewise, $(a + b + c)^2$ has three squares and two each of $ab$, $bc$ and $ca$. With three factors, expand two first. When you subtract similar products, expanding often cancels an unknown.
+  A square with side $a + b + c$ has nine pieces: $a^2$, $b^2$, $c^2$, and two each of $ab$, $bc$ and $ca$. With three factors, expand two of them, then multiply every piece by the third.
+
+  Expanding can make a letter cancel. Since $x(x + 5)$ is $x^2 + 5x$, it is always 6 less than $(x + 3)(x + 2)$.
 
   ### Finding the sides
 
@@ -23,7 +25,9 @@ body: |
 
   ### Whole-number puzzles
 
-  A product is useful because a number has few **factor pairs**. Factor one side of the equation, then try each pair. The factors $a + b$ and $a - b$ differ by $2b$, so they are both even or both odd.
+  A product is useful because a number has few **factor pairs**. If $a^2 - b^2 = 15$ for positive whole numbers, then $a + b$ and $a - b$ are 15 and 1, or 5 and 3. That gives $8^2 - 7^2$ and $4^2 - 1^2$.
+
+  The factors $a + b$ and $a - b$ differ by $2b$, so they are both even or both odd.
 figure:
   type: geometry
   altText: A rectangle x plus 3 wide and x plus 2 tall, split into pieces of area x squared, 3x, 2x and 6.
@@ -41,7 +45,7 @@ widget:
   side: 6
   cut: 2
   challenge:
-    prompt: Choose a square and a cut that leave 39 tiles, then make a rectangle. It helps that $39 = 13 \times 3$.
+    prompt: Choose a square and a cut that leave 39 tiles, then move the yellow piece to make a rectangle. It helps that $39 = 13 \times 3$.
     success: The rectangle's sides are the sum $8 + 5 = 13$ and the difference $8 - 5 = 3$. So $8^2 - 5^2 = 13 \times 3$.
     area: 39
     rearranged: true

@@ -12,15 +12,17 @@ body: |
 
   You may add or subtract the same amount on both sides, or multiply or divide both by a positive number. So $4n + 1 \le 30$ becomes $n \le 7.25$.
 
-  For whole numbers, round **inward**: an upper bound goes down and a lower bound goes up. If two bounds point the same way, keep the tighter one.
+  For whole numbers, round toward the values that are allowed: $n \le 7.25$ means at most 7, but $n \ge 7.25$ means at least 8. If you know both $n < 9$ and $n < 6$, keep the **tighter** bound, $n < 6$.
 
-  ### Why a negative flips the sign
+  ### Why a negative flips the inequality
 
-  Adding slides two numbers along the line together, and doubling stretches the line. Neither changes their order. Multiplying by a negative mirrors the line, which does: $2 < 5$, but $-2 > -5$.
+  Adding slides two numbers along the line together, and doubling stretches the line. Neither changes their order. Multiplying or dividing by a negative mirrors the line, which reverses the order: $2 < 5$, but $-2 > -5$.
 
   ### Least and greatest
 
-  Inequalities that point the same way can be **added**, since the bigger sides make the bigger total. Subtracting needs opposite bounds: at most 20, minus at least 8, leaves at most 12.
+  Bounds that point the same way can be **added**. Two bags with at least 8 apples each hold at least 16.
+
+  To subtract, pair opposite bounds. If you have at most 20 apples and eat at least 8, then at most 12 are left.
 
   A bound shows only that nothing does better. Finish with an **example** that reaches it.
 figure:
@@ -41,17 +43,17 @@ widget:
   bound: 3
   challenge:
     prompt: Find the smallest integer that makes $-2x + 9 < 3$ true.
-    success: Dividing $-2x < -6$ by $-2$ flips the sign, giving $x > 3$. At 3 the sides are equal, so 4 is the first that works.
+    success: Dividing $-2x < -6$ by $-2$ flips the inequality, giving $x > 3$. At 3 the sides are equal, so 4 is the first that works.
     find: smallest
 recognitionCues:
   - The story says "at least", "at most", "more than" or "not enough".
   - A scale tips, or you know a ranking but not the scores.
   - The question asks how many values are possible, or for the least or greatest one.
 commonMistakes:
-  - Including the end of a strict bound. "More than 12" starts at 13.
+  - Including the end of a strict bound. The whole numbers "more than 12" start at 13.
   - Rounding to the nearest whole number. If $n \ge 7.2$, the least is 8.
   - Counting 4 through 7 as $7 - 4 = 3$ numbers. Add 1 when both ends count.
-  - Keeping the sign's direction after multiplying or dividing by a negative.
+  - Keeping the inequality's direction after multiplying or dividing by a negative.
 examples:
   - gradeBand: 6-8
     stem: With room for 6 photos on a page, Anya needs 9 pages for her trip photos. With room for 10 on a page, she needs 6 pages. How many different numbers of photos could she have?
@@ -64,7 +66,7 @@ examples:
           max: 56
           points: [{at: 48, open: true}, 54]
           ranges: [{from: 48, to: 54}]
-      - text: What does needing 6 pages of 10 tell you?
+      - text: Exactly which numbers of photos need 6 pages of 10?
         checkpoint:
           options:
             - {text: $50 \le n \le 60$, feedback: Exactly 50 photos would fit on 5 pages.}
@@ -100,11 +102,11 @@ examples:
       edges: [[a, b, ≥ 9], [b, c, ≥ 9], [c, d, ≥ 9], [d, e, ≥ 9], [e, a, ≥ 9]]
     steps:
       - text: No single nest has a bound, but every pair of neighbors does. Add all five inequalities. The five pair totals make at least $5 \times 9 = 45$.
-      - text: What does that say about the total number of eggs, $T$?
+      - text: What is the tightest bound that this proves for the total number of eggs, $T$?
         checkpoint:
           options:
             - {text: $T \ge 23$, correct: true, feedback: 'Each nest is in two pairs, so $2T \ge 45$, and 22.5 rounds up.'}
-            - {text: $T \ge 22$, feedback: 'With 22 eggs, the pairs would total only 44. A lower bound rounds up.'}
+            - {text: $T \ge 22$, feedback: 'You can rule out 22 as well. With 22 eggs, the pairs would total only 44.'}
             - {text: $T \ge 45$, feedback: 'Each nest has two neighbors, so its eggs were counted twice.'}
       - text: Now show that 23 can be reached. Going around the ring with 5, 4, 5, 4 and 5 eggs gives every pair at least 9.
         figure:

@@ -49,10 +49,10 @@ recognitionCues:
   - Going forward has many choices, but the final result is known.
 commonMistakes:
   - Using the opposite steps but keeping the old order.
-  - Undoing "give away a third" by adding a third of what is left. What is left is two thirds, so add half of it.
+  - Undoing "give away a third" by adding a third of what is left. If 12 are left, they are two thirds, so 6 were given away.
   - Skipping the check. Run your answer forward and see that it reaches the end.
 beginnerBody: |
-  Mia gets 4 shells. Then she loses 1. Now she has 8. How many did she have at first?
+  Mia has some shells. She gets 4 more. Then she loses 1. Now she has 8. How many did she have at first?
 
   Start at the end. **Undo the last step first.**
 
@@ -89,7 +89,7 @@ beginnerRecognitionCues:
   - You know how the story ends.
   - The question says "at first" or "before".
 beginnerCommonMistakes:
-  - Do not do the same step again. Do its opposite.
+  - Do not do the same step again. If the story adds, take away.
   - Do not start with the first step. Start with the last.
 examples:
   - gradeBand: 1-2
@@ -199,7 +199,7 @@ examples:
         checkpoint:
           options:
             - {text: 32 ounces, feedback: 'That adds a third of 24. She poured a third of the earlier, larger amount.'}
-            - {text: 36 ounces, correct: true, feedback: 'The 24 ounces are two thirds, so each third is 12.'}
+            - {text: 36 ounces, correct: true, feedback: 'The 24 ounces are two thirds. Each third is 12, and three make 36.'}
             - {text: 72 ounces, feedback: 'The 24 ounces are the two thirds that stayed, not the third that left.'}
       - text: The first pour doubled the pot to 36 ounces, so the pot began with $36 \div 2 = 18$.
         figure:

@@ -3,7 +3,7 @@ body: |
 
   ### Why you do the same to both sides
 
-  The two sides are the same number. Change them in the same way, and they must still be equal. So pick changes that leave $x$ alone. Here, remove one $x$, remove 2, and halve:
+  The two sides are the same number. Change them in the same way, and they must still be equal. So pick changes that get $x$ by itself. Here, remove one $x$, remove 2, and halve:
 
   $$\begin{aligned} 3x + 2 &= x + 10 \\ 2x + 2 &= 10 \\ 2x &= 8 \\ x &= 4 \end{aligned}$$
 
@@ -16,7 +16,9 @@ body: |
 
   ### Tidy up first
 
-  Open parentheses, so that $3(x - 2)$ becomes $3x - 6$. Clear fractions by multiplying **every** term by a common denominator. If a second unknown is added to both sides, remove it like any other matching amount.
+  Open parentheses, so that $3(x - 2)$ becomes $3x - 6$. Clear fractions by multiplying **every** term by a common denominator. Tripling $\frac{x}{3} + 4 = x$ gives $x + 12 = 3x$.
+
+  A second unknown may drop out. In $2x + y = y + 10$, take $y$ from both sides.
 
   ### When the story has cases
 
@@ -47,7 +49,7 @@ commonMistakes:
   - Answering with $x$ when the question asks for an amount built from it.
 examples:
   - gradeBand: 3-5
-    stem: Ivy has \$5 and saves \$4 more every week. Theo has \$47 and spends \$3 every week. One week they have the same amount. How much does each have then?
+    stem: Ivy has \$5 and adds \$4 to it every week. Theo has \$47 and spends \$3 every week. One week they have the same amount. How much does each have then?
     steps:
       - text: Both amounts depend on the number of weeks, so call that $w$. Ivy will have $5 + 4w$ dollars, and Theo will have $47 - 3w$.
       - text: '"The same amount" gives $5 + 4w = 47 - 3w$. To get $w$ on one side only, add $3w$ to both. What do you get?'
@@ -129,7 +131,7 @@ examples:
     stem: A phone's battery reads 90 and falls steadily by 9 each hour. A tablet's reads 60 and falls steadily by 4 each hour. At two moments, the readings are exactly 10 apart. What does the phone read at the second one?
     steps:
       - text: Time drives both readings. After $t$ hours the phone reads $90 - 9t$ and the tablet reads $60 - 4t$. Either could be the higher one, so there are two cases.
-      - text: If the phone is 10 higher, then $90 - 9t = 70 - 4t$. That gives $20 = 5t$, so $t = 4$.
+      - text: If the phone is 10 higher, add 10 to the tablet's reading to match it, so $90 - 9t = 70 - 4t$. That gives $20 = 5t$, so $t = 4$.
       - text: Which equation says that the phone is 10 **lower** than the tablet?
         checkpoint:
           options:

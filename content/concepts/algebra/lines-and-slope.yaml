@@ -9,7 +9,9 @@ body: |
 
   So when only slopes are given, you may choose a handy size for one triangle.
 
-  A line that falls to the right has a **negative** slope, and a level line has slope 0. To find which slopes from a point reach a shape on its right, aim at its two outermost corners. Every slope in between works too.
+  A line that falls to the right has a **negative** slope, and a level line has slope 0. A vertical line has no run, so it has no slope.
+
+  Which lines from a point hit a rectangle on its right? Aim at its corners, and keep the least and greatest slopes. Every slope in between hits it too.
 
   ### Intercepts
 
@@ -19,9 +21,9 @@ body: |
 
   ### Where two lines cross
 
-  Lines with equal slopes are **parallel**. Sliding a line never changes its slope.
+  Different lines with equal slopes are **parallel**. Sliding a line never changes its slope.
 
-  Otherwise, the vertical gap between two lines changes steadily, by the **difference of their slopes**. The lines $y = 3x + 1$ and $y = x + 9$ are 8 apart at $x = 0$. Each step right closes the gap by 2, so they cross at $x = 4$. Solving $3x + 1 = x + 9$ says the same thing.
+  When the slopes differ, each step right changes the vertical gap between the lines by the **difference of their slopes**. The lines $y = 3x + 1$ and $y = x + 9$ are 8 apart at $x = 0$. Each step closes the gap by 2, so they cross at $x = 4$. Solving $3x + 1 = x + 9$ says the same thing.
 figure:
   type: geometry
   altText: A line through (0, 1), (3, 3) and (6, 5). Two equal steps under it each have a run of 3 and a rise of 2.
@@ -45,7 +47,7 @@ widget:
   bottomLeft: [-1, -2]
   points: [[2, 3], [4, 4]]
   challenge:
-    prompt: The line is pinned at $(2, 3)$. Move the other dot so that the line crosses the $y$-axis at $-1$.
+    prompt: The line is pinned at $(2, 3)$. Move the big green dot so that the line crosses the $y$-axis at $-1$.
     success: From $(0, -1)$ to $(2, 3)$ the rise is 4 and the run is 2. Any two points on this line give the same slope, 2.
     intercept: -1
 recognitionCues:
@@ -113,7 +115,7 @@ examples:
           options:
             - {text: '$\frac{1}{4}$ meter', feedback: 'One beam rises while the other falls, so both help to close the gap.'}
             - {text: '$\frac{3}{4}$ meter', feedback: That counts only the falling beam.}
-            - {text: '$\frac{5}{4}$ meters', correct: true, feedback: 'The lower beam closes $\frac{1}{2}$ and the upper beam closes $\frac{3}{4}$.'}
+            - {text: '$\frac{5}{4}$ meters', correct: true, feedback: 'The rising beam closes $\frac{1}{2}$ and the falling beam closes $\frac{3}{4}$.'}
       - text: The gap is gone after $10 \div \frac{5}{4} = 8$ meters. That splits the stage 8 to 4, the same ratio as the gaps of 10 and 5 at the walls.
         figure:
           type: geometry
@@ -133,7 +135,7 @@ examples:
             - {text: 5, at: [12, 4.6], side: w, color: orange}
             - {dimension: [[0, 0], [8, 0]], label: 8, side: s}
             - {dimension: [[8, 0], [12, 0]], label: 4, side: s}
-      - text: Follow the rising beam for 8 meters. They cross at a height of $1 + \frac{1}{2} \times 8 = 5$ meters.
+      - text: Follow the rising beam for a run of 8 meters. The beams cross at a height of $1 + \frac{1}{2} \times 8 = 5$ meters.
   - gradeBand: 6-8
     stem: A hillside climbs with slope 2 from $A$ to $B$, and then with slope $\frac{1}{3}$ from $B$ to $C$. Both stretches gain the same height. What is the slope of a straight tunnel from $A$ to $C$?
     figure:

@@ -17,7 +17,7 @@ body: |
 
   Draw one blank for each number, in order. Each clue fills in its own part:
 
-  - The median fills the middle.
+  - The median fills the middle blank, or lies halfway between the middle two.
   - The mode fills at least two blanks. If it is the **only** mode, nothing else may appear as often.
   - The range links the two ends.
   - The mean gives the total.
@@ -63,7 +63,7 @@ examples:
           altText: Five places hold 3, 3, 5 and two blanks. They total 27.
           bars:
             - {parts: [3, 3, {text: 5, fill: yellow}, {count: 2, dashed: true}], braces: [{text: 27 fish}]}
-      - text: The last two blanks share $27 - 11 = 16$ fish. To make the last one large, make the fourth one small.
+      - text: The last two blanks share $27 - 3 - 3 - 5 = 16$ fish. To make the last one large, make the fourth one small.
       - text: What is the least that the fourth number can be?
         checkpoint:
           options:

@@ -23,7 +23,9 @@ body: |
 
   ### Whole numbers are a clue
 
-  One equation can be enough if the unknowns count things. In $5x + 3y = 19$, try $x = 0$, 1, 2 and 3. Only $x = 2$ leaves a multiple of 3. Odd and even, or factor pairs, can shorten such a search.
+  One equation can be enough if the unknowns count things. In $5x + 3y = 19$, try $x = 0$, 1, 2 and 3. They leave 19, 14, 9 and 4 for $3y$. Only 9 is a multiple of 3, so $x = 2$ and $y = 3$.
+
+  A product narrows things down too. If $x \times y = 35$, the unknowns are 1 and 35, or 5 and 7, in either order.
 figure:
   type: barModel
   altText: One x and three y's make 17. One x and one y make 9. The two extra y's are marked 8.
@@ -37,8 +39,8 @@ widget:
     - {left: {boxes: 1, balls: 1}, right: {weight: 7}}
     - {left: {boxes: 3, balls: 2}, right: {weight: 19}}
   challenge:
-    prompt: Many pairs level the first scale. Find the one pair that levels both.
-    success: Two copies of the first scale make $2x + 2y = 14$. The second has one more $x$ and weighs 19, so $x = 5$ and $y = 2$.
+    prompt: Many pairs of $x$ and $y$ level the top scale. Find the one pair that levels both.
+    success: Two copies of the top scale make $2x + 2y = 14$. The bottom one has one more $x$ and weighs 19, so $x = 5$ and $y = 2$.
     balanced: true
 recognitionCues:
   - The same few things are mixed in different ways, and each mix has a total.
@@ -109,8 +111,8 @@ examples:
         - {name: 86, parts: [*engine, *tanker, *tanker, *boxcar, *boxcar, *boxcar]}
         - {name: '?', parts: [*engine, *tanker, *boxcar]}
     steps:
-      - text: Two facts cannot give three separate lengths, so aim straight for $e + t + b$. You know that $e + 3t + 5b = 126$ and $e + 2t + 3b = 86$.
-      - text: Subtract the shorter train from the longer one. What do you learn?
+      - text: Call the lengths of the engine, a tanker and a boxcar $e$, $t$ and $b$. Two facts cannot give all three, so aim straight for $e + t + b$. You know that $e + 3t + 5b = 126$ and $e + 2t + 3b = 86$.
+      - text: Subtract the 86-meter train from the 126-meter one. What do you learn?
         checkpoint:
           options:
             - {text: $e + t + 2b = 40$, feedback: 'Both trains have one engine, so it cancels.'}

@@ -21,7 +21,7 @@ body: |
 
   The top line has one extra circle, and its total is 5 more. So a circle is 5.
 
-  You can also **join** two lines. Both left sides together equal both right sides together.
+  You can also **join** two lines by adding them. Together, these two say that 2 hearts and 3 circles make $13 + 8 = 21$.
 
   ### Swap in something equal
 
@@ -52,20 +52,23 @@ commonMistakes:
   - Stopping when one line works. Check your numbers in every line.
   - Answering with the first picture you found when the question asks for another.
 beginnerBody: |
-  A picture can hide a number. **The same picture hides the same number.**
+  **The same picture hides the same number.**
 
   Two turtles make 6. So each turtle is 3. Then the bee must be 2.
 
-  Both sides of $=$ are worth the same. A frog is added on both sides, so cross both off.
+  You can **join** two lines. The top two make $6 + 5 = 11$ in all.
+
+  A frog is added on both sides of $=$. Cross both frogs off.
 
   Stuck? Try a number and check it.
 beginnerFigure:
   type: scene
-  altText: Turtle plus turtle equals 6. Turtle plus bee equals 5. Frog plus bee equals frog plus 2, with both frogs crossed off. Turtles are marked 3 and bees 2.
+  altText: Turtle plus turtle equals 6. Turtle plus bee equals 5. The two pairs joined make 11. Frog plus bee equals frog plus 2, with both frogs crossed off. Turtles are marked 3 and bees 2.
   align: center
   rows:
     - [turtle 3, +, turtle 3, =, 6]
     - [turtle 3, +, honeybee 2, =, 5]
+    - [{group: [2 turtle], in: loop, columns: 2}, +, {group: [turtle, honeybee], in: loop, columns: 2}, =, 11]
     - [{object: frog, crossed: true}, +, honeybee 2, =, {object: frog, crossed: true}, +, 2]
 beginnerWidget:
   type: balance
@@ -91,7 +94,7 @@ examples:
         - [cookie, +, cookie, =, 5, +, 3]
         - [cupcake, '-', cookie, =, 3]
     steps:
-      - text: Start with the line that has only cookies. The side you can see makes $5 + 3 = 8$.
+      - text: Start with the line that has only cookies. Its other side makes $5 + 3 = 8$.
       - text: Two cookies make 8. What is one cookie?
         checkpoint:
           options:
@@ -162,6 +165,35 @@ examples:
           rows:
             - [sun 8, +, tulip 3, =, 11]
             - [sun 8, '-', tulip 3, =, 5]
+  - gradeBand: 1-2
+    stem: All three lines are true. What number does the cat hide?
+    figure:
+      type: scene
+      altText: Cat plus dog equals 5. Cat plus frog equals 7. Dog plus frog equals 8.
+      rows:
+        - [cat-face, +, dog-face, =, 5]
+        - [cat-face, +, frog, =, 7]
+        - [dog-face, +, frog, =, 8]
+    steps:
+      - text: No line has only cats. So **join** the top two lines. Put all four animals together.
+        figure:
+          type: scene
+          altText: A cat and a dog make 5. A cat and a frog make 7. The total of both pairs is unknown.
+          rows:
+            - [{group: [cat-face, dog-face], in: loop, columns: 1, caption: '5'}, +, {group: [cat-face, frog], in: loop, columns: 1, caption: '7'}, =, '?']
+      - text: What do these four animals make in all?
+        checkpoint:
+          options:
+            - {text: '4', feedback: There are 4 animals. Add the numbers that they hide.}
+            - {text: '7', feedback: That is just one line. Add the other line too.}
+            - {text: '12', correct: true, feedback: The two lines make $5 + 7 = 12$.}
+      - text: Make new pairs. They still make 12 in all. The last line says that the dog and the frog make 8.
+        figure:
+          type: scene
+          altText: The same four animals in new pairs make 12. One pair is two cats. The other pair, the dog and the frog, makes 8.
+          rows:
+            - [{group: [2 cat-face], in: loop, columns: 1, caption: '?'}, +, {group: [dog-face, frog], in: loop, columns: 1, caption: '8'}, =, 12]
+      - text: The two cats make the rest, $12 - 8 = 4$. So one cat hides **2**.
   - gradeBand: 3-5
     stem: Each kind of animal stands for its own number. What number does the duck stand for?
     figure:

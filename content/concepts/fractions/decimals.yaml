@@ -3,13 +3,13 @@ body: |
 
   ### Give them the same length
 
-  Write zeros at the end until the places match. Then compare, add or subtract as with whole numbers: $0.40 - 0.25 = 0.15$. To round, look at the next digit: 5 or more rounds up.
+  Write zeros at the end until the places match. Then compare, add or subtract as with whole numbers: $0.40 - 0.25 = 0.15$. To round, look at the first digit that you drop. If it is 5 or more, round up, so 0.27 rounds to 0.3.
 
   ### Move the point
 
   Multiplying by 10 makes each digit worth ten times as much, so the point moves one place right.
 
-  - To multiply, count places. Tenths of tenths are hundredths: $0.3 \times 0.2 = 0.06$.
+  - To multiply, leave the points out, then give the answer as many places as both numbers have together. Tenths of tenths are hundredths: $0.3 \times 0.2 = 0.06$.
   - To divide, move both points equally: $1.5 \div 0.03 = 150 \div 3$. You are counting both numbers in hundredths.
 
   ### Trade for a fraction
@@ -20,11 +20,11 @@ body: |
 
   A bar marks a **repeating block**: $0.\overline{27} = 0.2727\ldots$ The block has two digits, so every second digit is 7, however far you go.
 
-  Call this number $x$. Shift it one block, and subtract. The matching tails vanish:
+  To turn it into a fraction, call it $x$. Multiply by 100 to shift it one block, and subtract. The matching tails vanish:
 
   $$\begin{aligned} 100x &= 27.2727\ldots \\ x &= 0.2727\ldots \\ 99x &= 27 \end{aligned}$$
 
-  So $x = \frac{27}{99}$. In the same way, a one-digit block goes over 9, and a three-digit block over 999.
+  So $x = \frac{27}{99}$. When the repeating starts right after the point, a one-digit block goes over 9, and a three-digit block over 999.
 figure:
   type: panels
   altText: Two squares of 100 cells. Four full columns, or 40 cells, show 0.4. Only 25 cells show 0.25.
@@ -48,7 +48,7 @@ widget:
   show: halfway
   adjustable: [b]
   challenge:
-    prompt: Move the blue dot so that 0.3 is exactly halfway between the dots.
+    prompt: Move the blue dot so that 0.3 is exactly halfway between it and the purple dot.
     success: 0.3 is 30 hundredths, so it is 4 hundredths above 0.26 and 4 hundredths below 0.34.
     halfway: 0.3
 recognitionCues:

@@ -3,11 +3,11 @@ body: |
 
   ### Why only the tops add
 
-  The bottom names the size of the piece, and the top counts pieces. Just as 3 inches and 2 inches make 5 inches, 3 sixths and 2 sixths make 5 sixths. Subtracting works the same way.
+  The bottom, or **denominator**, names the size of the piece. The top counts pieces. Just as 3 inches and 2 inches make 5 inches, 3 sixths and 2 sixths make 5 sixths. Subtracting works the same way.
 
   ### Choose one piece size
 
-  A **common denominator** is a number that every bottom divides. For fourths and tenths, count by tens until 4 fits: 10, 20.
+  A **common denominator** is a multiple of every bottom. For fourths and tenths, count by tens until you reach a multiple of 4: 10, 20. Each fourth is 5 twentieths, and each tenth is 2.
 
   $$\frac{3}{4} - \frac{3}{10} = \frac{15}{20} - \frac{6}{20} = \frac{9}{20}$$
 
@@ -21,9 +21,9 @@ body: |
 
   ### Look before you add
 
-  - Simplify first: $\frac{5}{15} + \frac{7}{21}$ is just two thirds.
+  - Simplify first: $\frac{5}{15} + \frac{7}{21}$ is just $\frac{1}{3} + \frac{1}{3}$.
   - Pair fractions with the same bottom, such as $\frac{2}{9} + \frac{7}{9} = 1$.
-  - Near a whole, add what is missing: $\frac{9}{10} + \frac{4}{5} = 2 - \frac{3}{10}$.
+  - Near a whole, count what is missing. $\frac{9}{10}$ and $\frac{4}{5}$ are 1 tenth and 2 tenths short of 1, so their sum is $2 - \frac{3}{10}$.
 figure:
   type: barModel
   altText: One half and one third laid end to end reach exactly as far as five sixths.
@@ -39,7 +39,7 @@ widget:
   adjustable: [firstSplit, secondSplit]
   challenge:
     prompt: Do $\frac{1}{4}$ and $\frac{2}{3}$ make a whole? Cut the bars until their pieces match.
-    success: They make $\frac{11}{12}$, just short of a whole. The pieces match when their number is a multiple of both 4 and 3.
+    success: They make $\frac{11}{12}$, just short of a whole. To match, both bars need the same number of pieces, a multiple of both 4 and 3.
     result: 11/12
 recognitionCues:
   - Lengths or amounts in different fractions are joined, poured or cut off.
@@ -77,7 +77,7 @@ examples:
   - gradeBand: 3-5
     stem: After a bake sale, $1\frac{3}{4}$ apple pies, $2\frac{5}{6}$ peach pies and $\frac{11}{12}$ of a lime pie are left. All the pies were the same size. How much pie is left in all?
     steps:
-      - text: Each amount is one slice short of a whole number. With those slices back, there would be $2 + 3 + 1 = 6$ pies. So add the small missing slices instead.
+      - text: Each amount is one slice short of a whole number. With those slices back, there would be $2 + 3 + 1 = 6$ pies. So add up the small missing slices, and take them away from 6.
         figure:
           type: panels
           altText: The three cut pies are missing one fourth, one sixth and one twelfth.

@@ -3,13 +3,13 @@ body: |
 
   ### Why renaming works
 
-  Twice as many pieces, each half as big, is the same amount. So multiplying or dividing the top (**numerator**) and bottom (**denominator**) by one number gives an **equivalent** fraction.
+  Twice as many pieces, each half as big, is the same amount. So multiplying or dividing the top (**numerator**) and bottom (**denominator**) by the same number gives an **equivalent** fraction, another name for that amount.
 
-  Divide until no common factor is left, and you have **simplest form**. Every other name is that one scaled up:
+  Divide until only 1 goes into both, and you have **simplest form**. Every other name is that one scaled up:
 
   $$\frac{2}{5} = \frac{4}{10} = \frac{6}{15}$$
 
-  The gap between top and bottom scales too: 3, 6, 9. So does their sum. A number that divides both top and bottom always divides that gap.
+  The gap between top and bottom scales too: 3, 6, 9. So does their sum: 7, 14, 21. Any number that divides both top and bottom also divides their gap.
 
   ### Match bottoms or tops
 
@@ -24,9 +24,9 @@ body: |
 
   Gaps from a half work the same way: $\frac{4}{7} = \frac{8}{14}$ is just $\frac{1}{14}$ over.
 
-  ### Mixing pulls a fraction
+  ### Joining two scores
 
-  You make 1 of 2 shots, then 3 of 4. Your total, $\frac{4}{6}$, lands between $\frac{1}{2}$ and $\frac{3}{4}$. A better batch pulls your fraction up, and a worse one pulls it down.
+  You make 1 of 2 shots, then 3 of 4. In all you made 4 of 6, and $\frac{4}{6}$ lands between $\frac{1}{2}$ and $\frac{3}{4}$. A better batch pulls your fraction up, and a worse one pulls it down.
 figure:
   type: barModel
   altText: Three bars of equal length. Three fourths and six eighths reach equally far. Five eighths is one piece shorter.
@@ -107,7 +107,7 @@ examples:
             - [× 3, 9, 15, 6]
             - [× 7, {text: 21, fill: yellow}, {text: 35, fill: yellow}, 14]
   - gradeBand: 6-8
-    stem: In a typing contest, Eli spelled $\frac{23}{25}$ of his words correctly. Noor misspelled 6 words, yet her fraction correct was greater than his. What is the fewest words she could have typed?
+    stem: In a typing contest, Eli spelled $\frac{23}{25}$ of his words correctly. Noor misspelled 6 words, yet her fraction correct was greater than his. What is the least number of words she could have typed?
     steps:
       - text: Both scores are near 1, so compare what is missing. Eli misspelled $\frac{2}{25}$ of his words. If Noor typed $n$ words, she misspelled $\frac{6}{n}$ of hers, and that must be smaller.
       - text: 'Her denominator is unknown, so match the numerators: $\frac{2}{25} = \frac{6}{75}$.'

@@ -3,15 +3,15 @@ body: |
 
   ### Cancel first
 
-  Tops multiply and bottoms divide, so a factor of any top **cancels** the same factor of any bottom:
+  A 3 on top multiplies by 3, and a 3 below divides by 3. Together they do nothing. So a factor of any top **cancels** the same factor of any bottom:
 
   $$\frac{2}{\cancel{3}} \times \frac{\cancel{3}}{\cancel{5}} \times \frac{\cancel{5}}{11} = \frac{2}{11}$$
 
-  Turn mixed numbers into fractions before you start: $2\frac{1}{3} = \frac{7}{3}$. A product is a whole number only if every prime factor below finds a partner above.
+  Turn mixed numbers into fractions before you start: $2\frac{1}{3} = \frac{7}{3}$. A product is a whole number only if all its bottoms cancel down to 1.
 
   ### Flip to undo
 
-  Flip $\frac{3}{5}$ to get its **reciprocal**, $\frac{5}{3}$. Their product is 1, so multiplying by one undoes multiplying by the other. If you flip every fraction in a product, the answer flips too.
+  Flip $\frac{3}{5}$ to get its **reciprocal**, $\frac{5}{3}$. Their product is 1, so multiplying by $\frac{5}{3}$ undoes multiplying by $\frac{3}{5}$. If you flip every fraction in a product, the answer flips too.
 
   ### Why dividing flips
 
@@ -69,7 +69,7 @@ examples:
     stem: A bird feeder holds $4\frac{1}{2}$ cups of seed. Right now it is $\frac{5}{6}$ full. The finches eat $\frac{3}{8}$ of a cup each day. How many days will the seed last?
     steps:
       - text: |
-          First find the seed, which is $\frac{5}{6}$ **of** $4\frac{1}{2}$ cups. Write $4\frac{1}{2}$ as 9 halves, and cancel a 3 from the 6 and the 9:
+          First find how much seed there is. It is $\frac{5}{6}$ **of** $4\frac{1}{2}$ cups. Write $4\frac{1}{2}$ as 9 halves, and cancel a 3 from the 6 and the 9:
 
           $$\frac{5}{6} \times \frac{9}{2} = \frac{5}{2} \times \frac{3}{2} = \frac{15}{4}$$
         figure:

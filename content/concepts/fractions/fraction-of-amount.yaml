@@ -13,7 +13,7 @@ body: |
 
   Always ask, "A fraction of **what**?" Eat $\frac{1}{3}$ of 12 grapes, and 8 are left. Now $\frac{1}{4}$ of **the rest** means a fourth of 8. Eat those 2, and 6 remain.
 
-  For a long chain, multiply the fractions that **stay**:
+  For a shortcut, use the fractions that **stay**. First $\frac{2}{3}$ of the grapes stay, then $\frac{3}{4}$ of those. Multiply the tops, and multiply the bottoms:
 
   $$\frac{2}{3} \times \frac{3}{4} = \frac{6}{12} = \frac{1}{2}$$
 
@@ -21,7 +21,9 @@ body: |
 
   ### One amount, two wholes
 
-  The same 6 marbles can be $\frac{2}{3}$ of your bag and $\frac{1}{4}$ of mine. Rebuild each whole from them: you have 9, and I have 24. If the shared amount is unknown, call it a handy number of parts and measure both wholes in those parts.
+  The same 6 marbles can be $\frac{2}{3}$ of your bag and $\frac{1}{4}$ of mine. Rebuild each whole from them. Your thirds hold 3 each, so you have 9. My fourths hold 6 each, so I have 24.
+
+  If you are not told the shared amount, draw it as 6 small parts. The wholes are then 9 parts and 24 parts.
 figure:
   type: barModel
   altText: A bar of 20 is split into five parts of 4. Three shaded parts make 12.
@@ -35,7 +37,7 @@ widget:
   amount: 28
   adjustable: [firstDenominator, firstNumerator]
   challenge:
-    prompt: What fraction of 28 is 12? Cut the bar into equal parts, and shade exactly 12.
+    prompt: What fraction of 28 is 12? Cut the bar into equal parts, and shade parts that add up to 12.
     success: Seven equal parts hold 4 each, and three of them make 12. So 12 is $\frac{3}{7}$ of 28.
     part: 12
 recognitionCues:

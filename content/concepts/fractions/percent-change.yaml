@@ -11,13 +11,13 @@ body: |
 
   Each change acts on the result of the one before, so the multipliers multiply. Up 10% and then down 10% gives $1.1 \times 0.9 = 0.99$, a 1% loss. Two changes cancel only if this product is 1.
 
-  Percent changes can come in any order. A fixed amount, like \$5 off, cannot: every later multiplier scales it too.
+  The order of percent changes does not matter. With a fixed amount, it does. From \$20, half off and then \$4 off leaves \$6, but the other order leaves \$8.
 
   To go backward, **divide**. A coat that costs \$42 after 30% off began at $42 \div 0.7 = 60$ dollars.
 
   ### Mixtures
 
-  A **concentration** is one ingredient divided by the whole mix. Follow the ingredient that does not change. In 200 grams of 6% salt water there are 12 grams of salt. Add water until it is 4% salt, and the mix must weigh $12 \div 0.04 = 300$ grams.
+  A **concentration** tells what percent of a mix is one ingredient. Follow the ingredient that does not change. In 200 grams of 6% salt water there are 12 grams of salt. Add water until it is 4% salt, and the mix must weigh $12 \div 0.04 = 300$ grams.
 
   To blend two mixes, add their salt and add their weights, then divide.
 figure:

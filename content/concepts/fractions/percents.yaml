@@ -3,7 +3,7 @@ body: |
 
   ### Three questions, one bar
 
-  - **What percent?** Scale the part over the whole to hundredths: $\frac{7}{20} = \frac{35}{100} = 35\%$. Each of the 20 things is worth 5%.
+  - **What percent?** For 7 out of 20, write the fraction in hundredths: $\frac{7}{20} = \frac{35}{100} = 35\%$. Each of the 20 things is worth 5%.
   - **What part?** Multiply: 15% of 60 is $0.15 \times 60 = 9$.
   - **What whole?** Step through a small percent. If 35% is 21, then 5% is 3, and 100% is 60.
 
@@ -11,7 +11,7 @@ body: |
 
   Every 1% is the same size, one hundredth of the whole. So percents of one whole can be added, subtracted and scaled. If two groups cover everyone and add to 110%, then 10% are in both.
 
-  Taking a percent is multiplying, so factors can move: 8% of 50 equals 4% of 100.
+  Half the percent of double the whole is the same amount: 8% of 50 equals 4% of 100.
 
   ### Circle graphs
 
@@ -134,13 +134,13 @@ examples:
             - {text: '30', correct: true, feedback: 'The words after "of" are "the bikes with baskets."'}
       - text: Of the bikes with baskets, $\frac{18}{30} = \frac{3}{5} = 60\%$ are electric.
   - gradeBand: 6-8
-    stem: Mysteries make up 30% of a class library. After a gift of 35 science books, they make up only 24%. How many mysteries are there?
+    stem: Mysteries make up 30% of a class library. After a gift of 35 science books, mysteries make up only 24%. How many mysteries are there?
     steps:
       - text: Look for an amount that belongs to both percents. What stays the same?
         checkpoint:
           options:
             - {text: The number of books in 1%, feedback: 'The library grew, so 1% of it grew too. That is why you cannot subtract 24% from 30%.'}
-            - {text: The number of mysteries, correct: true, feedback: They are the same part of a bigger whole.}
+            - {text: The number of mysteries, correct: true, feedback: No mysteries were added. Only the whole grew.}
       - text: 'Write both percents so that the mysteries get the same number of parts: $30\% = \frac{6}{20}$ and $24\% = \frac{6}{25}$.'
         figure:
           type: barModel

@@ -5,11 +5,11 @@ body: |
 
   Every 3 lemons do the same job, so you are only counting equal batches. That holds for differences too: 3 **more** lemons always make 5 **more** cups. It also holds for trades: if a jug fills 10 cups or 4 mugs, then 5 cups match 2 mugs.
 
-  Scale all the way down to 1, and you have a **unit rate**. Rates can be chained: 4 cups per jug at \$2 per cup is \$8 per jug. If two rates are awkward, test a handy amount that suits both, then scale the result.
+  Scale all the way down to 1, and you have a **unit rate**. If 5 cups cost \$10, that is \$2 per cup. Rates can be chained: 10 cups per jug at \$2 per cup is \$20 per jug.
 
   ### Maps, models and shadows
 
-  A map multiplies every length by the same **scale factor**. So does a photo, and so do shadows cast at the same moment. One known pair of lengths gives you all the others. A scale of $1:500$ means that 1 cm stands for 500 cm, or 5 meters.
+  A map multiplies every length by the same **scale factor**. So does an enlarged photo. At one moment on level ground, the sun scales every height to its shadow in the same way. One known pair of lengths gives you all the others. A scale of $1:500$ means that 1 cm stands for 500 cm, or 5 meters.
 
   Areas use the factor twice. Each square centimeter of that map stands for $5 \times 5 = 25$ square meters.
 

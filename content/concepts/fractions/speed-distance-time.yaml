@@ -8,11 +8,11 @@ body: |
   - **Meeting:** you both shrink the gap, so it closes by $5 + 3 = 8$ meters each second.
   - **Chasing:** you take 5 meters off the gap while your friend puts 3 back, so it closes by only 2.
 
-  Divide the gap by this **closing speed** to get the time. On a loop, the gap from one meeting to the next is one lap. On a moving walkway, add its speed to yours.
+  Divide the gap by this **closing speed** to get the time. On a loop, the gap from one meeting to the next is one lap. When a moving walkway carries you forward, add its speed to yours.
 
   ### Why faster means less time
 
-  Go twice as fast, and each second does the work of two. You cover double the distance in the same time, or the same distance in half the time. So speeds in the ratio $2:3$ give distances of $2:3$, but times of $3:2$.
+  Go twice as fast, and each second does the work of two. You cover double the distance in the same time, or the same distance in half the time. So with speeds in the ratio $2:3$, the distances in equal times are $2:3$. The times for equal distances are $3:2$.
 
   ### Units and graphs
 
@@ -128,7 +128,7 @@ examples:
             - {line: [[0, 7], [40, 7]], arrow: true, color: blue}
             - {text: Lin 60 m, at: [29, 25], color: purple}
             - {text: Max 40 m, at: [29, 10], color: blue}
-      - text: Going out and back is like going around a 100-meter loop. How far do they swim **together** from this meeting to the next?
+      - text: They swim on to opposite walls and turn around. How far do they swim **together** from this meeting to the next?
         checkpoint:
           options:
             - {text: 50 meters, feedback: 'Just reaching their next walls takes $40 + 10 = 50$ meters. They still have to come back together.'}

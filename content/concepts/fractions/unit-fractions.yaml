@@ -3,7 +3,7 @@ body: |
 
   ### Why the shape does not matter
 
-  The middle square was cut in half, and then each half was cut in half. A strip and a triangle are both half of a half, so they are the same amount. A cut from corner to corner halves any rectangle.
+  The middle square was cut in half, and then each half was cut in half. A strip and a triangle are both half of a half, so they are the same amount. A straight cut between opposite corners halves any rectangle.
 
   ### What part is shaded?
 
@@ -100,8 +100,8 @@ beginnerRecognitionCues:
   - You see the word **half**, **third** or **fourth**.
   - Friends share something fairly.
 beginnerCommonMistakes:
-  - Counting big and small pieces together. Cut them to match first.
-  - Stopping at one share when you need the whole.
+  - Do not count big and small pieces together. Cut them to match first.
+  - Do not stop at one share when you need the whole.
 examples:
   - gradeBand: 1-2
     stem: Otis wants **half** of his mat to be shaded. How many more squares must he shade?
@@ -212,7 +212,7 @@ examples:
         checkpoint:
           options:
             - {text: '1', feedback: 'Each long triangle is half of 2 squares, so it fills 1 square by itself.'}
-            - {text: '2', correct: true, feedback: 'Turn one upside down, and they fit together as a rectangle of 2 squares.'}
+            - {text: '2', correct: true, feedback: 'Flip one over, and they fit together as a rectangle of 2 squares.'}
             - {text: '4', feedback: 'They touch 4 squares, but they cover only part of each.'}
       - text: The kite covers $1 + 2 = 3$ squares. That fills one of the 4 equal columns, so it is $\frac{1}{4}$ of the poster.
         figure:
@@ -230,7 +230,7 @@ examples:
   - gradeBand: 3-5
     stem: One third of Suri's stamps show birds, and one fourth show fish. The rest show boats. She has 3 more bird stamps than fish stamps. How many boat stamps does she have?
     steps:
-      - text: Picture the stamps in equal piles. How many piles can be shared fairly in three **and** in four?
+      - text: Picture the stamps in equal piles. Which number of piles splits evenly into thirds **and** into fourths?
         checkpoint:
           options:
             - {text: '7', feedback: 'That is $3 + 4$, but 7 piles do not split into thirds or fourths.'}

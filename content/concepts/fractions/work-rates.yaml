@@ -18,7 +18,7 @@ body: |
   ### Check who is working
 
   - If someone joins or leaves, split the job into **stages**, each with its own rate.
-  - If every item must pass through both workers, the **slower** one sets the pace. Then add the faster one's time for a single item.
+  - If every item must pass through both workers, the **slower** one sets the pace. If washing a pot takes 1 minute and drying it takes 2, the dryer waits only for the first pot. Five pots take $1 + 5 \times 2 = 11$ minutes.
   - If an item cannot be shared, use the team's rate to get close. Then hand out the last items one by one.
 figure:
   type: barModel
@@ -52,11 +52,13 @@ examples:
     steps:
       - text: Give the job a size that both 20 and 30 divide. Call it 60 piles of leaves. Each minute, Hugo rakes $60 \div 20 = 3$ piles and Bea rakes $60 \div 30 = 2$.
         figure:
-          type: barModel
-          altText: A job of 60 piles has two stages, first together and then Bea alone.
-          bars:
-            - parts: [{text: together}, {text: Bea alone, fill: yellow}]
-              braces: [{text: 60 piles, above: true}]
+          type: table
+          header: both
+          altText: Hugo needs 20 minutes and rakes 3 piles a minute. Bea needs 30 minutes and rakes 2 piles a minute.
+          rows:
+            - ['', Minutes, "Piles a\nminute"]
+            - [Hugo, 20, 3]
+            - [Bea, 30, 2]
       - text: How many piles are done when Hugo leaves?
         checkpoint:
           options:
@@ -131,26 +133,20 @@ examples:
           x: {step: 2, max: 20, label: Minutes}
           y: {step: 10, max: 70, label: Liters}
   - gradeBand: 6-8
-    stem: Each morning, a depot opens with the same pile of parcels, and more arrive at a steady rate. Four equally fast sorters clear the pile in 18 minutes. Six clear it in 9. How long do five take?
+    stem: Cookies slide out of a bakery's oven at a steady rate and pile up until Pia ices them. She works steadily too. If she starts at 9:00, she catches up at 9:18. If she starts at 9:06, she catches up at 9:27. When did the cookies begin to pile up?
     steps:
-      - text: No amounts are given, so say that each sorter handles 1 crate of parcels a minute. Four sorters handle $4 \times 18 = 72$ crates, but six handle only $6 \times 9 = 54$.
-        figure:
-          type: barModel
-          altText: Both teams handle the same pile plus new arrivals. The total is 72 crates in 18 minutes, and 54 crates in 9 minutes.
-          bars:
-            - {name: 18 min, parts: [{size: 36, text: pile, fill: shade}, {size: 36, text: new, fill: yellow}], braces: [{text: 72, above: true}]}
-            - {name: 9 min, parts: [{size: 36, text: pile, fill: shade}, {size: 18, text: new, fill: yellow}], braces: [{text: 54}]}
-      - text: The extra 18 crates arrived during the extra 9 minutes, so 2 crates arrive each minute. The opening pile is $54 - 2 \times 9 = 36$ crates.
-        figure:
-          type: barModel
-          altText: The pile is 36 crates. Another 18 arrive in every 9 minutes.
-          bars:
-            - {name: 18 min, parts: [{size: 36, text: 36, fill: shade}, {size: 18, text: 18, count: 2, fill: yellow}], braces: [{text: 72, above: true}]}
-            - {name: 9 min, parts: [{size: 36, text: 36, fill: shade}, {size: 18, text: 18, fill: yellow}], braces: [{text: 54}]}
-      - text: With five sorters, by how many crates does the pile shrink each minute?
+      - text: No amounts are given, so say that the oven makes 1 tray a minute. With the late start, Pia finishes 9 minutes later, so she has iced 9 more trays.
+      - text: She works 18 minutes with the early start, and $27 - 6 = 21$ with the late one. How many trays does she ice each minute?
         checkpoint:
           options:
-            - {text: '7', feedback: 'The arrivals work against the sorters, so subtract them.'}
-            - {text: '5', feedback: 'They sort 5, but new parcels keep arriving.'}
-            - {text: '3', correct: true, feedback: Five crates go out while 2 come in.}
-      - text: Five sorters clear the pile in $36 \div 3 = 12$ minutes.
+            - {text: '1', feedback: That is the oven's rate. At that rate she would never catch up.}
+            - {text: '$1\frac{1}{2}$', feedback: 'That shares the 9 trays among the 6 minutes that she missed. Use the extra minutes that she works.'}
+            - {text: '3', correct: true, feedback: 'The 9 extra trays take her $21 - 18 = 3$ extra minutes.'}
+      - text: With the early start she ices $18 \times 3 = 54$ trays. Only 18 of them come out while she works, so $54 - 18 = 36$ were waiting at 9:00.
+        figure:
+          type: barModel
+          altText: With the early start, Pia ices 36 waiting trays and 18 new ones, 54 in all. With the late start she ices those and 9 more.
+          bars:
+            - {name: Early, parts: [{size: 36, text: 36, fill: shade}, {size: 18, text: 18, fill: yellow}], braces: [{text: waiting, to: 1, above: true}, {text: new, from: 1, above: true}]}
+            - {name: Late, parts: [{size: 36, text: 36, fill: shade}, {size: 18, text: 18, fill: yellow}, {size: 9, text: 9, fill: orange}]}
+      - text: The oven needed 36 minutes to make those trays. The cookies began to pile up at **8:24**.
