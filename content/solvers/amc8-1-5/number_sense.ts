@@ -3,14 +3,14 @@ import {
   getOnlyElement,
   listRange,
 } from '../support/collections';
-import { listTuples } from '../support/combinatorics';
+import { listPermutations, listTuples } from '../support/combinatorics';
 import { getPanels } from '../support/figureData';
 import { requireFigure } from '../support/figures';
 import { joinDigits, listDigits, listDivisors } from '../support/numbers';
 import { findRoot, listReachableStates } from '../support/search';
-import type { Solvers } from '../support/solver';
 import { formatTime, parseTime } from '../support/time';
 import { findUniqueMaximum, getCommonValue } from '../support/values';
+import type { Solvers } from '../support/solver';
 
 const QUARTER_CENTS = 25;
 const DIME_CENTS = 10;
@@ -160,6 +160,19 @@ export const solvers: Solvers = {
       [inchesPerYard, inchesPerFoot, 1].map(inches => pieceCount * inches),
     );
     return totalInches / inchesPerYard;
+  },
+
+  'amc8-1-5-0011': () => {
+    const [topLabel, bottomLabel, leftLabel] = [9, 3, 48];
+    const inchesPerUnit = { inch: 1, foot: 12, yard: 36 };
+    const [topUnit, , leftUnit] = getOnlyElement(
+      listPermutations(Object.values(inchesPerUnit)).filter(
+        ([top, bottom]) => topLabel * top === bottomLabel * bottom,
+      ),
+    );
+    return (
+      (2 * (topLabel * topUnit + leftLabel * leftUnit)) / inchesPerUnit.foot
+    );
   },
 
   'amc8-1-5-0012': () => {

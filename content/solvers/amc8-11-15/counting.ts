@@ -3,12 +3,14 @@ import {
   calculateProduct,
   calculateSum,
   getOnlyElement,
+  listDistinct,
   listRange,
 } from '../support/collections';
 import {
   listCartesianProduct,
   listCombinations,
   listCompositions,
+  listPermutations,
   listSubsets,
   listTuples,
 } from '../support/combinatorics';
@@ -22,6 +24,21 @@ import {
 import type { Solvers } from '../support/solver';
 
 export const solvers: Solvers = {
+  'amc8-11-15-0090': () => {
+    const weights = listRange(1, 6);
+    const bags = listRange(1, 3);
+    const maxLoad = 8;
+    const packings = listTuples(bags, weights.length)
+      .map(bagByMelon =>
+        bags.map(bag =>
+          weights.filter((_, index) => bagByMelon[index] === bag),
+        ),
+      )
+      .filter(packing => packing.every(load => calculateSum(load) <= maxLoad));
+    return listDistinct(packings.map(packing => packing.map(String).sort()))
+      .length;
+  },
+
   'amc8-11-15-0091': ({ figure }) => {
     const panes = listShapes(figure, 'rect').map(
       ({ rect: [left, bottom, width, height] }) => ({
@@ -113,6 +130,15 @@ export const solvers: Solvers = {
       listPlacements(['###']),
       listPlacements(['#', '#']),
     ]).filter(([truck, car]) => !car.some(cell => hasCell(truck, cell))).length;
+  },
+
+  'amc8-11-15-0098': () => {
+    const cards = ['1', '2', '3', '4', '5', '×'];
+    return listPermutations(cards)
+      .map(row => row.join('').split('×'))
+      .filter(factors => !factors.includes(''))
+      .filter(factors => calculateProduct(factors.map(Number)) % 2 === 0)
+      .length;
   },
 
   'amc8-11-15-0099': () => {

@@ -165,6 +165,20 @@ export const solvers: Solvers = {
         calculateSum(listDigits(value)) === calculateSum(listDigits(2 * value)),
     ).length,
 
+  'amc8-16-25-0128': () => {
+    const digitCount = 4;
+    const divisor = 5;
+    const runBounds = listCombinations(listRange(0, digitCount), 2);
+    const countDivisibleRuns = digits =>
+      runBounds.filter(
+        ([start, end]) =>
+          calculateSum(digits.slice(start, end)) % divisor === 0,
+      ).length;
+    return listTuples(listRange(1, 9), digitCount).filter(
+      digits => countDivisibleRuns(digits) === 1,
+    ).length;
+  },
+
   'amc8-16-25-0129': () => {
     const camperCount = 41;
     const archeryOrBaking = 19;

@@ -1,19 +1,22 @@
+import { listConsecutivePairs } from '../kangaroo-1/support/sequences';
 import {
   calculateSum,
   getOnlyElement,
   listRange,
 } from '../support/collections';
 import {
+  listCartesianProduct,
   listCompositions,
   listPermutations,
   listTuples,
 } from '../support/combinatorics';
 import { requireFigure } from '../support/figures';
+import { interpolatePoint } from '../support/geometry';
 import { calculateGcd, isCloseTo } from '../support/numbers';
 import { findRoot } from '../support/search';
-import type { Solvers } from '../support/solver';
 import { formatTime, parseTime } from '../support/time';
 import { getCommonValue } from '../support/values';
+import type { Solvers } from '../support/solver';
 
 function calculateSlope([startX, startY], [endX, endY]) {
   return (endY - startY) / (endX - startX);
@@ -223,6 +226,36 @@ export const solvers: Solvers = {
         isCloseTo(calculatePercent(bowlVolume, count), targetPercent),
       ),
     );
+  },
+
+  'amc8-16-25-0234': ({ figure }) => {
+    const { points } = requireFigure(figure, 'lineChart');
+    const [zuriEntryTime, initialGap] = points[1];
+    const graphSamples = listConsecutivePairs(points).flatMap(segment =>
+      listRange(0, 1, 0.1).map(fraction =>
+        interpolatePoint(...segment, fraction),
+      ),
+    );
+    const speeds = listRange(0.25, 3, 0.25);
+    const lengths = listRange(5, 250, 5);
+    const matchesGraph = ([pace, walkwaySpeed, length]) => {
+      const rideDuration = length / (pace + walkwaySpeed);
+      const benEntryTime = zuriEntryTime + initialGap / pace;
+      const calculatePosition = timeSinceEntry =>
+        pace * timeSinceEntry +
+        walkwaySpeed * Math.min(Math.max(timeSinceEntry, 0), rideDuration);
+      return graphSamples.every(([time, gap]) =>
+        isCloseTo(
+          calculatePosition(time - zuriEntryTime) -
+            calculatePosition(time - benEntryTime),
+          gap,
+        ),
+      );
+    };
+    const [, , walkwayLength] = getOnlyElement(
+      listCartesianProduct([speeds, speeds, lengths]).filter(matchesGraph),
+    );
+    return walkwayLength;
   },
 
   'amc8-16-25-0235': () => {

@@ -7,6 +7,7 @@ import {
 import {
   listCartesianProduct,
   listCombinations,
+  listTuples,
 } from '../support/combinatorics';
 import { requireFigure } from '../support/figures';
 import {
@@ -19,8 +20,8 @@ import {
 } from '../support/geometry';
 import { isCloseTo } from '../support/numbers';
 import { findRoot } from '../support/search';
-import type { Solvers } from '../support/solver';
 import { getCommonValue } from '../support/values';
+import type { Solvers } from '../support/solver';
 
 const ORIGIN = [0, 0];
 
@@ -89,6 +90,27 @@ export const solvers: Solvers = {
     const doubledArea = bases.bottom * apexY;
     const apexX = doubledArea / bases.left;
     return doubledArea / (side - apexX);
+  },
+
+  'amc8-16-25-0064': () => {
+    const [lengthAB, lengthDC] = [12, 36];
+    const [firstSpeed, secondSpeed] = [2, 1];
+    // The height and the slant do not affect the ratio of the two areas.
+    const [a, b, c, d] = [
+      [0, 1],
+      [lengthAB, 1],
+      [lengthDC, 0],
+      [0, 0],
+    ];
+    return listRange(0, lengthDC / secondSpeed, 1 / 12).find(time => {
+      const lapDistance = (firstSpeed * time) % (2 * lengthAB);
+      const first = [Math.min(lapDistance, 2 * lengthAB - lapDistance), 1];
+      const second = [secondSpeed * time, 0];
+      return isCloseTo(
+        calculatePolygonArea([a, first, second, d]),
+        calculatePolygonArea([first, b, c, second]),
+      );
+    });
   },
 
   'amc8-16-25-0065': () => {
@@ -345,6 +367,25 @@ export const solvers: Solvers = {
     );
   },
 
+  'amc8-16-25-0080': () => {
+    const lengthDifference = 20 * Math.PI;
+    const [leastDistance, greatestDistance] = [4, 22];
+    const radiusDifference = lengthDifference / (2 * Math.PI);
+    const smallRadius = getOnlyElement(
+      listRange(0.25, greatestDistance, 0.25).filter(radius => {
+        const radiusSum = 2 * radius + radiusDifference;
+        const centerDistance = greatestDistance - radiusSum;
+        const nestedGap = radiusDifference - centerDistance;
+        const separateGap = centerDistance - radiusSum;
+        return (
+          centerDistance >= 0 &&
+          isCloseTo(Math.max(nestedGap, separateGap), leastDistance)
+        );
+      }),
+    );
+    return Math.PI * ((smallRadius + radiusDifference) ** 2 - smallRadius ** 2);
+  },
+
   'amc8-16-25-0081': () => {
     const threadLength = 24;
     const releaseAngle = 60;
@@ -487,6 +528,27 @@ export const solvers: Solvers = {
     return length;
   },
 
+  'amc8-16-25-0089': () => {
+    const areaRatio = 9 / 4;
+    const perimeterDifference = 20;
+    const calculateAspectRatio = sides =>
+      Math.max(...sides) / Math.min(...sides);
+    const sheetAreas = listTuples(listRange(0.5, 40, 0.5), 2).flatMap(
+      ([cutLength, smallWidth]) => {
+        const largeWidth = smallWidth * areaRatio;
+        const areSimilar = isCloseTo(
+          calculateAspectRatio([cutLength, smallWidth]),
+          calculateAspectRatio([cutLength, largeWidth]),
+        );
+        return areSimilar &&
+          2 * (largeWidth - smallWidth) === perimeterDifference
+          ? [cutLength * (smallWidth + largeWidth)]
+          : [];
+      },
+    );
+    return getOnlyElement(sheetAreas);
+  },
+
   'amc8-16-25-0090': () => {
     const firstOverlap = 50;
     const secondOverlap = 18;
@@ -516,6 +578,23 @@ export const solvers: Solvers = {
     };
     return measureAreas(findRoot(x => measureAreas(x).cfp - areaCFP, 0, 1))
       .apfd;
+  },
+
+  'amc8-16-25-0092': () => {
+    const parts = [3, 5, 4];
+    const [a, b, c, d] = [
+      [0, 0],
+      [1, 0],
+      [1, 1],
+      [0, 1],
+    ];
+    const p = interpolatePoint(a, c, parts[0] / calculateSum(parts));
+    const q = interpolatePoint(c, a, parts[2] / calculateSum(parts));
+    const e = intersectLines([d, p], [a, b]);
+    const f = intersectLines([b, q], [d, c]);
+    return (
+      calculatePolygonArea([e, b, f, d]) / calculatePolygonArea([a, b, c, d])
+    );
   },
 
   'amc8-16-25-0093': () => {

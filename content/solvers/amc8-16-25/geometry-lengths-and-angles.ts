@@ -24,10 +24,10 @@ import {
   intersectLines,
   rotatePoint,
 } from '../support/geometry';
-import { isCloseTo, isPerfectSquare } from '../support/numbers';
+import { calculateGcd, isCloseTo, isPerfectSquare } from '../support/numbers';
 import { findRoot } from '../support/search';
-import type { Solvers } from '../support/solver';
 import { getCommonValue } from '../support/values';
+import type { Solvers } from '../support/solver';
 
 const ORIGIN = [0, 0];
 
@@ -362,6 +362,25 @@ export const solvers: Solvers = {
     return pegs.filter(
       peg => calculatePolygonArea([ORIGIN, farCorner, peg]) === area,
     ).length;
+  },
+
+  'amc8-16-25-0119': ({ choices }) => {
+    const [pointCountAB, pointCountBC] = [13, 19];
+    const gridSteps = listTuples(listRange(-7, 7), 2).filter(
+      ([x, y]) => calculateGcd(x, y) === 1,
+    );
+    // B is the origin.
+    const listEndpoints = pointCount =>
+      gridSteps.map(step => step.map(offset => offset * (pointCount - 1)));
+    const pointCounts = listCartesianProduct([
+      listEndpoints(pointCountAB),
+      listEndpoints(pointCountBC),
+    ])
+      .filter(([a, c]) => a[0] * c[1] !== a[1] * c[0])
+      .map(([a, c]) => calculateGcd(a[0] - c[0], a[1] - c[1]) + 1);
+    return getOnlyElement(
+      choices.map(Number).filter(count => pointCounts.includes(count)),
+    );
   },
 
   'amc8-16-25-0120': () => {

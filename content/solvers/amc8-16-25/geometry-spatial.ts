@@ -19,13 +19,14 @@ import {
   calculatePolygonPerimeter,
   rotatePoint,
 } from '../support/geometry';
+import { isCloseTo } from '../support/numbers';
 import { findRoot } from '../support/search';
-import type { Solvers } from '../support/solver';
 import {
   countOccurrences,
   getCommonValue,
   listColumns,
 } from '../support/values';
+import type { Solvers } from '../support/solver';
 
 /** Caches the results of the one-argument function `calculateValue` by the argument's string form. */
 function memoizeFunction(calculateValue) {
@@ -132,6 +133,31 @@ export const solvers: Solvers = {
           panes.every(pane => hasCell(panes, reflectPane(pane))),
         ),
     ).length;
+  },
+
+  'amc8-16-25-0185': () => {
+    const p = [0, 0];
+    const q = [12, 0];
+    const [degreesAboutP, degreesAboutQ] = [60, -120];
+    const sampleCorners = [
+      [8, -2],
+      [7, -1],
+      [9, -3],
+    ];
+    // Each outward curve is congruent to an inward one, so the tile has the area of the polygon on its corners.
+    const [area, ...otherAreas] = sampleCorners.map(b =>
+      calculatePolygonArea([
+        p,
+        b,
+        q,
+        rotatePoint(b, degreesAboutQ, q),
+        rotatePoint(b, degreesAboutP, p),
+      ]),
+    );
+    return getOnlyElement([
+      area,
+      ...otherAreas.filter(otherArea => !isCloseTo(otherArea, area)),
+    ]);
   },
 
   'amc8-16-25-0186': () => {
@@ -315,6 +341,37 @@ export const solvers: Solvers = {
     return measureWheel(
       findRoot(radius => measureWheel(radius).area - surfaceArea, 0.1, 100),
     ).volume;
+  },
+
+  'amc8-16-25-0196': () => {
+    const [length, height] = [14, 4];
+    const [volumeDifference, surfaceDifference] = [120, 100];
+    const measurePieces = cutX => {
+      const doorstop = [
+        [0, 0],
+        [cutX, height],
+        [0, height],
+      ];
+      const otherPiece = [
+        [0, 0],
+        [length, 0],
+        [length, height],
+        [cutX, height],
+      ];
+      const extraArea =
+        calculatePolygonArea(otherPiece) - calculatePolygonArea(doorstop);
+      const extraPerimeter =
+        calculatePolygonPerimeter(otherPiece) -
+        calculatePolygonPerimeter(doorstop);
+      const depth = volumeDifference / extraArea;
+      return { depth, extraSurface: 2 * extraArea + extraPerimeter * depth };
+    };
+    const doorstopLength = findRoot(
+      cutX => measurePieces(cutX).extraSurface - surfaceDifference,
+      0.1,
+      length - 0.1,
+    );
+    return length * height * measurePieces(doorstopLength).depth;
   },
 
   'amc8-16-25-0197': () => {

@@ -9,12 +9,13 @@ import {
   listCartesianProduct,
   listCombinations,
   listCompositions,
+  listSubsets,
   listTuples,
 } from '../support/combinatorics';
 import { requireFigure } from '../support/figures';
 import { joinDigits, listDigits } from '../support/numbers';
-import type { Solvers } from '../support/solver';
 import { areEqual, getCommonValue, listColumns } from '../support/values';
+import type { Solvers } from '../support/solver';
 
 /** Returns every set of mats with sides in `minSide..maxSide` in which no mat covers another. */
 function listMatAntichains(minSide, maxSide) {
@@ -286,5 +287,19 @@ export const solvers: Solvers = {
         divisor => value % divisor === 0 && !isWinningPosition(value / divisor),
       );
     return listRange(1, 60).filter(value => !isWinningPosition(value)).length;
+  },
+
+  'amc8-16-25-0167': () => {
+    const child = 10;
+    const otherChildren = listRange(1, 12).filter(other => other !== child);
+    // Two swaps of the same pair cancel, so only the final order of each pair affects the balance.
+    const calculatePassingCost = children =>
+      calculateSum(children.map(other => other + child));
+    const initialCost = calculatePassingCost(
+      otherChildren.filter(other => other > child),
+    );
+    return listSubsets(otherChildren).filter(
+      childrenBehind => calculatePassingCost(childrenBehind) === initialCost,
+    ).length;
   },
 };

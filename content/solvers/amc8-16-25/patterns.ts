@@ -7,11 +7,18 @@ import {
   listDistinct,
   listRange,
 } from '../support/collections';
-import { listCombinations, listTuples } from '../support/combinatorics';
+import {
+  listCartesianProduct,
+  listCombinations,
+  listPermutations,
+  listTuples,
+} from '../support/combinatorics';
+import { listShapes } from '../support/figureData';
 import { requireFigure } from '../support/figures';
+import { calculateDistance } from '../support/geometry';
 import { calculateLcm, isCloseTo, listPrimeFactors } from '../support/numbers';
-import type { Solvers } from '../support/solver';
 import { countOccurrences } from '../support/values';
+import type { Solvers } from '../support/solver';
 
 function calculatePowerLastDigit(base, exponent) {
   let digit = 1;
@@ -144,6 +151,27 @@ export const solvers: Solvers = {
       terms.push(3 * calculateMean(terms));
     }
     return (terms[19] * tenthTerm) / terms[9];
+  },
+
+  'amc8-16-25-0175': ({ figure }) => {
+    const overlaps = listCombinations(listShapes(figure, 'circle'), 2).filter(
+      ([first, second]) =>
+        calculateDistance(first.circle, second.circle) < first.r + second.r,
+    );
+    // Each pair lists the upper circle first. A picture is possible when uncovered circles can be lifted until none overlap.
+    const canLiftAll = pairs => {
+      if (pairs.length === 0) {
+        return true;
+      }
+      const coveredCircles = pairs.map(([, lower]) => lower);
+      const remainingPairs = pairs.filter(([upper]) =>
+        coveredCircles.includes(upper),
+      );
+      return remainingPairs.length < pairs.length && canLiftAll(remainingPairs);
+    };
+    return listCartesianProduct(
+      overlaps.map(pair => listPermutations(pair)),
+    ).filter(canLiftAll).length;
   },
 
   'amc8-16-25-0176': () => {

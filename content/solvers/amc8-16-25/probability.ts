@@ -13,10 +13,11 @@ import {
   listCartesianProduct,
   listCombinations,
   listPermutations,
+  listSubsets,
   listTuples,
 } from '../support/combinatorics';
 import { rotatePoint } from '../support/geometry';
-import { isCloseTo } from '../support/numbers';
+import { calculateModulo, isCloseTo } from '../support/numbers';
 import { findRoot, listReachableStates } from '../support/search';
 import type { Solvers } from '../support/solver';
 
@@ -262,6 +263,22 @@ export const solvers: Solvers = {
     ];
     return calculateProbability(listPermutations(listRange(1, 7)), digits =>
       columns.every(([upper, lower]) => digits[upper] + digits[lower] < 10),
+    );
+  },
+
+  'amc8-16-25-0215': () => {
+    const notchCount = 10;
+    const cutCount = 4;
+    return calculateProbability(
+      listCombinations(listRange(1, notchCount), cutCount),
+      notches => {
+        const slices = notches.map((notch, index) =>
+          calculateModulo(notch - notches.at(index - 1), notchCount),
+        );
+        return listSubsets(slices).some(
+          share => calculateSum(share) === notchCount / 2,
+        );
+      },
     );
   },
 

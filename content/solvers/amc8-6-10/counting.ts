@@ -57,6 +57,21 @@ export const solvers: Solvers = {
       .filter(rectangle => rectangle.every(cell => hasCell(wall, cell))).length;
   },
 
+  'amc8-6-10-0087': () => {
+    const teams = listRange(1, 8);
+    const [geckos] = teams;
+    const listRoundResults = entrants =>
+      listCartesianProduct(
+        listRange(0, entrants.length - 2, 2).map(index =>
+          entrants.slice(index, index + 2),
+        ),
+      );
+    return listRoundResults(teams)
+      .flatMap(listRoundResults)
+      .filter(finalists => finalists.includes(geckos))
+      .flatMap(listRoundResults).length;
+  },
+
   'amc8-6-10-0088': () => {
     const digitSum = 13;
     const palindromes = listRange(100, 999)

@@ -17,6 +17,7 @@ import { listShapes } from '../support/figureData';
 import { requireFigure } from '../support/figures';
 import {
   calculateAngle,
+  calculateDistance,
   calculatePolygonArea,
   calculatePolygonPerimeter,
   interpolatePoint,
@@ -24,8 +25,8 @@ import {
 } from '../support/geometry';
 import { isCloseTo, listDivisors } from '../support/numbers';
 import { findRoot } from '../support/search';
-import type { Solvers } from '../support/solver';
 import { getCommonValue } from '../support/values';
+import type { Solvers } from '../support/solver';
 
 /** Returns the bottom left corner of each unit square of a rectangle. */
 function listUnitSquares([left, bottom], [width, height]) {
@@ -228,6 +229,22 @@ export const solvers: Solvers = {
     return calculateArea(...dimensions);
   },
 
+  'amc8-6-10-0072': () => {
+    const [topLength, bottomLength] = [10, 16];
+    const areaDifference = 21;
+    const calculateShadedArea = height => (bottomLength * height) / 2;
+    const calculateWhiteArea = height => (topLength * height) / 2;
+    const clothHeight = findRoot(
+      height =>
+        calculateShadedArea(height) -
+        calculateWhiteArea(height) -
+        areaDifference,
+      0,
+      100,
+    );
+    return calculateShadedArea(clothHeight) + calculateWhiteArea(clothHeight);
+  },
+
   'amc8-6-10-0073': ({ figure }) =>
     calculateSum(
       listShapes(figure, 'polygon')
@@ -290,6 +307,19 @@ export const solvers: Solvers = {
       2 * radius + (2 * Math.PI * radius) / wedgesPerCircle;
     const hiddenEdgeCount = 2 * (wedgeCount - 1);
     return wedgeCount * wedgePerimeter - hiddenEdgeCount * radius;
+  },
+
+  'amc8-6-10-0079': () => {
+    const totalWidth = 24;
+    const distancePQ = 26;
+    const shortSide = findRoot(
+      side =>
+        calculateDistance([0, totalWidth - side], [totalWidth, side]) -
+        distancePQ,
+      0,
+      totalWidth / 2,
+    );
+    return shortSide * (totalWidth - shortSide);
   },
 
   'amc8-6-10-0080': () => {

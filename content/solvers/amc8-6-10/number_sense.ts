@@ -10,11 +10,11 @@ import {
   listSubsets,
   listTuples,
 } from '../support/combinatorics';
-import { joinDigits, listDigits } from '../support/numbers';
+import { joinDigits, listDigits, listDivisors } from '../support/numbers';
 import { findRoot } from '../support/search';
-import type { Solvers } from '../support/solver';
 import { formatTime, parseTime } from '../support/time';
 import { getCommonValue } from '../support/values';
+import type { Solvers } from '../support/solver';
 
 const MINUTES_PER_DAY = 24 * 60;
 const DESCENDING_COIN_VALUES = [25, 10, 5, 1];
@@ -130,6 +130,19 @@ export const solvers: Solvers = {
       ),
     );
     return getRow(100, rowLength);
+  },
+
+  'amc8-6-10-0010': () => {
+    const product = 96;
+    const expectedCount = 6;
+    const countAppearances = size =>
+      listDivisors(product).filter(row => row <= size && product / row <= size)
+        .length;
+    return Math.max(
+      ...listRange(1, product).filter(
+        size => countAppearances(size) === expectedCount,
+      ),
+    );
   },
 
   'amc8-6-10-0011': () => {

@@ -1,3 +1,4 @@
+import { listConsecutivePairs } from '../kangaroo-1/support/sequences';
 import {
   calculateMedian,
   calculateSum,
@@ -5,8 +6,10 @@ import {
   listRange,
 } from '../support/collections';
 import { listTuples } from '../support/combinatorics';
-import { readGridNumbers } from '../support/figureData';
+import { getPanels, readGridNumbers } from '../support/figureData';
 import { requireFigure } from '../support/figures';
+import { interpolatePoint } from '../support/geometry';
+import { findRoot } from '../support/search';
 import type { Solvers } from '../support/solver';
 
 const MS_PER_DAY = 24 * 60 * 60 * 1000;
@@ -41,6 +44,27 @@ export const solvers: Solvers = {
     return ((elapsedMs / MS_PER_DAY) % cycleLength) + 1;
   },
 
+  'amc8-6-10-0111': ({ figure }) => {
+    const { points } = requireFigure(figure, 'lineChart');
+    const orderedPounds = [2, 6];
+    const calculateCost = pounds => {
+      const [start, end] = listConsecutivePairs(points).find(
+        ([, [endPounds]]) => pounds <= endPounds,
+      );
+      return interpolatePoint(
+        start,
+        end,
+        (pounds - start[0]) / (end[0] - start[0]),
+      )[1];
+    };
+    const totalCost = calculateSum(orderedPounds.map(calculateCost));
+    const [maxPounds] = points.at(-1);
+    return (
+      findRoot(pounds => calculateCost(pounds) - totalCost, 0, maxPounds) -
+      calculateSum(orderedPounds)
+    );
+  },
+
   'amc8-6-10-0112': ({ figure }) => {
     const { categories, values } = requireFigure(figure, 'barChart');
     const priceLimits = categories.flatMap(({ text }, index) =>
@@ -51,6 +75,16 @@ export const solvers: Solvers = {
         price => price * priceLimits.filter(limit => limit >= price).length,
       ),
     );
+  },
+
+  'amc8-6-10-0113': ({ figure }) => {
+    const figPrice = 40;
+    // With 100 pieces sold, each percentage of the pieces is a count.
+    const [pieceCounts, moneyShares] = getPanels(figure).map(({ slices }) =>
+      Object.fromEntries(slices.map(({ name, value }) => [name, value])),
+    );
+    const centsPerShare = (figPrice * pieceCounts.Figs) / moneyShares.Figs;
+    return (centsPerShare * moneyShares.Kiwis) / pieceCounts.Kiwis;
   },
 
   'amc8-6-10-0114': ({ figure }) =>

@@ -38,6 +38,21 @@ export const solvers: Solvers = {
     });
   },
 
+  'amc8-6-10-0097': () => {
+    const gabeCards = [3, 6];
+    const valCards = [2, 5, 8, 12];
+    const calculateWinProbability = hiddenCard =>
+      calculateProbability(
+        listCartesianProduct([[...gabeCards, hiddenCard], valCards]),
+        ([gabe, val]) => gabe > val,
+      );
+    return Math.max(
+      ...listRange(0, 100).filter(
+        card => calculateWinProbability(card) === 1 / 2,
+      ),
+    );
+  },
+
   'amc8-6-10-0098': () => {
     const sectionCount = 4;
     return calculateProbability(

@@ -8,6 +8,7 @@ import {
 } from '../support/collections';
 import {
   listCartesianProduct,
+  listCombinations,
   listPermutations,
   listTuples,
 } from '../support/combinatorics';
@@ -23,7 +24,6 @@ import {
 import { findChoiceLetter, requireFigure } from '../support/figures';
 import { calculateDistance, interpolatePoint } from '../support/geometry';
 import { listReachableStates } from '../support/search';
-import type { Solvers } from '../support/solver';
 import {
   areEqual,
   countOccurrences,
@@ -35,6 +35,7 @@ import { STEP_OFFSETS, translateCell } from './support/grids';
 import { isOnSegment } from './support/polygons';
 import { listConsecutivePairs, swapItems } from './support/sequences';
 import { findGridCell, getGridObject, readTableRows } from './support/tokens';
+import type { Solvers } from '../support/solver';
 
 export const solvers: Solvers = {
   'kangaroo-1-0104': ({ figure, choiceFigures }) => {
@@ -271,5 +272,24 @@ export const solvers: Solvers = {
       );
     });
     return getCommonValue(bottomRows.map(([, middle]) => middle));
+  },
+
+  'kangaroo-1-0120': () => {
+    const numbers = listRange(1, 8);
+    const arrowCount = 4;
+    const givenEnd = 5;
+    const startSets = listCombinations(numbers, arrowCount);
+    const arrowAmount = getOnlyElement(
+      numbers.filter(amount =>
+        startSets.some(starts => {
+          const ends = starts.map(start => start + amount);
+          return (
+            ends.includes(givenEnd) &&
+            areEqual(sortNumbers([...starts, ...ends]), numbers)
+          );
+        }),
+      ),
+    );
+    return givenEnd - arrowAmount;
   },
 };

@@ -1,16 +1,22 @@
 import {
+  buildAssignment,
+  matchesBalance,
+} from '../kangaroo-1/support/equations';
+import {
   calculateSum,
   getOnlyElement,
   listRange,
 } from '../support/collections';
 import { listPermutations, listTuples } from '../support/combinatorics';
-import { findChoiceLetter, requireFigure } from '../support/figures';
-import { listReachableStates } from '../support/search';
 import {
   findObjectLetter,
   getGridRows,
+  getPanels,
   listGridCells,
+  listSceneObjects,
 } from '../support/figureData';
+import { findChoiceLetter, requireFigure } from '../support/figures';
+import { listReachableStates } from '../support/search';
 import { areEqual, getCommonValue } from '../support/values';
 import type { Solvers } from '../support/solver';
 
@@ -61,6 +67,31 @@ export const solvers: Solvers = {
         ),
       ),
     );
+  },
+
+  'kangaroo-2-0036': ({ figure, choiceFigures }) => {
+    const balances = getPanels(figure);
+    const toys = choiceFigures.flatMap(listSceneObjects);
+    const { left, right } = balances[1];
+    const removedToys = listPermutations(listRange(1, toys.length))
+      .map(values => buildAssignment(toys, values))
+      .filter(weights =>
+        balances.every(balance => matchesBalance(balance, weights)),
+      )
+      .flatMap(weights =>
+        [...left, ...right].filter(removed => {
+          const isKept = toy => toy !== removed;
+          return matchesBalance(
+            {
+              type: 'balance',
+              left: left.filter(isKept),
+              right: right.filter(isKept),
+            },
+            weights,
+          );
+        }),
+      );
+    return findObjectLetter(choiceFigures, getCommonValue(removedToys).object);
   },
 
   'kangaroo-2-0037': () => {

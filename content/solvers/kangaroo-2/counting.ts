@@ -171,6 +171,8 @@ export const solvers: Solvers = {
     return Math.min(...rowLengths);
   },
 
+  'kangaroo-2-0098': ({ figure }) => listShapes(figure, 'circle').length,
+
   'kangaroo-2-0099': ({ figure }) => {
     const sideCount = 4;
     const { polygon } = getOnlyElement(listShapes(figure, 'polygon'));

@@ -1,6 +1,12 @@
-import { getOnlyElement, listRange } from '../support/collections';
+import {
+  calculateSum,
+  getOnlyElement,
+  listRange,
+} from '../support/collections';
+import { listTuples } from '../support/combinatorics';
+import { listGridCells, listShapes } from '../support/figureData';
 import { findChoiceLetter } from '../support/figures';
-import { listGridCells } from '../support/figureData';
+import { countOccurrences } from '../support/values';
 import type { Solvers } from '../support/solver';
 
 export const solvers: Solvers = {
@@ -24,4 +30,28 @@ export const solvers: Solvers = {
     );
     return Math.min(...pieceLengths);
   },
+
+  'kangaroo-2-0030': ({ figure }) => {
+    const beads = listShapes(figure, 'circle').map(({ fill }) => fill);
+    const calculateBlackShare = piece =>
+      countOccurrences(piece, 'black') / piece.length;
+    return getOnlyElement(
+      listRange(1, beads.length - 1).filter(
+        leftCount =>
+          calculateBlackShare(beads.slice(0, leftCount)) === 1 / 2 &&
+          calculateBlackShare(beads.slice(leftCount)) === 1 / 3,
+      ),
+    );
+  },
+
+  'kangaroo-2-0031': () =>
+    Math.min(
+      ...listTuples(listRange(1, 15), 3)
+        .filter(
+          ([halvedPies, thirdedPies, quarteredPies]) =>
+            2 * halvedPies === 3 * thirdedPies &&
+            3 * thirdedPies === 4 * quarteredPies,
+        )
+        .map(calculateSum),
+    ),
 };

@@ -1,3 +1,4 @@
+import { listCubes } from '../kangaroo-1/support/cubes';
 import {
   calculateCellPerimeter,
   hasCell,
@@ -19,10 +20,6 @@ import {
   listCompositions,
   listTuples,
 } from '../support/combinatorics';
-import { findChoiceLetter, requireFigure } from '../support/figures';
-import { calculateDistance, intersectLines } from '../support/geometry';
-import { isCloseTo } from '../support/numbers';
-import { declareInspection, type Solvers } from '../support/solver';
 import {
   findObjectLetter,
   getGridRows,
@@ -30,7 +27,11 @@ import {
   listGridCells,
   listShapes,
 } from '../support/figureData';
+import { findChoiceLetter, requireFigure } from '../support/figures';
+import { calculateDistance, intersectLines } from '../support/geometry';
+import { isCloseTo } from '../support/numbers';
 import { areEqual, countOccurrences, getCommonValue } from '../support/values';
+import { declareInspection, type Solvers } from '../support/solver';
 
 function listEdges(polygon) {
   return polygon.map((vertex, index) => [
@@ -332,6 +333,29 @@ export const solvers: Solvers = {
     return Number(afterRows[crossRow][crossColumn]);
   },
 
+  'kangaroo-2-0075': ({ figure }) => {
+    const leftFacingCount = 6;
+    const mirroredDirections = { left: 'right', right: 'left' };
+    const visibleFish = listShapes(figure, 'object').map(({ mirror }) =>
+      mirror ? 'right' : 'left',
+    );
+    return getCommonValue(
+      listRange(0, leftFacingCount)
+        .flatMap(hiddenCount => listTuples(['left', 'right'], hiddenCount))
+        .map(hiddenFish => [...visibleFish, ...hiddenFish])
+        .map(leftHalf =>
+          leftHalf.flatMap(direction => [
+            direction,
+            mirroredDirections[direction],
+          ]),
+        )
+        .filter(
+          picture => countOccurrences(picture, 'left') === leftFacingCount,
+        )
+        .map(picture => picture.length - visibleFish.length),
+    );
+  },
+
   'kangaroo-2-0076': declareInspection(
     'A',
     'The right half of the mask has one whole eye away from the fold, and half of the nose and half of the mouth on the fold. Only A has exactly these holes.',
@@ -404,6 +428,11 @@ export const solvers: Solvers = {
         countOccurrences(levels, 0) === floorCubeCount
       );
     });
+  },
+
+  'kangaroo-2-0081': ({ figure }) => {
+    const fills = listCubes(figure).map(({ fill }) => fill);
+    return countOccurrences(fills, 'white') - countOccurrences(fills, 'black');
   },
 
   'kangaroo-2-0082': ({ figure, choiceFigures }) => {
@@ -483,6 +512,16 @@ export const solvers: Solvers = {
     return getOnlyElement(
       listRange(1, ribbonLength).filter(
         usedLength => ribbonLength - usedLength === usedLength / sideCount,
+      ),
+    );
+  },
+
+  'kangaroo-2-0088': () => {
+    const foldedPerimeter = 14;
+    const foldLength = 5;
+    return getOnlyElement(
+      listRange(1, 100).filter(
+        perimeter => perimeter / 2 + foldLength === foldedPerimeter,
       ),
     );
   },

@@ -278,6 +278,23 @@ export const solvers: Solvers = {
     );
   },
 
+  'kangaroo-2-0118': () => {
+    const [top, middleLeft, bottomLeft] = [2, 5, 4];
+    const unusedNumbers = listRange(1, 9).filter(
+      number => ![top, middleLeft, bottomLeft].includes(number),
+    );
+    return getCommonValue(
+      listPermutations(unusedNumbers, 3)
+        .filter(
+          ([bottomRight, bottomMiddle, middleRight]) =>
+            Math.abs(bottomLeft - bottomMiddle) === middleLeft &&
+            Math.abs(bottomMiddle - bottomRight) === middleRight &&
+            Math.abs(middleLeft - middleRight) === top,
+        )
+        .map(([bottomRight]) => bottomRight),
+    );
+  },
+
   'kangaroo-2-0119': () => {
     const topRowTotal = 7;
     const columnTotals = [5, 7, 9];

@@ -11,9 +11,6 @@ import {
   listSubsets,
   listTuples,
 } from '../support/combinatorics';
-import { findChoiceLetter, requireFigure } from '../support/figures';
-import { joinDigits, listDigits } from '../support/numbers';
-import { parseTime } from '../support/time';
 import {
   getPanels,
   listGridCells,
@@ -23,6 +20,9 @@ import {
   listSceneTokens,
   readGridNumbers,
 } from '../support/figureData';
+import { findChoiceLetter, requireFigure } from '../support/figures';
+import { joinDigits, listDigits } from '../support/numbers';
+import { formatTime, parseTime } from '../support/time';
 import {
   areEqual,
   countOccurrences,
@@ -257,6 +257,20 @@ export const solvers: Solvers = {
     const [firstReading, secondReading] =
       getPanels(figure).map(readClockMinutes);
     return elapsedMinutes - (secondReading - firstReading);
+  },
+
+  'kangaroo-2-0019': () => {
+    const arrivalTime = parseTime('4:05');
+    const lastEndTime = parseTime('4:55');
+    const endingCount = 3;
+    const calculateStartTime = duration => arrivalTime - duration / 2;
+    const cartoonDuration = getOnlyElement(
+      listRange(1, 60).filter(
+        duration =>
+          calculateStartTime(duration) + endingCount * duration === lastEndTime,
+      ),
+    );
+    return formatTime(calculateStartTime(cartoonDuration));
   },
 
   'kangaroo-2-0020': ({ figure }) => {

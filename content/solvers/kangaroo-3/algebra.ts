@@ -173,6 +173,18 @@ export const solvers: Solvers = {
     );
   },
 
+  'kangaroo-3-0043': () => {
+    const [dariaLead, vinceLead] = [26, 6];
+    const growthFactor = 3;
+    return getOnlyElement(
+      listRange(dariaLead, 200).filter(dariaCount => {
+        const vinceCount = dariaCount - dariaLead;
+        const giftCount = growthFactor * vinceCount - vinceCount;
+        return vinceCount + giftCount === dariaCount - giftCount + vinceLead;
+      }),
+    );
+  },
+
   'kangaroo-3-0044': () => {
     const initialAges = { vanya: 5, turtle: 2 };
     const turtleAgeToday = 9;

@@ -202,4 +202,23 @@ export const solvers: Solvers = {
     );
     return scarfCount - bothCount;
   },
+
+  'kangaroo-3-0100': ({ figure }) => {
+    const [stones] = getGridRows(figure);
+    const lastIndex = stones.length - 1;
+    const countRoutes = index => {
+      if (index === lastIndex) {
+        return 1;
+      }
+      return calculateSum(
+        listRange(index + 1, lastIndex)
+          .filter(
+            nextIndex =>
+              nextIndex === index + 1 || stones[nextIndex] === stones[index],
+          )
+          .map(countRoutes),
+      );
+    };
+    return countRoutes(0);
+  },
 };

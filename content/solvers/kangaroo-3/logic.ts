@@ -1,6 +1,7 @@
 import { listPolylines, listRectangles } from '../kangaroo-1/support/drawings';
 import {
   buildAssignment,
+  listAssignments,
   sumAssignedValues,
 } from '../kangaroo-1/support/equations';
 import { STEP_OFFSETS, translateCell } from '../kangaroo-1/support/grids';
@@ -33,6 +34,7 @@ import {
   listCartesianProduct,
   listCombinations,
   listPermutations,
+  listTuples,
 } from '../support/combinatorics';
 import {
   findObjectLetter,
@@ -46,7 +48,6 @@ import { findChoiceLetter, requireFigure } from '../support/figures';
 import { calculateDistance, interpolatePoint } from '../support/geometry';
 import { joinDigits } from '../support/numbers';
 import { listReachableStates } from '../support/search';
-import type { Solvers } from '../support/solver';
 import {
   areEqual,
   findUniqueMaximum,
@@ -54,6 +55,7 @@ import {
   listColumns,
 } from '../support/values';
 import { findNodeId, listNeighborIds } from './support/graphs';
+import type { Solvers } from '../support/solver';
 
 const LEFT = 1;
 const RIGHT = -1;
@@ -135,6 +137,23 @@ export const solvers: Solvers = {
     return listDistinct(endCells).length;
   },
 
+  'kangaroo-3-0108': ({ choices }) => {
+    const pets = ['cat', 'goat', 'dog', 'rabbit', 'duck'];
+    const locations = ['kitchen', 'yard', 'barn', 'elsewhere'];
+    const [kitchenPet] = getCommonValue(
+      listAssignments(pets, locations)
+        .filter(
+          ({ cat, goat, dog, rabbit, duck }) =>
+            goat !== 'yard' && dog === 'barn' && cat === rabbit && duck === dog,
+        )
+        .map(locationByPet =>
+          pets.filter(pet => locationByPet[pet] === 'kitchen'),
+        )
+        .filter(kitchenPets => kitchenPets.length === 1),
+    );
+    return findChoiceLetter(choices, choice => choice === `The ${kitchenPet}`);
+  },
+
   'kangaroo-3-0109': ({ choiceFigures }) => {
     const pictures = choiceFigures.map(choice => ({
       shape: getCommonValue(listSceneNames(choice)),
@@ -151,6 +170,25 @@ export const solvers: Solvers = {
       assignments.map(assignment => assignment.at(-1)),
     );
     return findChoiceLetter(pictures, picture => picture === leviPicture);
+  },
+
+  'kangaroo-3-0110': ({ figure }) => {
+    const expectedCount = 6;
+    const moves = 'right right down down right down right right down'.split(
+      ' ',
+    );
+    const path = [findGridCell(figure, 'k')];
+    for (const move of moves) {
+      path.push(translateCell(path.at(-1), STEP_OFFSETS[move]));
+    }
+    const countApproachingSteps = coin =>
+      listConsecutivePairs(path).filter(
+        ([start, end]) =>
+          calculateDistance(end, coin) < calculateDistance(start, coin),
+      ).length;
+    return listGridCells(figure, 'k.').filter(
+      coin => countApproachingSteps(coin) === expectedCount,
+    ).length;
   },
 
   'kangaroo-3-0111': () => {
@@ -210,6 +248,29 @@ export const solvers: Solvers = {
       );
     return getCommonValue(
       assignments.map(assignment => assignment[findNodeId(figure, 'owl')]),
+    );
+  },
+
+  'kangaroo-3-0115': () => {
+    const numbers = listRange(1, 9);
+    const middleRowSum = 9;
+    const isRun = triple => Math.max(...triple) - Math.min(...triple) === 2;
+    const runs = listPermutations(numbers, 3).filter(isRun);
+    return getCommonValue(
+      listTuples(runs, 2).flatMap(([topRow, bottomRow]) => {
+        const middleRow = numbers.filter(
+          number => !topRow.includes(number) && !bottomRow.includes(number),
+        );
+        if (
+          middleRow.length !== 3 ||
+          calculateSum(middleRow) !== middleRowSum
+        ) {
+          return [];
+        }
+        return middleRow.filter(center =>
+          isRun([topRow[1], center, bottomRow[1]]),
+        );
+      }),
     );
   },
 

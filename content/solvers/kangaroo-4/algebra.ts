@@ -152,6 +152,25 @@ export const solvers: Solvers = {
     });
   },
 
+  'kangaroo-4-0040': () => {
+    const machines = [
+      value => value * 4,
+      value => value + 5,
+      value => value * 3,
+      value => value - 7,
+    ];
+    const output = 54;
+    const runMachines = (input, brokenMachine) =>
+      machines
+        .filter(machine => machine !== brokenMachine)
+        .reduce((value, machine) => machine(value), input);
+    return getOnlyElement(
+      listRange(0, 100).filter(input =>
+        machines.some(machine => runMachines(input, machine) === output),
+      ),
+    );
+  },
+
   'kangaroo-4-0041': () => {
     const totalHeight = 130;
     const heightDifference = 30;
@@ -184,6 +203,18 @@ export const solvers: Solvers = {
     const yearsFromSnowToZoo = zoo.pau - snow.pau;
     const yearsFromZooToPark = park.yael - zoo.yael;
     return snow.eva + yearsFromSnowToZoo + yearsFromZooToPark;
+  },
+
+  'kangaroo-4-0044': () => {
+    const ageRatio = 4;
+    const elapsedYears = 12;
+    return getCommonValue(
+      listRange(1, 20).map(yokoAge => {
+        const laterMomAge = ageRatio * yokoAge + elapsedYears;
+        const laterEliAge = laterMomAge / ageRatio;
+        return yokoAge + elapsedYears - laterEliAge;
+      }),
+    );
   },
 
   'kangaroo-4-0045': () => {

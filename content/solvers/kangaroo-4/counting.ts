@@ -1,6 +1,9 @@
+import { listPolygons } from '../kangaroo-1/support/drawings';
+import { listPairDistances } from '../kangaroo-1/support/polygons';
 import {
   calculateSum,
   getOnlyElement,
+  listDistinct,
   listRange,
   sortNumbers,
 } from '../support/collections';
@@ -76,6 +79,20 @@ export const solvers: Solvers = {
         return posts.length === postCount;
       }),
     );
+  },
+
+  'kangaroo-4-0092': ({ figure }) => {
+    const sideLength = 2;
+    const vertices = listDistinct(listPolygons(figure).flat());
+    const triangles = listCombinations(vertices, 3).filter(corners =>
+      listPairDistances(corners).every(
+        distance => Math.abs(distance - sideLength) < 0.01,
+      ),
+    );
+    return listCombinations(triangles, 2).filter(
+      ([first, second]) =>
+        first.filter(corner => second.includes(corner)).length === 2,
+    ).length;
   },
 
   'kangaroo-4-0093': () => {

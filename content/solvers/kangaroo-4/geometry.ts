@@ -1,5 +1,7 @@
+import { hasPoint } from '../kangaroo-1/support/polygons';
 import { hasCell, listAdjacentCells, parseCells } from '../support/cells';
 import {
+  calculateMean,
   calculateSum,
   getOnlyElement,
   listRange,
@@ -11,7 +13,7 @@ import {
   listPermutations,
   listTuples,
 } from '../support/combinatorics';
-import { OPPOSITE_FACES, findOppositeCellIndex } from '../support/cubeNets';
+import { findOppositeCellIndex, OPPOSITE_FACES } from '../support/cubeNets';
 import {
   getPanels,
   listGridCells,
@@ -349,6 +351,30 @@ export const solvers: Solvers = {
       ].map(readJigsawSides);
       const hasDentForEveryKnob = calculateSum(pieces.flat()) === 0;
       return hasDentForEveryKnob && canAssembleJigsaw(pieces, size);
+    });
+  },
+
+  'kangaroo-4-0067': ({ choiceFigures }) => {
+    const expectedCount = 3;
+    const listVertices = ({ polygon, regular, r }) => {
+      if (regular) {
+        return listRange(1, regular).map(index =>
+          rotatePoint([r, 0], (360 * index) / regular),
+        );
+      }
+      return polygon.map(point =>
+        point.polar ? rotatePoint([point.polar[0], 0], point.polar[1]) : point,
+      );
+    };
+    return findChoiceLetter(choiceFigures, choice => {
+      const vertices = listVertices(getOnlyElement(choice.shapes));
+      const center = listColumns(vertices).map(calculateMean);
+      const fittingTurns = listRange(0, 359).filter(degrees =>
+        vertices.every(vertex =>
+          hasPoint(vertices, rotatePoint(vertex, degrees, center)),
+        ),
+      );
+      return fittingTurns.length === expectedCount;
     });
   },
 

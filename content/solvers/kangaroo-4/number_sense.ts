@@ -9,9 +9,14 @@ import {
   listCombinations,
   listTuples,
 } from '../support/combinatorics';
-import { getPanels, listSceneNumbers, listShapes } from '../support/figureData';
+import {
+  getPanels,
+  listSceneNumbers,
+  listShapes,
+  readGridNumbers,
+} from '../support/figureData';
 import { findChoiceLetter, requireFigure } from '../support/figures';
-import { joinDigits, listDivisors } from '../support/numbers';
+import { isPrime, joinDigits, listDivisors } from '../support/numbers';
 import { parseTime } from '../support/time';
 import {
   countOccurrences,
@@ -288,6 +293,29 @@ export const solvers: Solvers = {
         ),
     );
     return listDistinct(numbers).filter(value => value % divisor === 0).length;
+  },
+
+  'kangaroo-4-0018': ({ figure }) => {
+    const [strip] = readGridNumbers(figure);
+    const pieceLengths = [1, 2];
+    const listCuttings = digits => {
+      if (digits.length === 0) {
+        return [[]];
+      }
+      return pieceLengths
+        .filter(length => length <= digits.length)
+        .flatMap(length =>
+          listCuttings(digits.slice(length)).map(pieces => [
+            joinDigits(digits.slice(0, length)),
+            ...pieces,
+          ]),
+        );
+    };
+    return calculateSum(
+      getOnlyElement(
+        listCuttings(strip).filter(pieces => pieces.every(isPrime)),
+      ),
+    );
   },
 
   'kangaroo-4-0019': ({ figure }) => {

@@ -55,6 +55,21 @@ function isBalanced(balance, weights, hiddenShape) {
 }
 
 export const solvers: Solvers = {
+  'kangaroo-5-0034': () => {
+    const [pearWeight, strawberryWeight] = [3, 1];
+    const [pearCount, strawberryCount] = [7, 9];
+    return getOnlyElement(
+      listRange(0, pearCount).filter(moveCount => {
+        const leftWeight =
+          (pearCount - moveCount) * pearWeight + moveCount * strawberryWeight;
+        const rightWeight =
+          (strawberryCount - moveCount) * strawberryWeight +
+          moveCount * pearWeight;
+        return leftWeight === rightWeight;
+      }),
+    );
+  },
+
   'kangaroo-5-0035': () => {
     const emptyJarWeight = 1;
     const fullJarWeight = 4 * emptyJarWeight;
@@ -168,6 +183,18 @@ export const solvers: Solvers = {
       }),
     );
     return maraAge;
+  },
+
+  'kangaroo-5-0043': () => {
+    const buttonCount = 10;
+    const holeCount = 24;
+    const [, triangleCount] = getOnlyElement(
+      listCompositions(buttonCount, 3).filter(
+        ([circles, triangles, squares]) =>
+          2 * circles + 3 * triangles + 4 * squares === holeCount,
+      ),
+    );
+    return triangleCount;
   },
 
   'kangaroo-5-0044': () => {

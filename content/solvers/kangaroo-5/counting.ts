@@ -1,17 +1,20 @@
+import { findGridCell, getGridSymbol } from '../kangaroo-1/support/tokens';
 import { hasCell } from '../support/cells';
 import {
   calculateSum,
   getOnlyElement,
+  listDistinct,
   listRange,
 } from '../support/collections';
 import {
+  calculateFactorial,
   listCombinations,
   listPermutations,
   listTuples,
 } from '../support/combinatorics';
-import { listGridCells } from '../support/figureData';
+import { listGridCells, listShapes } from '../support/figureData';
 import { listDigits, listDivisors } from '../support/numbers';
-import { areEqual, getCommonValue } from '../support/values';
+import { areEqual, getCommonValue, listColumns } from '../support/values';
 import type { Solvers } from '../support/solver';
 
 function listJointPositions(lengths) {
@@ -40,6 +43,16 @@ export const solvers: Solvers = {
           (joinedCount / pieceLength) * (pieceLength - 1) === untornLineCount,
       ),
     );
+  },
+
+  'kangaroo-5-0092': ({ figure }) => {
+    const nails = listShapes(figure, 'circle').map(({ circle }) => circle);
+    // Four points form a grid rectangle when they use two x-values and two y-values.
+    return listCombinations(nails, 4).filter(corners =>
+      listColumns(corners).every(
+        coordinates => listDistinct(coordinates).length === 2,
+      ),
+    ).length;
   },
 
   'kangaroo-5-0093': () => {
@@ -120,5 +133,35 @@ export const solvers: Solvers = {
         offsets.map(offset => [row + offset, column]),
       ])
       .filter(towel => towel.every(cell => hasCell(sandCells, cell))).length;
+  },
+
+  'kangaroo-5-0098': () => {
+    const lostOrderCount = 600;
+    const carCount = getOnlyElement(
+      listRange(2, 12).filter(
+        count =>
+          calculateFactorial(count) - calculateFactorial(count - 1) ===
+          lostOrderCount,
+      ),
+    );
+    return calculateFactorial(carCount - 2);
+  },
+
+  'kangaroo-5-0099': ({ figure }) => {
+    const countRoutes = ([row, column]) => {
+      switch (getGridSymbol(figure, [row, column])) {
+        case undefined:
+          return 0;
+        case 'k':
+          return 1;
+        case 'd':
+          return countRoutes(findGridCell(figure, 's'));
+        default:
+          return (
+            countRoutes([row + 1, column]) + countRoutes([row, column + 1])
+          );
+      }
+    };
+    return countRoutes(findGridCell(figure, 'r'));
   },
 };

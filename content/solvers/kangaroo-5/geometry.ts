@@ -591,6 +591,22 @@ export const solvers: Solvers = {
     );
   },
 
+  'kangaroo-5-0087': () => {
+    const wireLength = 20;
+    const firstBend = 3;
+    const marks = [6, 11, 13, 15, 17];
+    return getOnlyElement(
+      marks.filter(mark => {
+        const [shortest, middle, longest] = sortNumbers([
+          firstBend,
+          mark - firstBend,
+          wireLength - mark,
+        ]);
+        return shortest + middle > longest;
+      }),
+    );
+  },
+
   'kangaroo-5-0088': () => {
     const repeatedMoves = ['right', 'right', 'right', 'up', 'up'];
     const coordinateSum = 64;

@@ -8,6 +8,7 @@ import {
 import {
   listCartesianProduct,
   listCompositions,
+  listTuples,
 } from '../support/combinatorics';
 import { getGridRows, listGridCells, listShapes } from '../support/figureData';
 import { isCloseTo } from '../support/numbers';
@@ -62,6 +63,26 @@ export const solvers: Solvers = {
             Math.abs(firstWeight - secondWeight) / lemonWeight,
         ),
     );
+  },
+
+  'kangaroo-6-0036': () => {
+    const [firstDelay, secondDelay] = [50, 30];
+    const finalSeconds = 40 * 60 + 12;
+    const splitSeconds = seconds => [Math.floor(seconds / 60), seconds % 60];
+    const swapFields = totalSeconds => {
+      const [minutes, seconds] = splitSeconds(totalSeconds);
+      return seconds * 60 + minutes;
+    };
+    const startSeconds = getOnlyElement(
+      listRange(firstDelay, 60 * 60 - 1).filter(
+        seconds =>
+          swapFields(swapFields(seconds - firstDelay) - secondDelay) ===
+          finalSeconds,
+      ),
+    );
+    return splitSeconds(startSeconds)
+      .map(field => String(field).padStart(2, '0'))
+      .join(':');
   },
 
   'kangaroo-6-0037': () => {
@@ -261,6 +282,21 @@ export const solvers: Solvers = {
         ),
       ),
     );
+  },
+
+  'kangaroo-6-0047': () => {
+    const middleCounts = [31, 23];
+    const rollMarbles = row =>
+      listRange(0, row.length).map(
+        index => ((row[index - 1] ?? 0) + (row[index] ?? 0)) / 2,
+      );
+    // The marbles on each outer path are halved twice, so both counts are multiples of 4.
+    const [, countInQ] = getOnlyElement(
+      listTuples(listRange(4, 124, 4), 2).filter(topRow =>
+        areEqual(rollMarbles(rollMarbles(topRow)).slice(1, -1), middleCounts),
+      ),
+    );
+    return countInQ;
   },
 
   'kangaroo-6-0048': () => {

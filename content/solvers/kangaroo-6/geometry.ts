@@ -9,6 +9,7 @@ import {
 import {
   calculateSum,
   getOnlyElement,
+  listDistinct,
   listRange,
   sortNumbers,
 } from '../support/collections';
@@ -19,9 +20,9 @@ import {
   listTuples,
 } from '../support/combinatorics';
 import {
-  OPPOSITE_FACES,
   findOppositeCellIndex,
   foldCubeNet,
+  OPPOSITE_FACES,
 } from '../support/cubeNets';
 import {
   getGridRows,
@@ -37,7 +38,7 @@ import {
   rotatePoint,
 } from '../support/geometry';
 import { calculateModulo } from '../support/numbers';
-import { findRoot } from '../support/search';
+import { findRoot, listReachableStates } from '../support/search';
 import {
   areEqual,
   countOccurrences,
@@ -247,6 +248,22 @@ export const solvers: Solvers = {
     );
   },
 
+  'kangaroo-6-0067': ({ figure }) => {
+    const rows = getGridRows(figure);
+    const outlineSize = 4;
+    const listImageCells = ([row, column]) => {
+      const rotatedCell = [rows.length - 1 - row, rows[0].length - 1 - column];
+      return column < outlineSize
+        ? [rotatedCell, [column, row]]
+        : [rotatedCell];
+    };
+    return listDistinct(
+      listGridCells(figure)
+        .flatMap(cell => listReachableStates(cell, listImageCells))
+        .map(({ state }) => state),
+    ).length;
+  },
+
   'kangaroo-6-0068': ({ figure, choiceFigures }) => {
     const [sheet, packet] = getPanels(figure);
     const foldLines = listCombinations(
@@ -441,6 +458,20 @@ export const solvers: Solvers = {
     return (coveredArea * postcardArea) / calculateSum(stampAreas);
   },
 
+  'kangaroo-6-0079': () => {
+    const [pondWidth, pondHeight] = [7, 3];
+    const [upperLawnArea, lowerLawnArea] = [111, 167];
+    // The chain of squares is symmetric about the diagonal of its bounding square, so both lawns have equal areas inside that square.
+    const boundingSide = findRoot(
+      side =>
+        upperLawnArea - pondHeight * side - (lowerLawnArea - pondWidth * side),
+      0,
+      100,
+    );
+    const gardenArea = (boundingSide + pondWidth) * (boundingSide + pondHeight);
+    return gardenArea - upperLawnArea - lowerLawnArea - pondWidth * pondHeight;
+  },
+
   'kangaroo-6-0080': () => {
     const pieceCount = 5;
     const triangleBase = 10;
@@ -597,6 +628,32 @@ export const solvers: Solvers = {
       depth => calculateInvertedArea(depth) - baseWidth * inkDepth,
       0,
       neckHeight + inkDepth,
+    );
+  },
+
+  'kangaroo-6-0090': () => {
+    const height = 5;
+    const totalSurfaceArea = 1440;
+    // A block is two sections of one depth, side by side. A section is a layer of equal cubes under another such layer.
+    const listSections = depth =>
+      listCartesianProduct([listRange(1, 30), listCompositions(height, 2)])
+        .filter(([width, edges]) =>
+          edges.every(edge => width % edge === 0 && depth % edge === 0),
+        )
+        .map(([width, edges]) => ({
+          volume: width * depth * height,
+          surfaceArea: calculateSum(
+            edges.map(edge => (width / edge) * (depth / edge) * 6 * edge ** 2),
+          ),
+        }));
+    return getCommonValue(
+      listRange(1, 30)
+        .flatMap(depth => listTuples(listSections(depth), 2))
+        .filter(
+          ([left, right]) =>
+            left.surfaceArea + right.surfaceArea === totalSurfaceArea,
+        )
+        .map(([left, right]) => left.volume + right.volume),
     );
   },
 };

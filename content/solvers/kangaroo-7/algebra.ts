@@ -348,6 +348,17 @@ export const solvers: Solvers = {
     return Math.abs(anchorX);
   },
 
+  'kangaroo-7-0050': () => {
+    const [totalRun, totalRise] = [20, 5];
+    const [risingSlope, fallingSlope] = [2, -1 / 2];
+    const risingRun = findRoot(
+      run => risingSlope * run + fallingSlope * (totalRun - run) - totalRise,
+      0,
+      totalRun,
+    );
+    return risingSlope * risingRun;
+  },
+
   'kangaroo-7-0051': () => {
     const squareSide = 58;
     const rowLength = 61;

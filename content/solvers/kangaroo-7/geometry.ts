@@ -228,6 +228,17 @@ export const solvers: Solvers = {
     return listDistinct(rightAngleVertices).length;
   },
 
+  'kangaroo-7-0069': () => {
+    const squareCount = 20;
+    const inkySquare = 8;
+    const squareCountsBeforeFolds = [7, 9];
+    return listReachableStates(inkySquare, square =>
+      squareCountsBeforeFolds
+        .map(count => 2 * count + 1 - square)
+        .filter(image => image >= 1 && image <= squareCount),
+    ).length;
+  },
+
   'kangaroo-7-0070': () => {
     const foldCount = 4;
     const valleyLength = 54;

@@ -10,6 +10,7 @@ import { listCartesianProduct, listSubsets } from '../support/combinatorics';
 import { getPanels, listGridCells } from '../support/figureData';
 import { requireFigure } from '../support/figures';
 import { listDigits } from '../support/numbers';
+import { findRoot } from '../support/search';
 import { shiftWeekday, WEEKDAYS } from '../support/time';
 import type { Solvers } from '../support/solver';
 
@@ -77,6 +78,24 @@ export const solvers: Solvers = {
       rows.push(...listRange(1, topRow), ...listRange(2, topRow - 1).reverse());
     }
     return rows[targetNumber - 1];
+  },
+
+  'kangaroo-7-0058': () => {
+    const totalRodCount = 5;
+    const lowestBallWeight = 4;
+    const markedBallWeight = 53;
+    const rodCountBelowMarkedBall = 3;
+    const calculateLoad = (rodCount, rodWeight) =>
+      rodCount === 0
+        ? lowestBallWeight
+        : 2 * calculateLoad(rodCount - 1, rodWeight) + rodWeight;
+    const balancingRodWeight = findRoot(
+      weight =>
+        calculateLoad(rodCountBelowMarkedBall, weight) - markedBallWeight,
+      0,
+      markedBallWeight,
+    );
+    return calculateLoad(totalRodCount, balancingRodWeight);
   },
 
   'kangaroo-7-0059': () => {

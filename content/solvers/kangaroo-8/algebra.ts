@@ -1,3 +1,5 @@
+import { listConsecutivePairs } from '../kangaroo-1/support/sequences';
+import { listNeighborIds } from '../kangaroo-3/support/graphs';
 import {
   calculateMean,
   calculateMedian,
@@ -12,9 +14,12 @@ import {
   listCartesianProduct,
   listCombinations,
   listCompositions,
+  listSubsets,
   listTuples,
 } from '../support/combinatorics';
+import { getGridRows } from '../support/figureData';
 import { requireFigure } from '../support/figures';
+import { isCloseTo } from '../support/numbers';
 import { findRoot } from '../support/search';
 import { countOccurrences, getCommonValue } from '../support/values';
 import type { Solvers } from '../support/solver';
@@ -45,6 +50,18 @@ function listModes(values) {
 }
 
 export const solvers: Solvers = {
+  'kangaroo-8-0032': ({ figure }) => {
+    const { edges } = requireFigure(figure, 'graph');
+    const values = { p: 10, q: 19, r: 12, s: 26 };
+    const taps = ['p', 'q', 'r'];
+    for (const tappedId of taps.reverse()) {
+      for (const neighborId of listNeighborIds(edges, tappedId)) {
+        values[neighborId] -= values[tappedId];
+      }
+    }
+    return values.s;
+  },
+
   'kangaroo-8-0033': () => {
     const whistleCount = 5;
     const cleoRank = 8;
@@ -100,6 +117,16 @@ export const solvers: Solvers = {
           calculateMean([...towers, height]) === calculateMean(towers) + 1,
       ),
     );
+  },
+
+  'kangaroo-8-0037': ({ figure }) => {
+    const numbers = [...getOnlyElement(getGridRows(figure))].map(Number);
+    return listSubsets(listRange(1, numbers.length - 1)).filter(cuts => {
+      const means = listConsecutivePairs([0, ...cuts, numbers.length]).map(
+        ([start, end]) => calculateMean(numbers.slice(start, end)),
+      );
+      return cuts.length > 0 && means.every(mean => isCloseTo(mean, means[0]));
+    }).length;
   },
 
   'kangaroo-8-0038': () => {

@@ -10,6 +10,7 @@ import {
   listTuples,
 } from '../support/combinatorics';
 import { listGridCells, listShapes } from '../support/figureData';
+import { requireFigure } from '../support/figures';
 import { calculatePolygonArea, intersectLines } from '../support/geometry';
 import { calculateGcd, isCloseTo } from '../support/numbers';
 import { findRoot } from '../support/search';
@@ -146,6 +147,16 @@ export const solvers: Solvers = {
       0,
       trailKm,
     );
+  },
+
+  'kangaroo-8-0026': ({ figure }) => {
+    const { points } = requireFigure(figure, 'numberLine');
+    const ratio = 0.6;
+    return getOnlyElement(
+      points.filter(point =>
+        points.some(other => isCloseTo(point.at, ratio * other.at)),
+      ),
+    ).text;
   },
 
   'kangaroo-8-0027': () => {

@@ -1,3 +1,4 @@
+import { listConsecutivePairs } from '../kangaroo-1/support/sequences';
 import {
   hasCell,
   haveSameShape,
@@ -195,6 +196,30 @@ export const solvers: Solvers = {
     return findChoiceLetter(choiceFigures, choice =>
       areEqual(readSymbols(choice), result),
     );
+  },
+
+  'kangaroo-8-0066': () => {
+    const boardWidth = 4;
+    const heightAtA = 5;
+    const totalArea = 69;
+    // Every edge with both symmetries gives the same areas, so each board has a straight top here.
+    const listBoardAreas = heightAtB => {
+      const heights = [
+        heightAtA,
+        heightAtB,
+        heightAtA,
+        2 * heightAtA - heightAtB,
+      ];
+      return listConsecutivePairs(heights).map(
+        sides => boardWidth * calculateMean(sides),
+      );
+    };
+    const peakHeight = findRoot(
+      height => calculateSum(listBoardAreas(height)) - totalArea,
+      heightAtA,
+      2 * heightAtA,
+    );
+    return listBoardAreas(peakHeight)[1];
   },
 
   'kangaroo-8-0067': () => {
@@ -517,6 +542,18 @@ export const solvers: Solvers = {
     return getOnlyElement(times) % 60;
   },
 
+  'kangaroo-8-0085': () => {
+    const gapAngle = 68;
+    return findRoot(
+      tipAngle => {
+        const baseAngle = (180 - tipAngle) / 2;
+        return baseAngle + gapAngle + tipAngle - 180;
+      },
+      0,
+      180,
+    );
+  },
+
   'kangaroo-8-0086': () => {
     const knownAngles = [118, 126];
     const getCirclePoint = degrees => rotatePoint([1, 0], degrees);
@@ -625,6 +662,13 @@ export const solvers: Solvers = {
         );
       }),
     );
+  },
+
+  'kangaroo-8-0092': ({ figure }) => {
+    const { size } = requireFigure(figure, 'solid');
+    const heaviestWeight = 180;
+    const faceAreas = listCombinations(size, 2).map(calculateProduct);
+    return (heaviestWeight * Math.min(...faceAreas)) / Math.max(...faceAreas);
   },
 
   'kangaroo-8-0093': () => {

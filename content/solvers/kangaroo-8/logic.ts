@@ -1,3 +1,4 @@
+import { listConsecutivePairs } from '../kangaroo-1/support/sequences';
 import { hasCell, listAdjacentCells } from '../support/cells';
 import {
   calculateMedian,
@@ -125,6 +126,25 @@ export const solvers: Solvers = {
             sumCells(path, ([, column]) => column === 1) === middleColumnSum,
         )
         .map(path => path.findIndex(cell => areEqual(cell, [1, 1])) + 1),
+    );
+  },
+
+  'kangaroo-8-0113': () => {
+    const total = 200;
+    const buildGrid = ([topRight, bottomLeft]) => {
+      const rows = [[4, 9, 2, topRight], [7], [13], [bottomLeft]];
+      for (const [upperRow, row] of listConsecutivePairs(rows)) {
+        for (let column = 1; column < upperRow.length; column += 1) {
+          row.push(upperRow[column] + row[column - 1] - upperRow[column - 1]);
+        }
+      }
+      return rows.flat();
+    };
+    return getCommonValue(
+      listTuples(listRange(0, 40), 2)
+        .map(buildGrid)
+        .filter(cells => calculateSum(cells) === total)
+        .map(cells => cells.at(-1)),
     );
   },
 

@@ -8,10 +8,17 @@ import {
 import {
   listCartesianProduct,
   listCombinations,
+  listPermutations,
 } from '../support/combinatorics';
 import { listSceneNumbers } from '../support/figureData';
 import { requireFigure } from '../support/figures';
-import { calculateGcd, joinDigits, listDivisors } from '../support/numbers';
+import {
+  calculateGcd,
+  isCloseTo,
+  joinDigits,
+  listDivisors,
+  listPrimeFactors,
+} from '../support/numbers';
 import { findRoot } from '../support/search';
 import {
   countOccurrences,
@@ -21,6 +28,22 @@ import {
 import type { Solvers } from '../support/solver';
 
 export const solvers: Solvers = {
+  'kangaroo-8-0001': () => {
+    const leftCards = [12, 25];
+    const rightCards = [40, 50];
+    const hiddenValues = listRange(leftCards[1] + 1, rightCards[0] - 1);
+    return getCommonValue(
+      listCombinations(hiddenValues, 2).map(hiddenCards => {
+        const cards = [...leftCards, ...hiddenCards, ...rightCards];
+        return calculateSum(
+          listRange(1, cards.length - 2).map(
+            index => cards[index] * (cards[index + 1] - cards[index - 1]),
+          ),
+        );
+      }),
+    );
+  },
+
   'kangaroo-8-0002': () => {
     const side = 10;
     const shadedArea = 11;
@@ -114,6 +137,46 @@ export const solvers: Solvers = {
       .filter(value => value % divisor === 0).length;
   },
 
+  'kangaroo-8-0008': () => {
+    const divisor = 11;
+    const maxLength = 50;
+    const appendDigit = ({ lastDigit, remainder }) =>
+      [lastDigit - 1, lastDigit + 1]
+        .filter(digit => digit >= 0 && digit <= 9)
+        .map(digit => ({
+          lastDigit: digit,
+          remainder: (10 * remainder + digit) % divisor,
+        }));
+    let states = listRange(1, 9).map(digit => ({
+      lastDigit: digit,
+      remainder: digit,
+    }));
+    let lengthCount = 0;
+    for (let length = 2; length <= maxLength; length += 1) {
+      states = listDistinct(states.flatMap(appendDigit));
+      if (states.some(({ remainder }) => remainder === 0)) {
+        lengthCount += 1;
+      }
+    }
+    return lengthCount;
+  },
+
+  'kangaroo-8-0009': () => {
+    const sideProducts = [66, 147, 42];
+    // Each side is listed clockwise, so it starts with the last prime of the previous side.
+    return getCommonValue(
+      listCartesianProduct(
+        sideProducts.map(product =>
+          listPermutations(listPrimeFactors(product)),
+        ),
+      )
+        .filter(sides =>
+          sides.every((side, index) => side[0] === sides.at(index - 1).at(-1)),
+        )
+        .map(sides => calculateSum(sides.flatMap(side => side.slice(1)))),
+    );
+  },
+
   'kangaroo-8-0010': () => {
     const endingInZeroCount = 18;
     const endingInFiveCount = 6;
@@ -185,5 +248,16 @@ export const solvers: Solvers = {
     return getOnlyElement(
       points.filter(point => point.at * markSpacing === targetValue),
     ).text;
+  },
+
+  'kangaroo-8-0016': () => {
+    const rodCount = 100;
+    return listCombinations(listRange(1, rodCount), 2).filter(
+      ([first, second]) => {
+        const totalLength = Math.sqrt(first) + Math.sqrt(second);
+        const third = Math.round(totalLength ** 2);
+        return third <= rodCount && isCloseTo(Math.sqrt(third), totalLength);
+      },
+    ).length;
   },
 };

@@ -3,10 +3,11 @@ import {
   getOnlyElement,
   listRange,
 } from '../support/collections';
-import { listShapes } from '../support/figureData';
+import { listShapes, readGridNumbers } from '../support/figureData';
 import { requireFigure } from '../support/figures';
 import { isCloseTo } from '../support/numbers';
 import { findRoot } from '../support/search';
+import { shiftWeekday } from '../support/time';
 import type { Solvers } from '../support/solver';
 
 function listConsecutivePairs(items) {
@@ -25,6 +26,26 @@ export const solvers: Solvers = {
         ([previous, next]) => next - previous === increase,
       ),
     )[1];
+  },
+
+  'kangaroo-8-0053': ({ figure }) => {
+    const [distancesFromMonday] = readGridNumbers(figure);
+    const dayCount = 30;
+    const monthDistance = 65;
+    const calculateMonthDistance = firstIndex =>
+      calculateSum(
+        listRange(firstIndex, firstIndex + dayCount - 1).map(
+          index => distancesFromMonday[index % distancesFromMonday.length],
+        ),
+      );
+    return shiftWeekday(
+      'Monday',
+      getOnlyElement(
+        [...distancesFromMonday.keys()].filter(
+          index => calculateMonthDistance(index) === monthDistance,
+        ),
+      ),
+    );
   },
 
   'kangaroo-8-0054': ({ figure }) => {

@@ -162,6 +162,24 @@ export const solvers: Solvers = {
     );
   },
 
+  'math-league-4-5-0163': () => {
+    const [smallScoopCount, largeScoopCount] = [1, 3];
+    const [savedScoopCount, extraScoopCount] = [10, 8];
+    return calculateSum(
+      getOnlyElement(
+        listTuples(listRange(0, 30), 2).filter(([smallCount, largeCount]) => {
+          const coneCount = smallCount + largeCount;
+          const scoopCount =
+            smallCount * smallScoopCount + largeCount * largeScoopCount;
+          return (
+            coneCount * smallScoopCount === scoopCount - savedScoopCount &&
+            coneCount * largeScoopCount === scoopCount + extraScoopCount
+          );
+        }),
+      ),
+    );
+  },
+
   'math-league-4-5-0164': () => {
     const daliaTotal = 100;
     const kurtTotal = 115;

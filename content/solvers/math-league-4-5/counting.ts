@@ -10,9 +10,10 @@ import {
   listPermutations,
   listTuples,
 } from '../support/combinatorics';
+import { listDigits } from '../support/numbers';
 import { listReachableStates } from '../support/search';
-import type { Solvers } from '../support/solver';
 import { countOccurrences } from '../support/values';
+import type { Solvers } from '../support/solver';
 
 const SMALL_NUMBER_WORDS =
   'zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen'.split(
@@ -117,6 +118,23 @@ export const solvers: Solvers = {
   'math-league-4-5-0094': () =>
     listRange(1, 999).filter(value => listNumberWords(value).includes('five'))
       .length,
+
+  'math-league-4-5-0095': () => {
+    const expectedCount = 4;
+    const numbers = listRange(100, 999);
+    const multiples = numbers
+      .filter(number => number % 9 === 0)
+      .map(listDigits);
+    const countReachableMultiples = digits =>
+      multiples.filter(
+        multiple =>
+          multiple.filter((digit, index) => digit !== digits[index]).length ===
+          1,
+      ).length;
+    return numbers.filter(
+      number => countReachableMultiples(listDigits(number)) === expectedCount,
+    ).length;
+  },
 
   'math-league-4-5-0096': () => {
     const monsterCount = 24;

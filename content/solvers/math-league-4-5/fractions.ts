@@ -4,17 +4,33 @@ import {
   getOnlyElement,
   listRange,
 } from '../support/collections';
-import { listCompositions, listTuples } from '../support/combinatorics';
+import {
+  listCartesianProduct,
+  listCompositions,
+  listTuples,
+} from '../support/combinatorics';
 import { listShapes } from '../support/figureData';
 import { calculatePolygonArea } from '../support/geometry';
 import { calculateGcd, isCloseTo } from '../support/numbers';
 import { findRoot, findShortestDistance } from '../support/search';
-import type { Solvers } from '../support/solver';
 import { countOccurrences, getCommonValue } from '../support/values';
+import type { Solvers } from '../support/solver';
 
 const MINUTES_PER_HOUR = 60;
 
 export const solvers: Solvers = {
+  'math-league-4-5-0121': () => {
+    const denominators = [2, 3, 6];
+    return listCartesianProduct(
+      denominators.map(denominator => listRange(0, denominator)),
+    ).filter(counts =>
+      isCloseTo(
+        calculateSum(counts.map((count, index) => count / denominators[index])),
+        1,
+      ),
+    ).length;
+  },
+
   'math-league-4-5-0122': ({ figure }) => {
     const [, , width, height] = getOnlyElement(listShapes(figure, 'rect')).rect;
     const shadedAreas = listShapes(figure, 'polygon')
@@ -159,6 +175,17 @@ export const solvers: Solvers = {
 
   'math-league-4-5-0134': () =>
     calculateProduct([1 / 2, 1 / 3, 1 / 4, ...listRange(2, 6)]),
+
+  'math-league-4-5-0135': () => {
+    const firstProduct = 10;
+    return getCommonValue(
+      listTuples(listRange(1, 30), 2)
+        .filter(([catAge, dogAge]) =>
+          isCloseTo((4 / 9) * catAge * ((3 / 8) * dogAge), firstProduct),
+        )
+        .map(([catAge, dogAge]) => (3 * catAge * (5 * dogAge)) / (2 * 6)),
+    );
+  },
 
   'math-league-4-5-0136': () => 3 - calculateSum([0.9, 0.99, 0.999]),
 

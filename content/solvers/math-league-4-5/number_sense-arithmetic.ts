@@ -117,6 +117,21 @@ export const solvers: Solvers = {
     );
   },
 
+  'math-league-4-5-0009': () => {
+    const [rosaChange, vikChange] = [12, 7];
+    const extraCoinCount = 10;
+    return getOnlyElement(
+      listRange(1, 1000).filter(price => {
+        const quarterCount = (price + rosaChange) / QUARTER_CENTS;
+        const dimeCount = (price + vikChange) / DIME_CENTS;
+        return (
+          Number.isInteger(quarterCount) &&
+          dimeCount === quarterCount + extraCoinCount
+        );
+      }),
+    );
+  },
+
   'math-league-4-5-0010': () => {
     const coinCount = 11;
     const countCents = ([nickels, dimes, quarters]) =>

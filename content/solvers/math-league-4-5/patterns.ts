@@ -1,3 +1,4 @@
+import { listConsecutivePairs } from '../kangaroo-1/support/sequences';
 import {
   calculateSum,
   getOnlyElement,
@@ -5,9 +6,9 @@ import {
 } from '../support/collections';
 import { listTuples } from '../support/combinatorics';
 import { requireFigure } from '../support/figures';
-import type { Solvers } from '../support/solver';
-import { WEEKDAYS } from '../support/time';
+import { shiftWeekday, WEEKDAYS } from '../support/time';
 import { getCommonValue, listColumns } from '../support/values';
+import type { Solvers } from '../support/solver';
 
 const DAYS_PER_WEEK = 7;
 
@@ -38,6 +39,19 @@ export const solvers: Solvers = {
     ).length;
   },
 
+  'math-league-4-5-0049': () => {
+    const termCount = 20;
+    let jump = 3;
+    let term = 0;
+    for (let index = 0; index < termCount; index += 1) {
+      term += jump;
+      if (term % 10 === 0) {
+        jump += 1;
+      }
+    }
+    return term;
+  },
+
   'math-league-4-5-0050': () => {
     const applyRule = ([multiplier, addend], value) =>
       multiplier * value + addend;
@@ -59,6 +73,22 @@ export const solvers: Solvers = {
       remainingCount -= countAddedMatches(side);
     }
     return remainingCount;
+  },
+
+  'math-league-4-5-0052': ({ figure }) => {
+    const { circled, days, firstDay } = requireFigure(figure, 'calendar');
+    const julyDayCount = 31;
+    const firstWeekday = WEEKDAYS.find(weekday => weekday.startsWith(firstDay));
+    const interval = getCommonValue(
+      listConsecutivePairs(circled).map(([earlier, later]) => later - earlier),
+    );
+    return getOnlyElement(
+      listRange(1, julyDayCount).filter(
+        date =>
+          (days + date - circled[0]) % interval === 0 &&
+          shiftWeekday(firstWeekday, days + date - 1) === 'Saturday',
+      ),
+    );
   },
 
   'math-league-4-5-0053': () => {

@@ -7,12 +7,13 @@ import {
   calculateProbability,
   listCartesianProduct,
   listCombinations,
+  listPermutations,
   listTuples,
 } from '../support/combinatorics';
 import { listSceneNumbers } from '../support/figureData';
 import { calculateGcd, isCloseTo } from '../support/numbers';
+import { findUniqueMaximum, getCommonValue } from '../support/values';
 import type { Solvers } from '../support/solver';
-import { findUniqueMaximum } from '../support/values';
 
 export const solvers: Solvers = {
   'math-league-4-5-0102': ({ figure, choices }) => {
@@ -88,6 +89,33 @@ export const solvers: Solvers = {
       }),
     );
   },
+
+  'math-league-4-5-0107': () => {
+    const maxAnimalCount = 11;
+    const calculateChanceBehindDog = (circle, animal) =>
+      calculateProbability(
+        [...circle.keys()].filter(index => circle[index] === animal),
+        index => circle.at(index - 1) === 'dog',
+      );
+    return getCommonValue(
+      listRange(2, maxAnimalCount)
+        .flatMap(animalCount => listTuples(['cat', 'dog'], animalCount))
+        .filter(
+          circle =>
+            isCloseTo(calculateChanceBehindDog(circle, 'cat'), 1 / 3) &&
+            isCloseTo(calculateChanceBehindDog(circle, 'dog'), 4 / 5),
+        )
+        .map(circle =>
+          calculateProbability(circle, animal => animal === 'cat'),
+        ),
+    );
+  },
+
+  'math-league-4-5-0108': ({ figure }) =>
+    calculateProbability(
+      listPermutations(listSceneNumbers(figure), 2),
+      ([ann, zeb]) => ann >= 2 * zeb || zeb >= 2 * ann,
+    ),
 
   'math-league-4-5-0109': () => {
     const penguinCount = 4;

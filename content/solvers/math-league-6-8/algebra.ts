@@ -57,6 +57,17 @@ export const solvers: Solvers = {
     );
   },
 
+  'math-league-6-8-0159': () => {
+    const lengthRatio = 3;
+    const finalDifference = 7;
+    const camLength = findRoot(
+      length => (length / lengthRatio) * 2 - length / 2 - finalDifference,
+      0,
+      1000,
+    );
+    return camLength / 2;
+  },
+
   'math-league-6-8-0160': () => {
     const ageGap = 4;
     const ageTotal = 40;
@@ -78,6 +89,20 @@ export const solvers: Solvers = {
       ),
     );
     return cleoAge;
+  },
+
+  'math-league-6-8-0162': () => {
+    const gagCount = 15;
+    const shortfallCents = 200;
+    const calculateShortfall = cents => cents - 100 * Math.round(cents / 100);
+    return getOnlyElement(
+      listRange(0, gagCount).filter(
+        count =>
+          count * calculateShortfall(90) +
+            (gagCount - count) * calculateShortfall(25) ===
+          shortfallCents,
+      ),
+    );
   },
 
   'math-league-6-8-0163': () =>

@@ -1,3 +1,4 @@
+import { swapItems } from '../kangaroo-1/support/sequences';
 import {
   calculateProduct,
   calculateSum,
@@ -11,7 +12,12 @@ import {
   listPermutations,
   listTuples,
 } from '../support/combinatorics';
-import { isCloseTo, listDigits, listDivisors } from '../support/numbers';
+import {
+  isCloseTo,
+  joinDigits,
+  listDigits,
+  listDivisors,
+} from '../support/numbers';
 import type { Solvers } from '../support/solver';
 
 export const solvers: Solvers = {
@@ -89,6 +95,16 @@ export const solvers: Solvers = {
       ).length;
   },
 
+  'math-league-6-8-0096': () => {
+    const swaps = listCombinations([0, 1, 2], 2);
+    const countIncreasingSwaps = room =>
+      swaps.filter(
+        swap => joinDigits(swapItems(listDigits(room), ...swap)) > room,
+      ).length;
+    return listRange(100, 999).filter(room => countIncreasingSwaps(room) === 1)
+      .length;
+  },
+
   'math-league-6-8-0097': () => {
     const floppyCountsBySide = [13, 11];
     const bothCount = 6;
@@ -141,5 +157,18 @@ export const solvers: Solvers = {
     return listCombinations(listRange(1, animalCount), packedCount).filter(
       group => group.filter(animal => animal <= bearCount).length >= 2,
     ).length;
+  },
+
+  'math-league-6-8-0102': () => {
+    const pigCount = 3;
+    const initialWayCount = 28;
+    const countWays = turnipCount =>
+      listCompositions(turnipCount, pigCount).length;
+    const initialTurnipCount = getOnlyElement(
+      listRange(pigCount, 30).filter(
+        count => countWays(count) === initialWayCount,
+      ),
+    );
+    return countWays(initialTurnipCount - 1);
   },
 };

@@ -330,6 +330,22 @@ export const solvers: Solvers = {
     return metersPerSecond * SECONDS_PER_MINUTE;
   },
 
+  'math-league-6-8-0152': () => {
+    const gooseSeconds = 28;
+    const leadSecondsAtThird = 4;
+    const winningMeters = 6;
+    const duckSeconds = findRoot(
+      seconds => seconds / 3 - gooseSeconds / 3 - leadSecondsAtThird,
+      gooseSeconds,
+      1000,
+    );
+    return findRoot(
+      length => length - (length / duckSeconds) * gooseSeconds - winningMeters,
+      0,
+      1000,
+    );
+  },
+
   'math-league-6-8-0153': () => {
     const halfDistanceMinutes = 25;
     const halfTimeMinutes = 16;

@@ -14,11 +14,16 @@ import {
   listTuples,
 } from '../support/combinatorics';
 import { requireFigure } from '../support/figures';
-import { calculateDistance, calculatePolygonArea } from '../support/geometry';
+import {
+  calculateAngle,
+  calculateDistance,
+  calculatePolygonArea,
+  rotatePoint,
+} from '../support/geometry';
 import { isCloseTo, listDivisors } from '../support/numbers';
 import { findRoot, listReachableStates } from '../support/search';
-import type { Solvers } from '../support/solver';
 import { areEqual, getCommonValue } from '../support/values';
+import type { Solvers } from '../support/solver';
 
 const RIGHT_ANGLE = 90;
 const STRAIGHT_ANGLE = 180;
@@ -297,6 +302,17 @@ export const solvers: Solvers = {
     ]);
     const leftShadedArea = trapezoidArea - planetArea / 2 - moonArea;
     return leftShadedArea + planetArea / 2;
+  },
+
+  'math-league-6-8-0075': () => {
+    const [leftDegrees, rightDegrees] = [250, 215];
+    const owl = [0, 0];
+    const tree = [0, 1];
+    return calculateAngle(
+      rotatePoint(tree, leftDegrees, owl),
+      owl,
+      rotatePoint(tree, -rightDegrees, owl),
+    );
   },
 
   'math-league-6-8-0076': () => {

@@ -55,6 +55,17 @@ function listSubtractionResults(terms, cache = new Map()) {
 }
 
 export const solvers: Solvers = {
+  'math-league-6-8-0001': () => {
+    // Weights are in hundredths of a gram.
+    const mealWeight = 325;
+    const crumbWeights = [10, 1];
+    return findShortestDistance(
+      0,
+      weight => crumbWeights.map(crumb => weight + crumb),
+      weight => weight === mealWeight,
+    );
+  },
+
   'math-league-6-8-0002': () => {
     const cactusCount = 6;
     const roundedSpineCount = 300;

@@ -201,6 +201,18 @@ export const solvers: Solvers = {
     return listDistinct(results.filter(Number.isInteger)).length;
   },
 
+  'math-league-6-8-0041': () => {
+    const periods = [7, 8, 9, 10, 12];
+    const shakePeriod = periods.reduce(calculateLcm);
+    return getOnlyElement(
+      periods.filter(
+        removed =>
+          periods.filter(period => period !== removed).reduce(calculateLcm) ===
+          shakePeriod,
+      ),
+    );
+  },
+
   'math-league-6-8-0042': () => {
     const caramelCount = 9 * 10 * 11;
     const fudgeCount = 10 * 11 * 12;

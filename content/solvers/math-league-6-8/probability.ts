@@ -13,9 +13,9 @@ import {
 import { getPanels } from '../support/figureData';
 import { requireFigure } from '../support/figures';
 import { calculatePolygonArea, intersectLines } from '../support/geometry';
-import { isCloseTo } from '../support/numbers';
-import type { Solvers } from '../support/solver';
+import { calculateLcm, isCloseTo } from '../support/numbers';
 import { countOccurrences, getCommonValue } from '../support/values';
+import type { Solvers } from '../support/solver';
 
 export const solvers: Solvers = {
   'math-league-6-8-0103': () => {
@@ -24,6 +24,17 @@ export const solvers: Solvers = {
       ...Array(2 * 8).fill('pear'),
     ];
     return calculateProbability(pieces, piece => piece === 'pear');
+  },
+
+  'math-league-6-8-0104': () => {
+    const numbers = listRange(1, 15);
+    const originalLcm = numbers.reduce(calculateLcm);
+    return calculateProbability(
+      numbers,
+      removed =>
+        numbers.filter(number => number !== removed).reduce(calculateLcm) ===
+        originalLcm,
+    );
   },
 
   'math-league-6-8-0105': () => {

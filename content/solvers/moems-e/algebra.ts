@@ -1,14 +1,16 @@
 import {
+  calculateMean,
   calculateSum,
   getOnlyElement,
   listDistinct,
   listRange,
 } from '../support/collections';
-import { listTuples } from '../support/combinatorics';
+import { listCombinations, listTuples } from '../support/combinatorics';
+import { requireFigure } from '../support/figures';
 import { joinDigits, listDigits } from '../support/numbers';
 import { findRoot } from '../support/search';
-import type { Solvers } from '../support/solver';
 import { getCommonValue } from '../support/values';
+import type { Solvers } from '../support/solver';
 
 export const solvers: Solvers = {
   'moems-e-0108': () => {
@@ -74,6 +76,22 @@ export const solvers: Solvers = {
     return motherAge + elapsedYears;
   },
 
+  'moems-e-0113': () => {
+    const [lyingHeight, standingHeight] = [3, 5];
+    const [firstBlockCount, secondBlockCount] = [14, 10];
+    const totalStandingCount = 12;
+    const calculateHeight = (blockCount, standingCount) =>
+      standingCount * standingHeight +
+      (blockCount - standingCount) * lyingHeight;
+    return getOnlyElement(
+      listRange(0, secondBlockCount).filter(
+        count =>
+          calculateHeight(secondBlockCount, count) ===
+          calculateHeight(firstBlockCount, totalStandingCount - count),
+      ),
+    );
+  },
+
   'moems-e-0114': () => {
     const postCount = 30;
     const totalRailCount = 83;
@@ -103,6 +121,20 @@ export const solvers: Solvers = {
     );
   },
 
+  'moems-e-0115': ({ figure }) => {
+    const { values } = requireFigure(figure, 'barChart');
+    const [winCount, lossCount] = [2, 4];
+    const meanDifference = 6;
+    const winScores = getOnlyElement(
+      listCombinations(values, winCount).filter(scores => {
+        const lossMean =
+          (calculateSum(values) - calculateSum(scores)) / lossCount;
+        return calculateMean(scores) === lossMean + meanDifference;
+      }),
+    );
+    return Math.min(...winScores);
+  },
+
   'moems-e-0116': () => {
     const initialMean = 12;
     const snappedMean = 10;
@@ -130,6 +162,13 @@ export const solvers: Solvers = {
         .map(sizes => calculateSum(sizes.map(size => 4 * size + 6))),
     );
   },
+
+  'moems-e-0118': () =>
+    calculateSum(
+      listRange(10, 99)
+        .map(listDigits)
+        .map(([tens, ones]) => (4 * tens + ones) / (tens + ones)),
+    ),
 
   'moems-e-0119': () => {
     const hexagonSideCount = 6;

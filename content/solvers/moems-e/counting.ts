@@ -1,3 +1,6 @@
+import { isIncreasing } from '../kangaroo-1/support/sequences';
+import { findNodeId } from '../kangaroo-3/support/graphs';
+import { haveSameShape, listRotations } from '../support/cells';
 import {
   calculateSum,
   getOnlyElement,
@@ -12,16 +15,16 @@ import {
   listPermutations,
   listTuples,
 } from '../support/combinatorics';
-import { listShapes } from '../support/figureData';
+import { listGridCells, listShapes } from '../support/figureData';
 import { requireFigure } from '../support/figures';
 import { listDigits } from '../support/numbers';
-import type { Solvers } from '../support/solver';
 import {
   areEqual,
   countOccurrences,
   getCommonValue,
   listColumns,
 } from '../support/values';
+import type { Solvers } from '../support/solver';
 
 /** Returns the non-increasing lists of `partCount` integers in `1..maxPart` whose sum is `total`. */
 function listPartitions(total, partCount, maxPart) {
@@ -104,6 +107,14 @@ export const solvers: Solvers = {
           countReusedHoles(flagCount) === reusedCount,
       ),
     );
+  },
+
+  'moems-e-0078': ({ figure }) => {
+    const shape = listGridCells(figure);
+    const rotations = listRotations(shape);
+    return listCombinations(listGridCells(figure, '#.'), shape.length).filter(
+      cells => rotations.some(rotation => haveSameShape(cells, rotation)),
+    ).length;
   },
 
   'moems-e-0079': () => {
@@ -225,6 +236,31 @@ export const solvers: Solvers = {
       Math.abs(order.indexOf('Juno') - order.indexOf('Wolf')),
     );
     return countOccurrences(distances, Math.max(...distances));
+  },
+
+  'moems-e-0088': () => {
+    const heights = [2, 3, 6, 5, 4, 7, 8, 9];
+    const litCount = 3;
+    return listCombinations(heights, litCount).filter(isIncreasing).length;
+  },
+
+  'moems-e-0089': ({ figure }) => {
+    const { edges } = requireFigure(figure, 'graph');
+    const [flagId, cupId, houseId] = [
+      'triangular-flag',
+      'hot-beverage',
+      'house',
+    ].map(objectName => findNodeId(figure, objectName));
+    const listRoutes = nodeId => {
+      if (nodeId === houseId) {
+        return [[houseId]];
+      }
+      return edges
+        .filter(({ from }) => from === nodeId)
+        .flatMap(({ to }) => listRoutes(to))
+        .map(route => [nodeId, ...route]);
+    };
+    return listRoutes(flagId).filter(route => route.includes(cupId)).length;
   },
 
   'moems-e-0090': ({ figure }) => {

@@ -1,4 +1,7 @@
+import { listConsecutivePairs } from '../kangaroo-1/support/sequences';
+import { listSceneGroups } from '../kangaroo-1/support/tokens';
 import {
+  calculateProduct,
   calculateSum,
   getOnlyElement,
   listRange,
@@ -10,8 +13,8 @@ import {
 } from '../support/combinatorics';
 import { calculateGcd, isCloseTo } from '../support/numbers';
 import { findRoot } from '../support/search';
-import type { Solvers } from '../support/solver';
 import { getCommonValue } from '../support/values';
+import type { Solvers } from '../support/solver';
 
 export const solvers: Solvers = {
   'moems-e-0095': () => {
@@ -25,6 +28,13 @@ export const solvers: Solvers = {
         value < 7 / 9
       );
     }).length;
+  },
+
+  'moems-e-0096': ({ figure }) => {
+    const [beaCount, halCount] = listSceneGroups(figure).map(box => box.length);
+    const giftToHal = (beaCount * 2) / 5;
+    const giftToBea = ((halCount + giftToHal) * 2) / 7;
+    return beaCount - giftToHal + giftToBea;
   },
 
   'moems-e-0097': () => {
@@ -73,6 +83,20 @@ export const solvers: Solvers = {
     );
   },
 
+  'moems-e-0100': () => {
+    const [first, last] = [4, 6];
+    const expectedProduct = 54;
+    const innerNumbers = listRange(1, 9).filter(
+      number => number !== first && number !== last,
+    );
+    return listPermutations(innerNumbers).filter(order => {
+      const fractions = listConsecutivePairs([first, ...order, last]).map(
+        pair => Math.max(...pair) / Math.min(...pair),
+      );
+      return isCloseTo(calculateProduct(fractions), expectedProduct);
+    }).length;
+  },
+
   'moems-e-0101': () => {
     const stepHundredths = 35;
     const lastHundredths = 4200;
@@ -117,6 +141,15 @@ export const solvers: Solvers = {
       ...tubCups.map((cups, index) => cups / recipeCups[index]),
     );
     return batchCount * calculateSum(recipeCups) - calculateSum(tubCups);
+  },
+
+  'moems-e-0105': () => {
+    const [topLeftPercent, topRightPercent] = [15, 10];
+    // The garden is scaled to 10 by 10, so that an area equals its percentage.
+    const side = 10;
+    const topHeight = (topLeftPercent + topRightPercent) / side;
+    const leftWidth = topLeftPercent / topHeight;
+    return leftWidth * (side - topHeight);
   },
 
   'moems-e-0106': () => {

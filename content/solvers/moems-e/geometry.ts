@@ -1,3 +1,4 @@
+import { listCubes } from '../kangaroo-1/support/cubes';
 import { listRotations, parseCells } from '../support/cells';
 import {
   calculateProduct,
@@ -18,8 +19,8 @@ import {
   calculatePolygonPerimeter,
 } from '../support/geometry';
 import { findRoot } from '../support/search';
-import type { Solvers } from '../support/solver';
 import { getCommonValue, listColumns } from '../support/values';
+import type { Solvers } from '../support/solver';
 
 /**
  * Returns the least total cost of `placements` that cover every index in `0..cellCount - 1` exactly once.
@@ -119,6 +120,9 @@ export const solvers: Solvers = {
     );
     return calculateSum(wholeCounts) + splitCount;
   },
+
+  'moems-e-0051': ({ figure }) =>
+    calculateSum(listCubes(figure).map(({ z }) => z + 1)),
 
   'moems-e-0052': () => {
     const dimensions = [4, 4, 3];
@@ -315,6 +319,22 @@ export const solvers: Solvers = {
     return calculateArea(height, 2);
   },
 
+  'moems-e-0062': () => {
+    const [width, height] = [15, 8];
+    const rightBase = 4;
+    const corner = [0, height];
+    const litArea = calculatePolygonArea([
+      corner,
+      [width, 0],
+      [width, rightBase],
+    ]);
+    return findRoot(
+      base => calculatePolygonArea([corner, [0, 0], [base, 0]]) - litArea,
+      0,
+      width,
+    );
+  },
+
   'moems-e-0063': ({ figure }) => {
     const {
       P: post,
@@ -412,6 +432,16 @@ export const solvers: Solvers = {
     const minuteHandDegrees = (360 * degreesPastHour) / degreesPerHour;
     const angle = Math.abs(minuteHandDegrees - hourHandDegrees);
     return Math.min(angle, 360 - angle);
+  },
+
+  'moems-e-0069': () => {
+    const firstTopAngle = 46;
+    const gapAngles = [55, 73];
+    let baseAngle = (180 - firstTopAngle) / 2;
+    for (const gapAngle of gapAngles) {
+      baseAngle = 180 - baseAngle - gapAngle;
+    }
+    return 180 - 2 * baseAngle;
   },
 
   'moems-e-0070': () => {

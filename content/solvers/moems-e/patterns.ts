@@ -1,14 +1,19 @@
+import { getArithmeticTerm } from '../kangaroo-1/support/sequences';
 import {
   calculateSum,
   getOnlyElement,
   listRange,
 } from '../support/collections';
-import { listCompositions, listTuples } from '../support/combinatorics';
-import { getGridRows, getPanels } from '../support/figureData';
+import {
+  listCombinations,
+  listCompositions,
+  listTuples,
+} from '../support/combinatorics';
+import { getGridRows, getPanels, listGridCells } from '../support/figureData';
 import { listDigits } from '../support/numbers';
-import type { Solvers } from '../support/solver';
 import { shiftWeekday, WEEKDAYS } from '../support/time';
 import { getCommonValue } from '../support/values';
+import type { Solvers } from '../support/solver';
 
 function listDifferences(values) {
   return values.slice(1).map((value, index) => value - values[index]);
@@ -56,6 +61,24 @@ export const solvers: Solvers = {
         ),
     );
     return runMachineB(10);
+  },
+
+  'moems-e-0036': ({ figure }) => {
+    const topRowDifference = 21;
+    const bridges = getPanels(figure);
+    const topRowCounts = bridges.map(bridge => getGridRows(bridge)[0].length);
+    const tileCounts = bridges.map(bridge => listGridCells(bridge).length);
+    const calculateGrowth = (counts, [fewerArches, moreArches]) =>
+      getArithmeticTerm(counts, moreArches) -
+      getArithmeticTerm(counts, fewerArches);
+    return getCommonValue(
+      listCombinations(listRange(1, 30), 2)
+        .filter(
+          archCounts =>
+            calculateGrowth(topRowCounts, archCounts) === topRowDifference,
+        )
+        .map(archCounts => calculateGrowth(tileCounts, archCounts)),
+    );
   },
 
   'moems-e-0037': () => {

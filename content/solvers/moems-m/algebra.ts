@@ -5,8 +5,9 @@ import {
   listRange,
 } from '../support/collections';
 import { listCompositions, listTuples } from '../support/combinatorics';
-import { joinDigits, isCloseTo } from '../support/numbers';
+import { isCloseTo, joinDigits } from '../support/numbers';
 import { findRoot } from '../support/search';
+import { countOccurrences, getCommonValue } from '../support/values';
 import type { Solvers } from '../support/solver';
 
 export const solvers: Solvers = {
@@ -56,6 +57,23 @@ export const solvers: Solvers = {
             ageSum,
         )
         .map(calculateMomAge),
+    );
+  },
+
+  'moems-m-0115': () => {
+    const onesDigits = listRange(1, 9);
+    const total = 405;
+    return getCommonValue(
+      listTuples([2, 5], onesDigits.length)
+        .filter(
+          tensDigits =>
+            calculateSum(
+              tensDigits.map((tens, index) =>
+                joinDigits([tens, onesDigits[index]]),
+              ),
+            ) === total,
+        )
+        .map(tensDigits => countOccurrences(tensDigits, 5)),
     );
   },
 

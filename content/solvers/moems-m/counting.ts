@@ -125,6 +125,22 @@ export const solvers: Solvers = {
     return new Set(numbers).size;
   },
 
+  'moems-m-0080': () => {
+    const prices = { maze: 3, pony: 5, both: 6 };
+    const [childCount, mazeCount, ponyCount] = [50, 28, 19];
+    const ticketCount = 157;
+    const bothCount = getOnlyElement(
+      listRange(0, ponyCount).filter(
+        count =>
+          (mazeCount - count) * prices.maze +
+            (ponyCount - count) * prices.pony +
+            count * prices.both ===
+          ticketCount,
+      ),
+    );
+    return childCount - (mazeCount + ponyCount - bothCount);
+  },
+
   'moems-m-0081': () => {
     const ballCount = 10;
     const fiveStrawBallCount = 4;

@@ -8,14 +8,15 @@ import {
 import {
   listCartesianProduct,
   listCombinations,
+  listCompositions,
   listPermutations,
   listTuples,
 } from '../support/combinatorics';
-import { getGridRows } from '../support/figureData';
+import { getGridRows, listSceneObjects } from '../support/figureData';
 import { requireFigure } from '../support/figures';
 import { joinDigits, listDigits } from '../support/numbers';
+import { areEqual, getCommonValue } from '../support/values';
 import type { Solvers } from '../support/solver';
-import { getCommonValue } from '../support/values';
 
 /** Returns the length of the shortest route from `start` to each node that the undirected `roads` reach. */
 function findRouteLengths(roads, start) {
@@ -184,6 +185,40 @@ export const solvers: Solvers = {
         sumDigits(2 * value) === 44 &&
         sumDigits(5 * value) === 20,
     );
+  },
+
+  'moems-m-0136': () => {
+    const shellCount = 40;
+    const [, joCount] = getOnlyElement(
+      listCompositions(shellCount, 3, 0)
+        .filter(counts => new Set(counts).size === counts.length)
+        .filter(counts => {
+          const [wim, jo, eda] = counts;
+          const statements = [wim === 9, jo === wim + 7, eda === jo - 3];
+          return areEqual(
+            statements,
+            counts.map(count => count < Math.max(...counts)),
+          );
+        }),
+    );
+    return joCount;
+  },
+
+  'moems-m-0137': ({ figure }) => {
+    const kinds = listSceneObjects(figure);
+    // Returns the length of the longest row that starts with `kind` and takes each of its pairs once from `unusedPairs`.
+    const calculateMaxLength = (kind, unusedPairs) => {
+      const tailLengths = unusedPairs
+        .filter(([left]) => left === kind)
+        .map(pair =>
+          calculateMaxLength(
+            pair[1],
+            unusedPairs.filter(other => other !== pair),
+          ),
+        );
+      return 1 + Math.max(0, ...tailLengths);
+    };
+    return calculateMaxLength(kinds[0], listPermutations(kinds, 2)) + 1;
   },
 
   'moems-m-0138': () => {

@@ -1,4 +1,5 @@
 import {
+  calculateProduct,
   calculateSum,
   getOnlyElement,
   listDistinct,
@@ -16,10 +17,11 @@ import {
   joinDigits,
   listDigits,
   listDivisors,
+  listPrimeFactors,
 } from '../support/numbers';
 import { findRoot } from '../support/search';
-import type { Solvers } from '../support/solver';
 import { findUniqueMaximum, getCommonValue } from '../support/values';
+import type { Solvers } from '../support/solver';
 
 const THREE_DIGIT_NUMBERS = listRange(100, 999);
 
@@ -233,6 +235,11 @@ export const solvers: Solvers = {
     );
   },
 
+  'moems-m-0019': () =>
+    listRange(301, 499).filter(
+      number => number % 10 === 0 && listPrimeFactors(number).length === 3,
+    ).length,
+
   'moems-m-0020': () => {
     const firstFactor = 50;
     const divisor = 45n ** 3n;
@@ -252,6 +259,13 @@ export const solvers: Solvers = {
       const digits = listDigits(multiplyRange(first, first + 4));
       return digits.findLast(digit => digit !== 0) % 2 === 1;
     }).length,
+
+  'moems-m-0023': () =>
+    Math.max(
+      ...listTuples(listRange(1, 9), 2)
+        .filter(pair => calculateLcm(...pair) !== calculateProduct(pair))
+        .map(pair => calculateLcm(...pair)),
+    ),
 
   'moems-m-0024': () => {
     const durationSeconds = 60 * 60;
