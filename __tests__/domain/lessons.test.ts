@@ -1,5 +1,5 @@
 import { CONCEPT_SUMMARIES } from '../../src/catalog/concepts';
-import { chooseGradeBand } from '../../src/domain/lessons';
+import { chooseGradeBand, getLessonContent } from '../../src/domain/lessons';
 import { searchLessons } from '../../src/domain/lessonSearch';
 
 const buildGrades = ([minGrade, maxGrade]) => ({ minGrade, maxGrade });
@@ -17,6 +17,22 @@ test.each([
     ).toBe(expectedBand);
   },
 );
+
+describe('a beginner lesson', () => {
+  const concept = { beginnerBody: 'One.\n\nTwo.\n\nThree.', examples: [] };
+
+  test('puts its figure after the first paragraph', () => {
+    expect(
+      getLessonContent({ ...concept, beginnerFigure: 'figure' }, '1-2'),
+    ).toMatchObject({ introduction: 'One.', figureCaption: 'Two.\n\nThree.' });
+  });
+
+  test('keeps its text together if it has no figure', () => {
+    expect(getLessonContent(concept, '1-2').introduction).toBe(
+      concept.beginnerBody,
+    );
+  });
+});
 
 describe('searchLessons', () => {
   test.each([

@@ -16,6 +16,7 @@ import {
   selectConceptPracticeProblemIds,
   selectSuggestedLessonId,
 } from '../../src/store/lessonSelectors';
+import { completeLesson } from '../../src/store/practiceThunks';
 import { buildAttempts } from '../support/records';
 import {
   answerProblem,
@@ -57,6 +58,14 @@ test('a correct immediate retry leaves a miss in Review', async () => {
 test('the suggested lesson is the concept of the latest miss', async () => {
   const store = await launchWithTwoMisses();
   expect(selectSuggestedLessonId(store.getState())).toBe(secondProblem.concept);
+});
+
+test('a finished lesson is not suggested again', async () => {
+  const store = await launchWithTwoMisses();
+  await store.dispatch(completeLesson(secondProblem.concept));
+  expect(selectSuggestedLessonId(store.getState())).not.toBe(
+    secondProblem.concept,
+  );
 });
 
 test('no concept is the weakest under five attempts', async () => {

@@ -31,6 +31,7 @@ function createMissionScenario(
 
 export const scenarios: Record<string, Scenario> = {
   'first-day': { buildRecords: () => createOnboardedRecords('amc8-1-5') },
+  'first-grader': { buildRecords: () => createOnboardedRecords('kangaroo-1') },
   regular: {
     buildRecords: currentDate => ({
       ...buildPracticeHistory(currentDate, {

@@ -19,5 +19,12 @@ export async function tapControl(
   name: string | RegExp,
   role: 'button' | 'tab' | 'radio' | 'switch' = 'button',
 ): Promise<void> {
-  await page.getByRole(role, { name, exact: true }).first().click();
+  const control = page.getByRole(role, { name, exact: true }).first();
+  await control.waitFor();
+  // Playwright would wait for the overlay too, but it scrolls between its attempts.
+  await page
+    .getByTestId('double-tap-overlay')
+    .last()
+    .waitFor({ state: 'detached' });
+  await control.click();
 }

@@ -74,9 +74,9 @@ export const competitionGradients: Record<
   readonly [string, string]
 > = {
   amc8: ['#2E2380', '#5B38D6'],
-  'math-league': ['#14307A', '#1F5FCC'],
-  moems: ['#0B3F55', '#0A7285'],
-  'math-kangaroo': ['#0C4436', '#0E7A52'],
+  'math-league': ['#14307A', '#1D5AC4'],
+  moems: ['#0B3F55', '#096879'],
+  'math-kangaroo': ['#0C4436', '#0C6C49'],
 };
 
 /** Each name is both the file name in assets/fonts (Android) and the PostScript name (iOS). */

@@ -20,6 +20,8 @@ export interface LessonContent extends Pick<
   'figure' | 'widget' | 'recognitionCues' | 'commonMistakes' | 'examples'
 > {
   introduction: RichTextSource;
+  /** The text under the figure. */
+  figureCaption?: RichTextSource;
   /** Each starts with its heading. */
   sections: RichTextSource[];
 }
@@ -62,6 +64,16 @@ export function chooseGradeBand(
   return listGradeBands({ minGrade: grade, maxGrade: grade })[0];
 }
 
+/** Moves all but the first paragraph under the figure, so that a new reader sees the picture that it describes. */
+function splitBeginnerBody(
+  body: RichTextSource,
+): Pick<LessonContent, 'introduction' | 'figureCaption'> {
+  const [introduction, ...laterParagraphs] = body.trim().split(/\n{2,}/);
+  return laterParagraphs.length === 0
+    ? { introduction }
+    : { introduction, figureCaption: laterParagraphs.join('\n\n') };
+}
+
 export function getLessonContent(
   concept: Concept,
   gradeBand: GradeBand,
@@ -71,7 +83,9 @@ export function getLessonContent(
   );
   if (gradeBand === '1-2' && concept.beginnerBody !== undefined) {
     return {
-      introduction: concept.beginnerBody,
+      ...(concept.beginnerFigure === undefined
+        ? { introduction: concept.beginnerBody }
+        : splitBeginnerBody(concept.beginnerBody)),
       sections: [],
       figure: concept.beginnerFigure,
       widget: concept.beginnerWidget,

@@ -70,6 +70,7 @@ export function useLesson(concept: Concept): Lesson {
       if (saved) {
         haptics.playSuccess();
         setJustFinished(true);
+        setProgress(INITIAL_EXAMPLE_PROGRESS);
         selectTab('practice');
       }
     },

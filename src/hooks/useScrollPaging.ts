@@ -1,4 +1,4 @@
-import { useRef, useState, type Ref } from 'react';
+import { useRef, useState, type RefObject } from 'react';
 import type { ScrollView, ScrollViewProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -8,8 +8,9 @@ const PAGE_HEIGHT_RATIO = 0.8;
 const MIN_HIDDEN_HEIGHT = 48;
 const SCROLL_EVENT_INTERVAL_MS = 32;
 
-interface ScrollPaging {
-  scrollViewProps: ScrollViewProps & { ref: Ref<ScrollView> };
+export interface ScrollPaging {
+  scrollRef: RefObject<ScrollView | null>;
+  scrollViewProps: ScrollViewProps;
   hasMoreBelow: boolean;
   scrollOnePage(): void;
 }
@@ -33,8 +34,8 @@ export function useScrollPaging(): ScrollPaging {
 
   return {
     hasMoreBelow,
+    scrollRef,
     scrollViewProps: {
-      ref: scrollRef,
       scrollEventThrottle: SCROLL_EVENT_INTERVAL_MS,
       onLayout: event =>
         updateMetrics({ viewportHeight: event.nativeEvent.layout.height }),

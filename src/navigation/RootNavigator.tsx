@@ -31,6 +31,7 @@ import { useReminderReconciliation } from '../hooks/useReminderReconciliation';
 import { useAppSelector } from '../hooks/useStore';
 import { useTodayRefresh } from '../hooks/useTodayRefresh';
 import { selectSettings } from '../store/settingsSelectors';
+import { renderScreenLayout } from './renderScreenLayout';
 import type { RootStackParamList } from './routes';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -45,6 +46,7 @@ export function RootNavigator(): ReactElement {
   return (
     <NavigationContainer>
       <Stack.Navigator
+        screenLayout={renderScreenLayout}
         screenOptions={{
           headerShown: false,
           animation: isMotionReduced ? 'none' : 'default',

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { getConcept, getConceptSummary } from '../../../src/catalog/concepts';
 import { getLessonContent } from '../../../src/domain/lessons';
 import {
@@ -13,6 +13,7 @@ import {
   renderMission,
 } from '../../support/practiceActions';
 import {
+  advanceTime,
   readStoredRecords,
   renderHome,
   restartApp,
@@ -71,11 +72,34 @@ describe('walking the examples', () => {
     await tapControl('See an example');
   });
 
-  test('finishes the lesson for good', async () => {
+  test('stores the completion', async () => {
     await walkExamples(examples);
     await restartApp(adapters);
 
     expect(screen.getByLabelText('Lessons, 1 finished')).toBeOnTheScreen();
+  });
+
+  test('advances one step on a double tap', async () => {
+    const { steps } = examples[0];
+    const stepIndex = steps.findIndex(step => step.checkpoint);
+    await walkExamples([{ steps: steps.slice(0, stepIndex) }]);
+    selectCheckpointOption(
+      steps[stepIndex].checkpoint.options.find(option => option.correct),
+    );
+
+    fireEvent.press(screen.getByLabelText('Next step'));
+    await advanceTime(150);
+    await walkExamples([{ steps: [steps[stepIndex + 1]] }]);
+
+    expect(screen.getAllByLabelText(/^Step \d+$/)).toHaveLength(stepIndex + 2);
+  });
+
+  test('starts from the first step again once the lesson is finished', async () => {
+    await walkExamples(examples);
+
+    await tapControl('Example', 'tab');
+
+    expect(screen.getAllByLabelText(/^Step \d+$/)).toHaveLength(1);
   });
 
   test('records no attempt', async () => {

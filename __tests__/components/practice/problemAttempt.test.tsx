@@ -25,6 +25,14 @@ test('Check is disabled until there is an answer', async () => {
   expect(screen.getByRole('button', { name: 'Check' })).toBeDisabled();
 });
 
+test('the footer points to choices that are below the screen’s edge', async () => {
+  await renderMission(problem);
+
+  fireEvent(screen.getByLabelText('Hint'), 'contentSizeChange', 390, 2000);
+
+  expect(screen.getByRole('button', { name: 'Choices' })).toBeEnabled();
+});
+
 test.each([
   ['a correct', problem.answer, 1],
   ['an incorrect', mistakenAnswer, 0],
@@ -67,6 +75,12 @@ describe('after an incorrect answer', () => {
       screen.getByLabelText(new RegExp(`^${problem.answer}, .*, correct$`)),
     ).toBeOnTheScreen();
     expect(screen.queryByLabelText('Try again')).toBeNull();
+  });
+
+  test('a retry does not offer the incorrect choice again', async () => {
+    await tapControl('Try again');
+
+    expect(screen.getByLabelText(/, not correct$/)).toBeDisabled();
   });
 
   test('a correct retry is recorded as practice and leaves the mission score alone', async () => {
@@ -135,6 +149,18 @@ describe('a double tap on Check', () => {
 
     expect(screen.getByText('Correct!')).toBeOnTheScreen();
   });
+});
+
+test('a double tap on "Try again" does not end the retry through "Show solution"', async () => {
+  await renderMission(problem);
+  await tapControl('Hint');
+  await checkAnswer(mistakenAnswer);
+
+  fireEvent.press(screen.getByLabelText('Try again'));
+  await advanceTime(150);
+  await tapControl('Show solution');
+
+  expect(screen.getByLabelText('Check')).toBeOnTheScreen();
 });
 
 describe('a failed save', () => {

@@ -28,6 +28,17 @@ test.each([
   expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
 });
 
+test('the grade filter lists a competition for that grade first', async () => {
+  await renderApp();
+  await tapControl('Choose my contest');
+
+  await tapControl('Grade 1', 'radio');
+
+  expect(
+    screen.getAllByRole('button', { expanded: false })[0],
+  ).toHaveAccessibleName('Math Kangaroo, Try Level 1');
+});
+
 test('the chosen track is active after a restart', async () => {
   const adapters = await renderHome('amc8-1-5');
   await switchTrack('MOEMS', 'Division M');

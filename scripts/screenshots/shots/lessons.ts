@@ -39,9 +39,9 @@ async function walkSteps(
   steps: readonly ExampleStep[],
 ): Promise<void> {
   await tapControl(page, 'Example', 'tab');
-  await waitForDoubleTapGuard(page);
   for (const step of steps) {
     await selectOption(page, step, true);
+    await waitForDoubleTapGuard(page);
     await tapControl(page, /^(Next step|Next example|Finish lesson)$/);
   }
 }
@@ -99,6 +99,11 @@ export const shots: Shot[] = [
       await leaveFeedback(page);
     }
   }),
+  {
+    name: 'lesson-beginner',
+    query: 'scenario=first-grader',
+    prepare: page => tapControl(page, /^Try a lesson, /),
+  },
   {
     name: 'lesson-from-problem',
     query: 'scenario=figure-problem',

@@ -1,5 +1,9 @@
 import type { Page } from '@playwright/test';
-import { checkChoice, finishProblems } from '../practiceActions';
+import {
+  checkChoice,
+  finishProblems,
+  waitForDoubleTapGuard,
+} from '../practiceActions';
 import { tapControl, type Shot } from '../shot';
 
 async function tapButtons(
@@ -59,6 +63,12 @@ export const shots: Shot[] = [
   createMissionShot('incorrect', 'keypad-problem', page =>
     tapButtons(page, ['1', 'Fraction bar', '4', 'Check']),
   ),
+  createMissionShot('retry', 'keypad-problem', async page => {
+    await tapButtons(page, ['1', 'Fraction bar', '4', 'Check']);
+    await page.getByLabel('Try again', { exact: true }).waitFor();
+    await waitForDoubleTapGuard(page);
+    await tapControl(page, 'Try again');
+  }),
   createMissionShot('save-error', 'failing-writes', page =>
     checkChoice(page, 'B'),
   ),

@@ -21,6 +21,7 @@ export const shots: Shot[] = [
   { name: 'home-moems', query: 'scenario=keypad-problem' },
   { name: 'home-math-league', query: 'scenario=math-league' },
   { name: 'home-mission-done', query: 'scenario=deck-end' },
+  { name: 'home-unfinished-test', query: 'scenario=mock-unfinished' },
   { name: 'recovery-loading', query: 'scenario=endless-load' },
   { name: 'recovery-failed', query: 'scenario=failing-reads' },
   { name: 'recovery-damaged', query: 'scenario=damaged-data' },

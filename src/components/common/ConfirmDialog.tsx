@@ -6,6 +6,7 @@ import { useScreenMetrics } from '../../hooks/useScreenMetrics';
 import { useAdapters } from '../../platform/AdaptersContext';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
+import { DoubleTapOverlay } from './DoubleTapOverlay';
 import { Typography } from './Typography';
 
 const MAX_WINDOW_HEIGHT_RATIO = 0.75;
@@ -68,6 +69,7 @@ export function ConfirmDialog({
             onPress={onConfirm}
           />
         </ButtonRow>
+        <DoubleTapOverlay />
       </ScrollView>
     </DialogContainer>
   );

@@ -16,8 +16,7 @@ interface ScrollIntoViewProps {
   children: ReactNode;
 }
 
-/** A group of cards that slides in, and scrolls to the top of its scroll view once. */
-export function ScrollIntoView({
+function ScrollOnMount({
   scrollRef,
   children,
 }: ScrollIntoViewProps): ReactElement {
@@ -43,4 +42,10 @@ export function ScrollIntoView({
       <EnterTransition style={{ gap }}>{children}</EnterTransition>
     </View>
   );
+}
+
+/** A group of cards that slides in and scrolls to the top of its scroll view, on mount and when the pane layout changes. */
+export function ScrollIntoView(props: ScrollIntoViewProps): ReactElement {
+  const { isTwoPane } = useScreenMetrics();
+  return <ScrollOnMount key={String(isTwoPane)} {...props} />;
 }

@@ -26,7 +26,7 @@ interface DestinationGridProps {
 export function DestinationGrid({ track }: DestinationGridProps): ReactElement {
   const { t } = useTranslation('start');
   const navigation = useRootNavigation();
-  const { isSingleColumn } = useScreenMetrics();
+  const { isSingleColumn, isTwoPane } = useScreenMetrics();
   const bestAttempt = useFocusedSelector(state =>
     selectBestMockAttempt(state, track.id),
   );
@@ -35,7 +35,7 @@ export function DestinationGrid({ track }: DestinationGridProps): ReactElement {
   const accuracy = calculateAccuracy(useFocusedSelector(selectOverallTally));
 
   return (
-    <Grid columnCount={isSingleColumn ? 1 : 2}>
+    <Grid columnCount={isSingleColumn || isTwoPane ? 1 : 2}>
       <DestinationTile
         title={t('home.mockTest')}
         subtitle={

@@ -28,8 +28,7 @@ export function DestinationTile({
 }: DestinationTileProps): ReactElement {
   const { isTablet, isSingleColumn, paneWidth, textScale } = useScreenMetrics();
   const isStacked =
-    isTablet ||
-    (!isSingleColumn && paneWidth / textScale < SIDE_BY_SIDE_MIN_PANE_WIDTH);
+    !isSingleColumn && paneWidth / textScale < SIDE_BY_SIDE_MIN_PANE_WIDTH;
   return (
     <PressableCard
       label={`${title}, ${subtitle}`}

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { colors } from '../../config/theme';
 import type {
   ExampleStep,
   FigureId,
   RichTextSource,
 } from '../../types/content';
 import { Card } from '../common/Card';
-import { Typography } from '../common/Typography';
+import { CardHeading } from '../common/CardHeading';
 import { NumberedStep } from '../problem/NumberedStep';
 import { FigureView } from '../richText/FigureView';
 import { RichText } from '../richText/RichText';
@@ -40,13 +39,7 @@ export function ExampleStemCard({
 }: ExampleStemCardProps): ReactElement {
   return (
     <Card>
-      <Typography
-        variant="overline"
-        role="heading"
-        color={colors.textSecondary}
-      >
-        {title}
-      </Typography>
+      <CardHeading>{title}</CardHeading>
       <RichText source={stem} variant="problem" />
       {figureId !== undefined && <FigureView figureId={figureId} />}
     </Card>

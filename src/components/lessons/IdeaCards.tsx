@@ -25,6 +25,9 @@ export function FigureCard({ content }: IdeaCardProps): ReactElement | null {
   return (
     <Card>
       <FigureView figureId={content.figure} />
+      {content.figureCaption !== undefined && (
+        <RichText source={content.figureCaption} variant="problem" />
+      )}
     </Card>
   );
 }

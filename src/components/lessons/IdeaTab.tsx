@@ -7,7 +7,6 @@ import { useScrollPaging } from '../../hooks/useScrollPaging';
 import type { Skill } from '../../types/content';
 import { Button } from '../common/Button';
 import { ScreenFooter } from '../common/ScreenFooter';
-import { ScreenScrollView } from '../common/ScreenScrollView';
 import { ScrollPanes } from '../common/ScrollPanes';
 import { FigureCard, Introduction, SectionCards } from './IdeaCards';
 import { LessonWidget } from './widgets/LessonWidget';
@@ -20,7 +19,7 @@ interface IdeaTabProps {
   children: ReactNode;
 }
 
-/** The introduction, figure, widget and sections. A second pane holds the widget, or else the figure. */
+/** The introduction, figure, widget and sections. A second pane holds the widget, or else the figure and sections. */
 export function IdeaTab({
   content,
   skill,
@@ -29,40 +28,36 @@ export function IdeaTab({
 }: IdeaTabProps): ReactElement {
   const { t } = useTranslation('lessons');
   const { isTwoPane } = useScreenMetrics();
-  const { scrollViewProps, hasMoreBelow, scrollOnePage } = useScrollPaging();
-  const figureCard = <FigureCard content={content} />;
-  const opening = (
-    <>
-      {children}
-      <Introduction content={content} />
-      {content.widget && figureCard}
-    </>
-  );
-  const illustration = content.widget ? (
-    <LessonWidget config={content.widget} skill={skill} />
-  ) : (
-    figureCard
-  );
+  const { scrollRef, scrollViewProps, hasMoreBelow, scrollOnePage } =
+    useScrollPaging();
+  const { widget } = content;
+  const hasWidgetPane = isTwoPane && widget !== undefined;
+  const sectionCards = <SectionCards content={content} />;
 
   return (
     <>
-      {isTwoPane ? (
-        <ScrollPanes
-          primary={
-            <>
-              {opening}
-              <SectionCards content={content} />
-            </>
-          }
-          secondary={illustration}
-        />
-      ) : (
-        <ScreenScrollView {...scrollViewProps}>
-          {opening}
-          {illustration}
-          <SectionCards content={content} />
-        </ScreenScrollView>
-      )}
+      <ScrollPanes
+        secondaryScrollRef={scrollRef}
+        secondaryScrollProps={scrollViewProps}
+        primary={
+          <>
+            {children}
+            <Introduction content={content} />
+            {widget && <FigureCard content={content} />}
+            {hasWidgetPane && sectionCards}
+          </>
+        }
+        secondary={
+          <>
+            {widget ? (
+              <LessonWidget config={widget} skill={skill} />
+            ) : (
+              <FigureCard content={content} />
+            )}
+            {!hasWidgetPane && sectionCards}
+          </>
+        }
+      />
       <ScreenFooter>
         {hasMoreBelow && !isTwoPane ? (
           <Button

@@ -13,14 +13,17 @@ interface LessonFooterProps {
   lesson: Lesson;
 }
 
-/** The footer of the Example and Practice tabs. Give each tab its own `key`, so that a double tap does not act on the next tab. */
+/** The footer of the Example and Practice tabs. */
 export function LessonFooter({
   conceptId,
   lesson,
 }: LessonFooterProps): ReactElement {
   const { t } = useTranslation('lessons');
   const navigation = useRootNavigation();
-  const guardPress = useDoubleTapGuard();
+  const { exampleIndex, stepIndex } = lesson.progress;
+  const guardPress = useDoubleTapGuard(
+    `${lesson.tab}-${exampleIndex}-${stepIndex}`,
+  );
   const exampleAction = getNextExampleAction(
     lesson.content.examples,
     lesson.progress,

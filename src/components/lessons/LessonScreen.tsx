@@ -28,9 +28,7 @@ export function LessonScreen({ route }: ScreenProps<'Lesson'>): ReactElement {
     <Screen
       header={<LessonHeader concept={concept} lesson={lesson} />}
       footer={
-        tab !== 'idea' && (
-          <LessonFooter key={tab} conceptId={conceptId} lesson={lesson} />
-        )
+        tab !== 'idea' && <LessonFooter conceptId={conceptId} lesson={lesson} />
       }
     >
       {tab === 'idea' && (

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { colors } from '../../config/theme';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { formatGradeRange } from '../../i18n/formatters';
 import type { ConceptSummary } from '../../types/content';
 import { Card } from '../common/Card';
+import { CardHeading } from '../common/CardHeading';
 import { ListRow } from '../common/ListRow';
 import { RowList } from '../common/RowList';
 import { SkillTile } from '../common/SkillTile';
-import { Typography } from '../common/Typography';
 
 interface LinkedLessonsCardProps {
   title: string;
@@ -24,13 +23,7 @@ export function LinkedLessonsCard({
   }
   return (
     <Card>
-      <Typography
-        variant="overline"
-        role="heading"
-        color={colors.textSecondary}
-      >
-        {title}
-      </Typography>
+      <CardHeading>{title}</CardHeading>
       <RowList>
         {concepts.map(concept => (
           <ListRow

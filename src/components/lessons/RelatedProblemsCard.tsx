@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getProblem, listConceptProblems } from '../../catalog/problems';
 import { getTrack } from '../../catalog/tracks';
-import { colors } from '../../config/theme';
 import { sortByRelevance } from '../../domain/lessons';
 import { getProblemStatus } from '../../domain/problemStatus';
 import { getPlainText } from '../../domain/richText/plainText';
@@ -14,10 +13,10 @@ import { selectActiveTrack } from '../../store/settingsSelectors';
 import type { ProblemSummary } from '../../types/content';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
+import { CardHeading } from '../common/CardHeading';
 import { ListRow } from '../common/ListRow';
 import { OutcomeIcon } from '../common/OutcomeIcon';
 import { RowList } from '../common/RowList';
-import { Typography } from '../common/Typography';
 
 const COLLAPSED_PROBLEM_COUNT = 4;
 const STATUS_OUTCOMES = {
@@ -71,13 +70,7 @@ export function RelatedProblemsCard({
 
   return (
     <Card>
-      <Typography
-        variant="overline"
-        role="heading"
-        color={colors.textSecondary}
-      >
-        {t('practice.relatedProblems')}
-      </Typography>
+      <CardHeading>{t('practice.relatedProblems')}</CardHeading>
       <RowList>{problems.slice(0, visibleCount).map(renderRow)}</RowList>
       {visibleCount < problems.length && (
         <Button

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { getCompetition, getTrack, TRACKS } from '../../catalog/tracks';
 import { colors } from '../../config/theme';
 import { suggestNextTrack } from '../../domain/suggestions';
@@ -9,7 +10,6 @@ import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { EnterTransition } from '../common/EnterTransition';
 import { Typography } from '../common/Typography';
-import { StyleSheet } from 'react-native';
 
 interface DeckFinishedCardProps {
   trackId: string;

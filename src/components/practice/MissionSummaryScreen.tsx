@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import FlameIcon from 'lucide-react-native/icons/flame';
 import { colors } from '../../config/theme';
 import { MISSION_LENGTH } from '../../domain/missions';
-import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
 import {
@@ -23,7 +22,6 @@ export function MissionSummaryScreen({
 }: ScreenProps<'MissionSummary'>): ReactElement {
   const { competitionId, date, earnedBadgeIds } = route.params;
   const { t } = useTranslation(['practice', 'common']);
-  const guardPress = useDoubleTapGuard();
   const correctCount = useAppSelector(
     state => selectMission(state, competitionId, date)?.correctCount ?? 0,
   );
@@ -52,7 +50,7 @@ export function MissionSummaryScreen({
           <Button
             variant="inverse"
             label={t('summary.keepPracticing')}
-            onPress={guardPress(() => navigation.replace('DeckPractice'))}
+            onPress={() => navigation.replace('DeckPractice')}
           />
         </>
       }

@@ -87,7 +87,11 @@ export function ChoiceList({
             figureId={choiceFigures?.[choiceIndex]}
             isSelected={letter === selectedLetter}
             mark={marks?.[letter]}
-            onPress={onSelect && (() => selectLetter(letter))}
+            onPress={
+              onSelect && marks?.[letter] !== 'incorrect'
+                ? () => selectLetter(letter)
+                : undefined
+            }
           />
         ))}
       </Grid>

@@ -5,13 +5,13 @@ import {
   useProblemAttempt,
   type SubmissionHandler,
 } from '../../hooks/useProblemAttempt';
+import { useScrollPaging } from '../../hooks/useScrollPaging';
 import type { Problem } from '../../types/content';
-import { Button } from '../common/Button';
-import { ButtonRow } from '../common/ButtonRow';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 import { Notice, SaveErrorNotice } from '../common/Notice';
 import { Screen } from '../common/Screen';
 import { ScreenFooter } from '../common/ScreenFooter';
+import { AnswerActions } from './AnswerActions';
 import { FeedbackActions } from './FeedbackActions';
 import { ProblemPanes } from './ProblemPanes';
 
@@ -36,10 +36,15 @@ export function ProblemAttemptView({
 }: ProblemAttemptViewProps): ReactElement {
   const { t } = useTranslation('practice');
   const attempt = useProblemAttempt(problem, onSubmit);
+  const paging = useScrollPaging();
   const [isDialogVisible, setDialogVisible] = useState(false);
   const requestSolution = attempt.isRetry
     ? attempt.skipToSolution
     : () => setDialogVisible(true);
+  const startRetry = (): void => {
+    attempt.startRetry();
+    paging.scrollRef.current?.scrollTo({ y: 0, animated: false });
+  };
 
   const footer = (
     <ScreenFooter>
@@ -50,25 +55,18 @@ export function ProblemAttemptView({
         />
       )}
       {attempt.outcome === null ? (
-        <ButtonRow endsWithPrimary>
-          {attempt.usedHint && (
-            <Button
-              variant="secondary"
-              label={t('showSolution')}
-              onPress={requestSolution}
-            />
-          )}
-          <Button
-            label={t('check')}
-            disabled={attempt.answer === ''}
-            onPress={attempt.checkAnswer}
-          />
-        </ButtonRow>
+        <AnswerActions
+          inputKind={problem.choices ? 'choices' : 'keypad'}
+          hasAnswer={attempt.answer !== ''}
+          onCheck={attempt.checkAnswer}
+          onScrollDown={paging.hasMoreBelow ? paging.scrollOnePage : undefined}
+          onRequestSolution={attempt.usedHint ? requestSolution : undefined}
+        />
       ) : (
         <FeedbackActions
           nextLabel={t(isLastProblem ? 'finish' : 'nextProblem')}
           onNext={onNext}
-          onRetry={attempt.isKeyVisible ? undefined : attempt.startRetry}
+          onRetry={attempt.isKeyVisible ? undefined : startRetry}
         />
       )}
     </ScreenFooter>
@@ -76,11 +74,10 @@ export function ProblemAttemptView({
 
   return (
     <Screen header={header} footer={footer}>
-      {/* The key returns the scroll position to the stem for each retry. */}
       <ProblemPanes
-        key={attempt.retryCount}
         problem={problem}
         attempt={attempt}
+        paging={paging}
         feedbackExtra={feedbackExtra}
         onRequestSolution={requestSolution}
       />

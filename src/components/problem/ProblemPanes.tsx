@@ -1,10 +1,11 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, type ScrollView } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import LightbulbIcon from 'lucide-react-native/icons/lightbulb';
 import { getSpokenText } from '../../domain/richText/spokenText';
 import type { ProblemAttempt } from '../../hooks/useProblemAttempt';
 import { useScreenMetrics } from '../../hooks/useScreenMetrics';
+import type { ScrollPaging } from '../../hooks/useScrollPaging';
 import type { Problem } from '../../types/content';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
@@ -22,6 +23,7 @@ import { SolutionCard } from './SolutionCard';
 interface ProblemPanesProps {
   problem: Problem;
   attempt: ProblemAttempt;
+  paging: ScrollPaging;
   feedbackExtra?: ReactNode;
   onRequestSolution(): void;
 }
@@ -41,12 +43,13 @@ function buildMarks(problem: Problem, attempt: ProblemAttempt): ChoiceMarks {
 export function ProblemPanes({
   problem,
   attempt,
+  paging,
   feedbackExtra,
   onRequestSolution,
 }: ProblemPanesProps): ReactElement {
   const { t } = useTranslation('practice');
-  const { isTwoPane } = useScreenMetrics();
-  const scrollRef = useRef<ScrollView>(null);
+  const { isTablet } = useScreenMetrics();
+  const { scrollRef, scrollViewProps } = paging;
   const { answer, outcome, visibleStepCount } = attempt;
   const isAnswering = outcome === null;
 
@@ -60,7 +63,7 @@ export function ProblemPanes({
       problem={problem}
       answer={answer}
       marks={buildMarks(problem, attempt)}
-      hasStackedChoices={isTwoPane && isAnswering}
+      hasStackedChoices={isTablet && isAnswering}
       onChange={isAnswering ? attempt.changeAnswer : undefined}
     />
   );
@@ -77,9 +80,11 @@ export function ProblemPanes({
   return (
     <ScrollPanes
       secondaryScrollRef={scrollRef}
+      secondaryScrollProps={scrollViewProps}
       primary={
         <>
           <ProblemCard problem={problem} />
+          {isAnswering && attempt.isRetry && solutionCard}
           {!isAnswering && hintPanel}
           {!isAnswering && answerInput}
         </>
@@ -107,7 +112,6 @@ export function ProblemPanes({
               </ButtonRow>
             )}
             {answerInput}
-            {attempt.isRetry && solutionCard}
           </>
         ) : (
           <ScrollIntoView scrollRef={scrollRef}>

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
-import { colors } from '../../config/theme';
 import { getSpokenText } from '../../domain/richText/spokenText';
 import type { Problem } from '../../types/content';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
 import { Card } from '../common/Card';
-import { Typography } from '../common/Typography';
+import { CardHeading } from '../common/CardHeading';
 import { FigureView } from '../richText/FigureView';
 import { RichText } from '../richText/RichText';
 import { NumberedStep } from './NumberedStep';
@@ -39,18 +38,14 @@ export function SolutionCard({
 
   return (
     <Card>
-      <Typography
-        variant="overline"
-        role="heading"
-        color={colors.textSecondary}
-      >
+      <CardHeading>
         {isComplete
           ? t('solution.title')
           : t('solution.titleWithStep', {
               stepNumber: visibleStepCount,
               stepCount,
             })}
-      </Typography>
+      </CardHeading>
       {solutionSteps.slice(0, visibleStepCount).map((step, stepIndex) => (
         <NumberedStep key={stepIndex} stepNumber={stepIndex + 1}>
           <RichText source={step} />

@@ -1,13 +1,16 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { LayoutChangeEvent, ScrollView } from 'react-native';
+import { View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { COMPETITIONS } from '../../catalog/tracks';
+import { COMPETITIONS, TRACKS } from '../../catalog/tracks';
 import { colors } from '../../config/theme';
+import { listCompetitionsForGrade } from '../../domain/gradeSuggestion';
+import { useScreenMetrics } from '../../hooks/useScreenMetrics';
 import { useTrackSelection } from '../../hooks/useTrackSelection';
-import type { CompetitionId } from '../../types/content';
+import type { Competition, CompetitionId } from '../../types/content';
 import { Button } from '../common/Button';
 import { FilterChips } from '../common/FilterChips';
+import { Grid } from '../common/Grid';
 import { SaveErrorNotice } from '../common/Notice';
 import { Screen } from '../common/Screen';
 import { ScreenFooter } from '../common/ScreenFooter';
@@ -18,6 +21,13 @@ import { CompetitionCard } from './CompetitionCard';
 
 const GRADES = [1, 2, 3, 4, 5, 6, 7, 8];
 
+/** Returns every competition, with those that have a track for `grade` first. */
+function sortCompetitions(grade: number | null): Competition[] {
+  const matches =
+    grade === null ? [] : listCompetitionsForGrade(COMPETITIONS, TRACKS, grade);
+  return [...new Set([...matches, ...COMPETITIONS])];
+}
+
 export function TrackPickerScreen(): ReactElement {
   const { t } = useTranslation(['start', 'common']);
   const { selectedTrack, selectTrack, confirmTrack, hasSaveFailed } =
@@ -26,8 +36,10 @@ export function TrackPickerScreen(): ReactElement {
   const [expandedId, setExpandedId] = useState<CompetitionId | undefined>(
     selectedTrack?.competitionId,
   );
+  const { isTwoPane, gap } = useScreenMetrics();
   const scrollRef = useRef<ScrollView>(null);
   const isMotionReduced = useReducedMotion();
+  const competitions = sortCompetitions(grade);
   const gradeOptions = [
     { value: null, label: t('tracks.anyGrade') },
     ...GRADES.map(value => ({
@@ -40,8 +52,9 @@ export function TrackPickerScreen(): ReactElement {
     competitionId: CompetitionId,
     event: LayoutChangeEvent,
   ): void => {
-    // The first card is in view already, and scrolling would hide the grade filter.
-    if (competitionId === expandedId && competitionId !== COMPETITIONS[0].id) {
+    // Scrolling to a card that is in view would only hide the grade filter.
+    const isInView = isTwoPane || competitionId === competitions[0].id;
+    if (competitionId === expandedId && !isInView) {
       scrollRef.current?.scrollTo({
         y: event.nativeEvent.layout.y,
         animated: !isMotionReduced,
@@ -49,6 +62,22 @@ export function TrackPickerScreen(): ReactElement {
     }
   };
 
+  const cards = competitions.map(competition => (
+    <CompetitionCard
+      key={competition.id}
+      competition={competition}
+      grade={grade}
+      selectedTrackId={selectedTrack?.id ?? null}
+      isExpanded={competition.id === expandedId}
+      onToggle={() =>
+        setExpandedId(
+          competition.id === expandedId ? undefined : competition.id,
+        )
+      }
+      onSelectTrack={selectTrack}
+      onLayout={event => scrollToCardIfExpanded(competition.id, event)}
+    />
+  ));
   const footer = (
     <ScreenFooter>
       {hasSaveFailed && <SaveErrorNotice />}
@@ -65,11 +94,7 @@ export function TrackPickerScreen(): ReactElement {
   );
 
   return (
-    <Screen
-      isNarrow
-      header={<ScreenHeader title={t('tracks.title')} />}
-      footer={footer}
-    >
+    <Screen header={<ScreenHeader title={t('tracks.title')} />} footer={footer}>
       <ScreenScrollView ref={scrollRef}>
         <FilterChips
           wrapsOnTablet
@@ -77,22 +102,14 @@ export function TrackPickerScreen(): ReactElement {
           selectedValue={grade}
           onSelect={setGrade}
         />
-        {COMPETITIONS.map(competition => (
-          <CompetitionCard
-            key={competition.id}
-            competition={competition}
-            grade={grade}
-            selectedTrackId={selectedTrack?.id ?? null}
-            isExpanded={competition.id === expandedId}
-            onToggle={() =>
-              setExpandedId(
-                competition.id === expandedId ? undefined : competition.id,
-              )
-            }
-            onSelectTrack={selectTrack}
-            onLayout={event => scrollToCardIfExpanded(competition.id, event)}
-          />
-        ))}
+        {isTwoPane ? (
+          <Grid columnCount={2}>
+            <View style={{ gap }}>{cards.slice(0, cards.length / 2)}</View>
+            <View style={{ gap }}>{cards.slice(cards.length / 2)}</View>
+          </Grid>
+        ) : (
+          cards
+        )}
         <Typography
           variant="caption"
           color={colors.textSecondary}

@@ -32,11 +32,10 @@ export function LessonList({
   const renderCard = (concept: ConceptSummary): ReactElement => {
     const isFinished = completedLessonIds.has(concept.id);
     const accuracy = calculateAccuracy(getTally(tallies, concept.id));
-    const statusLabels = [
-      isFinished && t('library.finished'),
+    const accuracyLabel =
       accuracy !== null &&
-        t('library.accuracy', { accuracy: formatAccuracy(accuracy) }),
-    ];
+      t('library.accuracy', { accuracy: formatAccuracy(accuracy) });
+    const statusLabels = [isFinished && t('library.finished'), accuracyLabel];
     return (
       <ListRowCard
         overline={formatGradeRange(concept)}
@@ -52,12 +51,11 @@ export function LessonList({
             )}
           </View>
         }
-        trailing={
-          accuracy !== null && (
-            <Pill
-              label={formatAccuracy(accuracy)}
-              tone={skillColors[concept.skill]}
-            />
+        detail={
+          accuracyLabel && (
+            <View style={styles.accuracy}>
+              <Pill label={accuracyLabel} tone={skillColors[concept.skill]} />
+            </View>
           )
         }
         statusLabel={statusLabels.filter(Boolean).join(', ')}
@@ -77,6 +75,7 @@ export function LessonList({
 }
 
 const styles = StyleSheet.create({
+  accuracy: { alignItems: 'flex-start', marginTop: spacing.xs },
   finishedMark: {
     position: 'absolute',
     right: -spacing.xs,
