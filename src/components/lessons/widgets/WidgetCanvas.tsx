@@ -46,38 +46,42 @@ export function WidgetCanvas({
     onActivate: ({ x, y }) => onTap?.({ x: x / scale, y: y / scale }),
   });
 
+  // Yoga applies `aspectRatio` before `maxWidth`, so they are on separate views.
   return (
-    <View
-      style={[styles.canvas, { aspectRatio: CANVAS_WIDTH / height }]}
-      onLayout={event =>
-        setScale(event.nativeEvent.layout.width / CANVAS_WIDTH)
-      }
-    >
-      <GestureDetector gesture={tapGesture} touchAction="pan-y">
-        <View
-          accessible
-          role="img"
-          aria-label={label}
-          style={StyleSheet.absoluteFill}
-        >
-          <Svg
-            width="100%"
-            height="100%"
-            viewBox={`0 0 ${CANVAS_WIDTH} ${height}`}
+    <View style={styles.frame}>
+      <View
+        style={[styles.canvas, { aspectRatio: CANVAS_WIDTH / height }]}
+        onLayout={event =>
+          setScale(event.nativeEvent.layout.width / CANVAS_WIDTH)
+        }
+      >
+        <GestureDetector gesture={tapGesture} touchAction="pan-y">
+          <View
+            accessible
+            role="img"
+            aria-label={label}
+            style={StyleSheet.absoluteFill}
           >
-            {children}
-          </Svg>
-        </View>
-      </GestureDetector>
-      <CanvasScaleContext value={scale}>{overlay}</CanvasScaleContext>
+            <Svg
+              width="100%"
+              height="100%"
+              viewBox={`0 0 ${CANVAS_WIDTH} ${height}`}
+            >
+              {children}
+            </Svg>
+          </View>
+        </GestureDetector>
+        <CanvasScaleContext value={scale}>{overlay}</CanvasScaleContext>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  canvas: {
+  frame: {
     alignSelf: 'center',
     width: '100%',
     maxWidth: CANVAS_WIDTH * MAX_CANVAS_SCALE,
   },
+  canvas: { width: '100%' },
 });
