@@ -110,7 +110,7 @@ function tapCanvas(x, y) {
 }
 
 function fireSliderAction(name, actionName) {
-  fireEvent(screen.getByRole('slider', { name }), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable', { name }), 'accessibilityAction', {
     nativeEvent: { actionName },
   });
 }
@@ -158,7 +158,9 @@ test('a dragged handle snaps to the nearest value', async () => {
     ),
   );
 
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: '9' });
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
+    text: '9',
+  });
 });
 
 test.each([

@@ -99,7 +99,8 @@ export function DragHandle({
     <GestureDetector gesture={panGesture}>
       <View
         accessible
-        role="slider"
+        // iOS maps `role="slider"` to no trait, which disables VoiceOver's swipe to adjust.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuetext={valueText}
         accessibilityActions={accessibilityActions}

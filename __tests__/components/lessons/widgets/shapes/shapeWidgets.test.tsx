@@ -135,7 +135,7 @@ test.each([
 test('screen reader increments meet the challenge of geoboard-pythagorean', async () => {
   await renderSample('geoboard-pythagorean');
 
-  for (const slider of screen.getAllByRole('slider')) {
+  for (const slider of screen.getAllByRole('adjustable')) {
     fireEvent(slider, 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     });
@@ -151,7 +151,7 @@ test('a tap on the geoboard moves the point that was touched last', async () => 
   tapGridPoint(config, [5, 0]);
 
   expect(
-    screen.getByRole('slider', { name: 'Dot C' }),
+    screen.getByRole('adjustable', { name: 'Dot C' }),
   ).toHaveAccessibilityValue({ text: '(5, 0)' });
 });
 
@@ -179,6 +179,14 @@ test('Start over clears a pending swap', async () => {
   pressButtons([...listSwapNames('Ava', 'Cleo', 'Ben'), 'Start over']);
 
   expect(screen.queryByRole('button', { selected: true })).toBeNull();
+});
+
+test('selecting the first card enables Start over', async () => {
+  await renderSample('arrangement');
+
+  pressButtons(listSwapNames('Ava'));
+
+  expect(screen.getByRole('button', { name: 'Start over' })).toBeEnabled();
 });
 
 test('a fixed number is disabled', async () => {
