@@ -4,6 +4,7 @@ import {
   Dimensions,
   Modal,
   Platform,
+  Pressable,
   StyleSheet,
   Text,
   TouchableWithoutFeedback,
@@ -72,6 +73,24 @@ test('a backdrop press dismisses the dialog', () => {
   fireEvent.press(screen.UNSAFE_getByType(TouchableWithoutFeedback));
 
   expect(onDismiss).toHaveBeenCalledTimes(1);
+});
+
+test('a closing dialog ignores a second press', () => {
+  const onConfirm = jest.fn();
+  const createDialog = visible => (
+    <DialogContainer visible={visible} onDismiss={jest.fn()}>
+      <Pressable accessibilityRole="button" onPress={onConfirm}>
+        <Text>Confirm</Text>
+      </Pressable>
+    </DialogContainer>
+  );
+  render(createDialog(true), { wrapper: DialogProviders });
+  fireEvent.press(screen.getByText('Confirm'));
+
+  screen.rerender(createDialog(false));
+  fireEvent.press(screen.getByText('Confirm'));
+
+  expect(onConfirm).toHaveBeenCalledTimes(1);
 });
 
 test('the card is narrower than a small window', () => {

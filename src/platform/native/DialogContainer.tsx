@@ -34,7 +34,7 @@ export function DialogContainer({
       onRequestClose={onDismiss}
       useNativeDriver
       keyboardVerticalOffset={spacing.lg}
-      contentStyle={[styles.card, cardLayout]}
+      contentStyle={[styles.card, cardLayout, !visible && styles.closingCard]}
       blurStyle={styles.iosBackground}
       headerStyle={styles.emptyHeader}
     >
@@ -51,6 +51,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
+  // The library keeps the card mounted for a 300 ms fade, in which a second tap would confirm again.
+  closingCard: { pointerEvents: 'none' },
   iosBackground: { backgroundColor: colors.surface },
   emptyHeader: { margin: 0 },
 });
