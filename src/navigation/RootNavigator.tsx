@@ -49,6 +49,8 @@ export function RootNavigator(): ReactElement {
         screenLayout={renderScreenLayout}
         screenOptions={{
           headerShown: false,
+          // From iOS 26, a drag that misses a widget's handle would otherwise go back.
+          fullScreenGestureEnabled: false,
           animation: isMotionReduced ? 'none' : 'default',
           contentStyle: { backgroundColor: colors.background },
         }}
@@ -94,6 +96,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen
               name="MockTestRunner"
               getComponent={() => MockTestRunnerScreen}
+              options={{ gestureEnabled: false }}
             />
             <Stack.Screen
               name="MockTestResult"
