@@ -3,7 +3,6 @@ import {
   calculateMedian,
   calculateSum,
   getOnlyElement,
-  listDistinct,
   listRange,
 } from '../support/collections';
 import {
@@ -11,28 +10,18 @@ import {
   listCompositions,
   listTuples,
 } from '../support/combinatorics';
-import { getPanels, listSceneNumbers } from '../support/figureData';
+import { calculateLoadWeight } from '../support/equations';
+import { getPanels } from '../support/figureData';
 import { requireFigure } from '../support/figures';
+import { listSceneNumbers } from '../support/scenes';
 import { findRoot } from '../support/search';
+import {
+  areEqual,
+  calculateRange,
+  getCommonValue,
+  listModes,
+} from '../support/values';
 import type { Solvers } from '../support/solver';
-import { areEqual, countOccurrences, getCommonValue } from '../support/values';
-
-function calculateRange(values) {
-  return Math.max(...values) - Math.min(...values);
-}
-
-function listModes(values) {
-  const maxCount = Math.max(
-    ...values.map(value => countOccurrences(values, value)),
-  );
-  return listDistinct(values).filter(
-    value => countOccurrences(values, value) === maxCount,
-  );
-}
-
-function calculateLoadWeight(load, weights) {
-  return calculateSum(load.map(({ object, count }) => count * weights[object]));
-}
 
 export const solvers: Solvers = {
   'amc8-1-5-0061': ({ figure }) => {

@@ -12,11 +12,9 @@ import { listShapes } from '../support/figureData';
 import { requireFigure } from '../support/figures';
 import { calculateGcd, isCloseTo } from '../support/numbers';
 import { findRoot } from '../support/search';
-import type { Solvers } from '../support/solver';
+import { MINUTES_PER_HOUR, SECONDS_PER_MINUTE } from '../support/units';
 import { findUniqueMaximum } from '../support/values';
-
-const SECONDS_PER_MINUTE = 60;
-const MINUTES_PER_HOUR = 60;
+import type { Solvers } from '../support/solver';
 
 function calculateManhattanDistance(start, end) {
   return Math.abs(end[0] - start[0]) + Math.abs(end[1] - start[1]);

@@ -4,20 +4,26 @@ import {
   listRange,
 } from '../support/collections';
 import { listPermutations, listTuples } from '../support/combinatorics';
-import { getPanels } from '../support/figureData';
+import { getPanels, readTableRows } from '../support/figureData';
 import { requireFigure } from '../support/figures';
-import { joinDigits, listDigits, listDivisors } from '../support/numbers';
+import {
+  joinDigits,
+  listDigits,
+  listDivisors,
+  roundToNearest,
+} from '../support/numbers';
 import { findRoot, listReachableStates } from '../support/search';
 import { formatTime, parseTime } from '../support/time';
+import {
+  DIME_CENTS,
+  HOURS_PER_DAY,
+  MINUTES_PER_HOUR,
+  NICKEL_CENTS,
+  QUARTER_CENTS,
+  SECONDS_PER_MINUTE,
+} from '../support/units';
 import { findUniqueMaximum, getCommonValue } from '../support/values';
 import type { Solvers } from '../support/solver';
-
-const QUARTER_CENTS = 25;
-const DIME_CENTS = 10;
-const NICKEL_CENTS = 5;
-const SECONDS_PER_MINUTE = 60;
-const MINUTES_PER_HOUR = 60;
-const HOURS_PER_DAY = 24;
 
 /** Parses `text`, which may have a dollar sign, thousands separators or a typographic minus. */
 function parseNumber(text) {
@@ -26,9 +32,7 @@ function parseNumber(text) {
 
 /** Returns the cell texts of a table `figure` without its header row. */
 function readTableBody(figure) {
-  return requireFigure(figure, 'table')
-    .rows.slice(1)
-    .map(row => row.map(cell => cell.text));
+  return readTableRows(figure).slice(1);
 }
 
 export const solvers: Solvers = {
@@ -43,9 +47,8 @@ export const solvers: Solvers = {
   },
 
   'amc8-1-5-0002': () => {
-    const roundToMultiple = (value, unit) => Math.round(value / unit) * unit;
     return listRange(150, 450).filter(
-      value => roundToMultiple(value, 10) === roundToMultiple(value, 100),
+      value => roundToNearest(value, 10) === roundToNearest(value, 100),
     ).length;
   },
 

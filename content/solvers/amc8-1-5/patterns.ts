@@ -4,17 +4,17 @@ import {
   listRange,
 } from '../support/collections';
 import { listCartesianProduct, listTuples } from '../support/combinatorics';
-import { listSceneTokens } from '../support/figureData';
 import { requireFigure } from '../support/figures';
-import { listDigits } from '../support/numbers';
+import { sumDigits } from '../support/numbers';
+import { listSceneTokens } from '../support/scenes';
 import { findRoot } from '../support/search';
-import type { Solvers } from '../support/solver';
 import { shiftWeekday, WEEKDAYS } from '../support/time';
 import {
   areEqual,
   countOccurrences,
   findUniqueMaximum,
 } from '../support/values';
+import type { Solvers } from '../support/solver';
 
 export const solvers: Solvers = {
   'amc8-1-5-0110': ({ figure }) => {
@@ -132,9 +132,7 @@ export const solvers: Solvers = {
   'amc8-1-5-0119': () => {
     const digitSum = 10;
     return calculateSum(
-      listRange(10, 99).filter(
-        value => calculateSum(listDigits(value)) === digitSum,
-      ),
+      listRange(10, 99).filter(value => sumDigits(value) === digitSum),
     );
   },
 

@@ -1,11 +1,11 @@
 import { hasCell } from '../support/cells';
-import { calculateSum, listRange } from '../support/collections';
+import { listRange } from '../support/collections';
 import {
   calculateProbability,
   listCartesianProduct,
 } from '../support/combinatorics';
 import { getPanels, listGridCells } from '../support/figureData';
-import { listDigits } from '../support/numbers';
+import { sumDigits } from '../support/numbers';
 import type { Solvers } from '../support/solver';
 
 export const solvers: Solvers = {
@@ -34,7 +34,7 @@ export const solvers: Solvers = {
     const digitSumLimit = 13;
     return calculateProbability(
       listRange(1, duckCount),
-      duck => calculateSum(listDigits(duck)) < digitSumLimit,
+      duck => sumDigits(duck) < digitSumLimit,
     );
   },
 };

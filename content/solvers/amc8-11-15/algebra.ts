@@ -15,7 +15,7 @@ import { listShapes } from '../support/figureData';
 import { requireFigure } from '../support/figures';
 import { listPrimeFactors } from '../support/numbers';
 import { findRoot } from '../support/search';
-import { countOccurrences, getCommonValue } from '../support/values';
+import { areEqual, getCommonValue, listModes } from '../support/values';
 import type { Solvers } from '../support/solver';
 
 export const solvers: Solvers = {
@@ -98,13 +98,6 @@ export const solvers: Solvers = {
     const nestCount = 25;
     const median = 3;
     const mode = 5;
-    const isOnlyMode = eggCounts =>
-      eggCounts.every(
-        value =>
-          value === mode ||
-          countOccurrences(eggCounts, value) <
-            countOccurrences(eggCounts, mode),
-      );
     const solutions = listTuples(listRange(0, nestCount), 2)
       .map(([twoEggNests, fiveEggNests]) =>
         [7, twoEggNests, 3, 4, fiveEggNests].flatMap((frequency, index) =>
@@ -115,7 +108,7 @@ export const solvers: Solvers = {
         eggCounts =>
           eggCounts.length === nestCount &&
           calculateMedian(eggCounts) === median &&
-          isOnlyMode(eggCounts),
+          areEqual(listModes(eggCounts), [mode]),
       );
     return calculateSum(getOnlyElement(solutions));
   },

@@ -15,8 +15,10 @@ import {
   listTuples,
 } from '../support/combinatorics';
 import { listShapes, readGridNumbers } from '../support/figureData';
+import { listTranslations } from '../support/grids';
 import { joinDigits, listDigits } from '../support/numbers';
 import {
+  calculateRange,
   countOccurrences,
   findUniqueMaximum,
   getCommonValue,
@@ -47,13 +49,12 @@ export const solvers: Solvers = {
         area: width * height,
       }),
     );
-    const calculateExtent = values => Math.max(...values) - Math.min(...values);
     return listSubsets(panes)
       .filter(subset => subset.length > 0)
       .filter(subset => {
         const boundingArea =
-          calculateExtent(subset.flatMap(pane => pane.xBounds)) *
-          calculateExtent(subset.flatMap(pane => pane.yBounds));
+          calculateRange(subset.flatMap(pane => pane.xBounds)) *
+          calculateRange(subset.flatMap(pane => pane.yBounds));
         return boundingArea === calculateSum(subset.map(pane => pane.area));
       }).length;
   },
@@ -117,18 +118,9 @@ export const solvers: Solvers = {
 
   'amc8-11-15-0097': () => {
     const boardCells = listCartesianProduct([listRange(1, 4), listRange(1, 5)]);
-    const listPlacements = shapeRows =>
-      boardCells
-        .map(([top, left]) =>
-          parseCells(shapeRows).map(([row, column]) => [
-            top + row,
-            left + column,
-          ]),
-        )
-        .filter(cells => cells.every(cell => hasCell(boardCells, cell)));
     return listCartesianProduct([
-      listPlacements(['###']),
-      listPlacements(['#', '#']),
+      listTranslations(parseCells(['###']), boardCells),
+      listTranslations(parseCells(['#', '#']), boardCells),
     ]).filter(([truck, car]) => !car.some(cell => hasCell(truck, cell))).length;
   },
 

@@ -1,8 +1,4 @@
-import {
-  calculateCellPerimeter,
-  hasCell,
-  listAdjacentCells,
-} from '../support/cells';
+import { calculateCellPerimeter, hasCell } from '../support/cells';
 import {
   calculateMean,
   calculateProduct,
@@ -27,33 +23,17 @@ import {
   intersectLines,
   rotatePoint,
 } from '../support/geometry';
+import { listDominoTilings } from '../support/grids';
+import { calculateSectorArea } from '../support/measurement';
 import { isCloseTo } from '../support/numbers';
 import { findRoot, listReachableStates } from '../support/search';
-import { areEqual, getCommonValue, listColumns } from '../support/values';
+import {
+  areEqual,
+  getCommonMeasure,
+  getCommonValue,
+  listColumns,
+} from '../support/values';
 import type { Solvers } from '../support/solver';
-
-const COMPARED_DECIMAL_COUNT = 10;
-
-/** Returns the value that all `values` share, ignoring floating-point rounding error. */
-function getCommonMeasure(values) {
-  return getCommonValue(
-    values.map(value => Number(value.toFixed(COMPARED_DECIMAL_COUNT))),
-  );
-}
-
-function countDominoTilings(cells) {
-  if (cells.length === 0) {
-    return 1;
-  }
-  const [firstCell, ...otherCells] = cells;
-  return calculateSum(
-    otherCells
-      .filter(cell => hasCell(listAdjacentCells(firstCell), cell))
-      .map(neighbor =>
-        countDominoTilings(otherCells.filter(cell => cell !== neighbor)),
-      ),
-  );
-}
 
 /** Returns the perimeter of squares with `sides` that stand side by side on a line. */
 function calculateSquareRowPerimeter(sides) {
@@ -63,12 +43,9 @@ function calculateSquareRowPerimeter(sides) {
   return 2 * calculateSum(sides) + calculateSum(verticalEdges);
 }
 
-function calculateSectorArea(radius, degrees) {
-  return (Math.PI * radius ** 2 * degrees) / 360;
-}
-
 export const solvers: Solvers = {
-  'amc8-11-15-0061': ({ figure }) => countDominoTilings(listGridCells(figure)),
+  'amc8-11-15-0061': ({ figure }) =>
+    listDominoTilings(listGridCells(figure)).length,
 
   'amc8-11-15-0062': ({ figure }) => {
     const lastIndex = getGridRows(figure).length - 1;

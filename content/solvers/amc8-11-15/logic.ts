@@ -11,7 +11,7 @@ import {
   listPermutations,
   listTuples,
 } from '../support/combinatorics';
-import { listGridCells } from '../support/figureData';
+import { listGridCells, readTableRows } from '../support/figureData';
 import { requireFigure } from '../support/figures';
 import { joinDigits } from '../support/numbers';
 import {
@@ -21,16 +21,10 @@ import {
 } from '../support/values';
 import type { Solvers } from '../support/solver';
 
-function readTableTexts(figure) {
-  return requireFigure(figure, 'table').rows.map(row =>
-    row.map(cell => cell.text),
-  );
-}
-
 export const solvers: Solvers = {
   'amc8-11-15-0114': ({ figure }) => {
     const correctCounts = [3, 3, 1];
-    const [, ...guessLists] = listColumns(readTableTexts(figure).slice(1));
+    const [, ...guessLists] = listColumns(readTableRows(figure).slice(1));
     const solutions = listPermutations(guessLists[0]).filter(flavors =>
       guessLists.every(
         (guesses, tasterIndex) =>
@@ -99,7 +93,7 @@ export const solvers: Solvers = {
 
   'amc8-11-15-0118': ({ figure }) => {
     const words = ['TOOT', 'TENT'];
-    const [letters, tileCounts] = readTableTexts(figure).map(row =>
+    const [letters, tileCounts] = readTableRows(figure).map(row =>
       row.slice(1),
     );
     const requiredCounts = words.map(word =>

@@ -5,9 +5,9 @@ import {
   listPermutations,
   listTuples,
 } from '../support/combinatorics';
-import { listSceneFills } from '../support/figureData';
 import { calculatePolygonArea, intersectLines } from '../support/geometry';
 import { isCloseTo, joinDigits } from '../support/numbers';
+import { listSceneFills } from '../support/scenes';
 import { countOccurrences } from '../support/values';
 import type { Solvers } from '../support/solver';
 

@@ -20,19 +20,13 @@ import { readGridNumbers } from '../support/figureData';
 import { calculatePolygonArea, intersectLines } from '../support/geometry';
 import { isCloseTo } from '../support/numbers';
 import { findRoot } from '../support/search';
+import {
+  areEqual,
+  calculateRange,
+  getCommonValue,
+  listModes,
+} from '../support/values';
 import type { Solvers } from '../support/solver';
-import { areEqual, countOccurrences, getCommonValue } from '../support/values';
-
-function calculateRange(values) {
-  return Math.max(...values) - Math.min(...values);
-}
-
-function hasUniqueMode(values) {
-  const counts = listDistinct(values).map(value =>
-    countOccurrences(values, value),
-  );
-  return countOccurrences(counts, Math.max(...counts)) === 1;
-}
 
 /** Returns the greatest `x[target] - x[source]`, where each constraint requires `x[to] - x[from] <= limit`. */
 function maximizeDifference(constraints, variableCount, source, target) {
@@ -146,7 +140,7 @@ export const solvers: Solvers = {
     return getCommonValue(
       candidates
         .filter(values => areEqual(listMedians(values), expectedMedians))
-        .filter(hasUniqueMode)
+        .filter(values => listModes(values).length === 1)
         .map(calculateRange),
     );
   },

@@ -21,11 +21,20 @@ import {
 } from '../support/combinatorics';
 import { getGridRows, listGridCells, listShapes } from '../support/figureData';
 import { calculatePolygonArea } from '../support/geometry';
-import { calculateModulo, joinDigits, listDigits } from '../support/numbers';
+import {
+  calculateModulo,
+  joinDigits,
+  listDigits,
+  sumDigits,
+  THREE_DIGIT_NUMBERS,
+} from '../support/numbers';
+import {
+  areEqual,
+  calculateRange,
+  countOccurrences,
+  getCommonValue,
+} from '../support/values';
 import type { Solvers } from '../support/solver';
-import { areEqual, countOccurrences, getCommonValue } from '../support/values';
-
-const THREE_DIGIT_NUMBERS = listRange(100, 999);
 
 /** Returns the total distance traveled from 0 through `levels` and back to 0. */
 function calculateRoundTripDistance(levels) {
@@ -155,14 +164,13 @@ export const solvers: Solvers = {
   'amc8-16-25-0126': () => {
     const spread = 4;
     return THREE_DIGIT_NUMBERS.map(listDigits).filter(
-      digits => Math.max(...digits) - Math.min(...digits) === spread,
+      digits => calculateRange(digits) === spread,
     ).length;
   },
 
   'amc8-16-25-0127': () =>
     THREE_DIGIT_NUMBERS.filter(
-      value =>
-        calculateSum(listDigits(value)) === calculateSum(listDigits(2 * value)),
+      value => sumDigits(value) === sumDigits(2 * value),
     ).length,
 
   'amc8-16-25-0128': () => {

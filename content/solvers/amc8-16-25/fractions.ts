@@ -1,4 +1,3 @@
-import { listConsecutivePairs } from '../kangaroo-1/support/sequences';
 import {
   calculateSum,
   getOnlyElement,
@@ -14,6 +13,7 @@ import { requireFigure } from '../support/figures';
 import { interpolatePoint } from '../support/geometry';
 import { calculateGcd, isCloseTo } from '../support/numbers';
 import { findRoot } from '../support/search';
+import { listConsecutivePairs } from '../support/sequences';
 import { formatTime, parseTime } from '../support/time';
 import { getCommonValue } from '../support/values';
 import type { Solvers } from '../support/solver';

@@ -16,26 +16,18 @@ import {
   calculatePolygonArea,
   interpolatePoint,
   intersectLines,
+  ORIGIN,
   rotatePoint,
 } from '../support/geometry';
+import {
+  calculateArcLength,
+  calculateSectorArea,
+  convertToRadians,
+} from '../support/measurement';
 import { isCloseTo } from '../support/numbers';
 import { findRoot } from '../support/search';
 import { getCommonValue } from '../support/values';
 import type { Solvers } from '../support/solver';
-
-const ORIGIN = [0, 0];
-
-function convertToRadians(degrees) {
-  return (degrees * Math.PI) / 180;
-}
-
-function calculateArcLength(radius, degrees) {
-  return radius * convertToRadians(degrees);
-}
-
-function calculateSectorArea(radius, degrees) {
-  return (radius * calculateArcLength(radius, degrees)) / 2;
-}
 
 function calculateSegmentArea(radius, degrees) {
   return (

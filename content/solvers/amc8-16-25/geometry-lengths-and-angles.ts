@@ -22,6 +22,7 @@ import {
   calculateDistance,
   calculatePolygonArea,
   intersectLines,
+  ORIGIN,
   rotatePoint,
 } from '../support/geometry';
 import { calculateGcd, isCloseTo, isPerfectSquare } from '../support/numbers';
@@ -29,10 +30,8 @@ import { findRoot } from '../support/search';
 import { getCommonValue } from '../support/values';
 import type { Solvers } from '../support/solver';
 
-const ORIGIN = [0, 0];
-
 /** Returns the vertices of a path from the origin that turns left by `turnDegrees` after each of `lengths`. */
-function tracePath(lengths, turnDegrees) {
+function tracePolyline(lengths, turnDegrees) {
   const vertices = [ORIGIN];
   lengths.forEach((length, index) => {
     const [x, y] = vertices[index];
@@ -44,7 +43,7 @@ function tracePath(lengths, turnDegrees) {
 function measureDisplacement(lengths, turnDegrees) {
   return calculateDistance(
     ORIGIN,
-    tracePath(lengths, turnDegrees)[lengths.length],
+    tracePolyline(lengths, turnDegrees)[lengths.length],
   );
 }
 
@@ -156,7 +155,7 @@ export const solvers: Solvers = {
     const angleAPE = 144;
     return getOnlyElement(
       listRange(5, 100).filter(sideCount => {
-        const [pointA, pointB, pointC, , pointE] = tracePath(
+        const [pointA, pointB, pointC, , pointE] = tracePolyline(
           [1, 1, 1, 1],
           360 / sideCount,
         );
@@ -191,8 +190,8 @@ export const solvers: Solvers = {
   },
 
   'amc8-16-25-0105': () => {
-    const [, , , pointQ] = tracePath([1, 1, 1], 360 / 10);
-    const [, , pointX, pointY] = tracePath([1, 1, 1], -360 / 15);
+    const [, , , pointQ] = tracePolyline([1, 1, 1], 360 / 10);
+    const [, , pointX, pointY] = tracePolyline([1, 1, 1], -360 / 15);
     return calculateAngle(pointQ, pointX, pointY);
   },
 

@@ -13,16 +13,21 @@ import {
   listTuples,
 } from '../support/combinatorics';
 import { findOppositeCellIndex } from '../support/cubeNets';
-import { getGridRows, getPanels, listGridCells } from '../support/figureData';
+import {
+  countShadedCellsByColumn,
+  getGridRows,
+  getPanels,
+  listGridCells,
+} from '../support/figureData';
 import {
   calculatePolygonArea,
   calculatePolygonPerimeter,
   rotatePoint,
 } from '../support/geometry';
-import { isCloseTo } from '../support/numbers';
 import { findRoot } from '../support/search';
 import {
   countOccurrences,
+  getCommonMeasure,
   getCommonValue,
   listColumns,
 } from '../support/values';
@@ -145,7 +150,7 @@ export const solvers: Solvers = {
       [9, -3],
     ];
     // Each outward curve is congruent to an inward one, so the tile has the area of the polygon on its corners.
-    const [area, ...otherAreas] = sampleCorners.map(b =>
+    const areas = sampleCorners.map(b =>
       calculatePolygonArea([
         p,
         b,
@@ -154,10 +159,7 @@ export const solvers: Solvers = {
         rotatePoint(b, degreesAboutP, p),
       ]),
     );
-    return getOnlyElement([
-      area,
-      ...otherAreas.filter(otherArea => !isCloseTo(otherArea, area)),
-    ]);
+    return getCommonMeasure(areas);
   },
 
   'amc8-16-25-0186': () => {
@@ -187,11 +189,7 @@ export const solvers: Solvers = {
   },
 
   'amc8-16-25-0188': ({ figure }) => {
-    const shadedCountsByView = getPanels(figure).map(view =>
-      listColumns(getGridRows(view).map(row => [...row])).map(column =>
-        countOccurrences(column, '#'),
-      ),
-    );
+    const shadedCountsByView = getPanels(figure).map(countShadedCellsByColumn);
     // Each vertical slice appears as one column of each view and is independent of the other slices.
     return calculateSum(
       listColumns(shadedCountsByView).map(

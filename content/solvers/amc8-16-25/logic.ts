@@ -14,7 +14,12 @@ import {
 } from '../support/combinatorics';
 import { requireFigure } from '../support/figures';
 import { joinDigits, listDigits } from '../support/numbers';
-import { areEqual, getCommonValue, listColumns } from '../support/values';
+import {
+  areDistinct,
+  areEqual,
+  getCommonValue,
+  listColumns,
+} from '../support/values';
 import type { Solvers } from '../support/solver';
 
 /** Returns every set of mats with sides in `minSide..maxSide` in which no mat covers another. */
@@ -169,7 +174,7 @@ export const solvers: Solvers = {
       .map(listDigits)
       .filter(
         digits =>
-          new Set(digits).size === digits.length &&
+          areDistinct(digits) &&
           multiples.includes(joinDigits([...digits].reverse())),
       )
       .map(calculateSum);

@@ -11,31 +11,30 @@ import {
   listCompositions,
   listTuples,
 } from '../support/combinatorics';
-import { listGridCells, listSceneNumbers } from '../support/figureData';
+import { listGridCells } from '../support/figureData';
 import { requireFigure } from '../support/figures';
 import {
   calculateGcd,
   calculateLcm,
+  DIGITS,
   joinDigits,
   listDigits,
   listDivisors,
   listPrimeFactors,
+  multiplyRange,
+  THREE_DIGIT_NUMBERS,
 } from '../support/numbers';
+import { listSceneNumbers } from '../support/scenes';
+import {
+  calculateRange,
+  countOccurrences,
+  getCommonValue,
+} from '../support/values';
 import type { Solvers } from '../support/solver';
-import { countOccurrences, getCommonValue } from '../support/values';
-
-const DIGITS = listRange(0, 9);
-const THREE_DIGIT_NUMBERS = listRange(100, 999);
 
 /** Returns the number of multiples of `divisor` in `first..last`. */
 function countMultiples(divisor, first, last) {
   return Math.floor(last / divisor) - Math.floor((first - 1) / divisor);
-}
-
-function calculateBigIntFactorial(value) {
-  return listRange(1, value)
-    .map(BigInt)
-    .reduce((product, factor) => product * factor);
 }
 
 function calculateBigIntPower(base, exponent) {
@@ -277,7 +276,7 @@ export const solvers: Solvers = {
   },
 
   'amc8-16-25-0020': () => {
-    const [smaller, larger] = [20, 21].map(calculateBigIntFactorial);
+    const [smaller, larger] = [20, 21].map(last => multiplyRange(1, last));
     const isDivisible = (value, divisor) =>
       Number(value % BigInt(divisor)) === 0;
     return listRange(1, 9999).filter(
@@ -369,17 +368,15 @@ export const solvers: Solvers = {
   'amc8-16-25-0026': () => {
     const total = 101;
     const partCount = 4;
-    const listPartitions = multiple =>
+    const listDivisorPartitions = multiple =>
       listCombinations(listDivisors(multiple), partCount).filter(
         parts => calculateSum(parts) === total,
       );
     const minMultiple = listRange(1, 1000).find(
-      multiple => listPartitions(multiple).length > 0,
+      multiple => listDivisorPartitions(multiple).length > 0,
     );
     return getCommonValue(
-      listPartitions(minMultiple).map(
-        parts => Math.max(...parts) - Math.min(...parts),
-      ),
+      listDivisorPartitions(minMultiple).map(calculateRange),
     );
   },
 

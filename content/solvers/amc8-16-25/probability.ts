@@ -19,13 +19,10 @@ import {
 import { rotatePoint } from '../support/geometry';
 import { calculateModulo, isCloseTo } from '../support/numbers';
 import { findRoot, listReachableStates } from '../support/search';
+import { isIncreasing } from '../support/sequences';
 import type { Solvers } from '../support/solver';
 
 const FACE_COUNT = 6;
-
-function isIncreasing(values) {
-  return values.slice(1).every((value, index) => value > values[index]);
-}
 
 /** Returns every extension of the two partial dice whose totals are 1 through 36, once each. */
 function listDiceCompletions(first, second) {

@@ -14,20 +14,15 @@ import {
   listTuples,
 } from '../support/combinatorics';
 import { requireFigure } from '../support/figures';
+import { listCoveredCells } from '../support/grids';
 import { findRoot } from '../support/search';
+import {
+  areEqual,
+  calculateRange,
+  getCommonValue,
+  listModes,
+} from '../support/values';
 import type { Solvers } from '../support/solver';
-import { areEqual, countOccurrences, getCommonValue } from '../support/values';
-
-function calculateRange(values) {
-  return Math.max(...values) - Math.min(...values);
-}
-
-function listRectangleCells([left, bottom, width, height]) {
-  return listCartesianProduct([
-    listRange(bottom, bottom + height - 1),
-    listRange(left, left + width - 1),
-  ]);
-}
 
 export const solvers: Solvers = {
   'amc8-6-10-0044': () => {
@@ -169,12 +164,6 @@ export const solvers: Solvers = {
     const mean = 13;
     const median = 11;
     const mode = 18;
-    const hasUniqueMode = counts =>
-      counts.every(
-        count =>
-          count === mode ||
-          countOccurrences(counts, count) < countOccurrences(counts, mode),
-      );
     // A unique mode occurs at least twice.
     const ranges = listCompositions(
       nightCount * mean - 2 * mode,
@@ -183,7 +172,9 @@ export const solvers: Solvers = {
     )
       .map(otherCounts => [mode, mode, ...otherCounts])
       .filter(
-        counts => calculateMedian(counts) === median && hasUniqueMode(counts),
+        counts =>
+          calculateMedian(counts) === median &&
+          areEqual(listModes(counts), [mode]),
       )
       .map(calculateRange);
     return getCommonValue(ranges);
@@ -213,7 +204,7 @@ export const solvers: Solvers = {
         [short, short, long, short],
         [long, 2 * short, short, long],
       ];
-      return calculateCellPerimeter(tiles.flatMap(listRectangleCells));
+      return calculateCellPerimeter(tiles.flatMap(listCoveredCells));
     };
     return getOnlyElement(
       choices.filter(choice => {

@@ -14,10 +14,9 @@ import { requireFigure } from '../support/figures';
 import { intersectLines } from '../support/geometry';
 import { isCloseTo, listDigits } from '../support/numbers';
 import { findRoot } from '../support/search';
+import { SECONDS_PER_MINUTE } from '../support/units';
+import { calculateRange, findUniqueMaximum } from '../support/values';
 import type { Solvers } from '../support/solver';
-import { findUniqueMaximum } from '../support/values';
-
-const SECONDS_PER_MINUTE = 60;
 
 export const solvers: Solvers = {
   'amc8-6-10-0017': ({ figure }) => {
@@ -264,7 +263,7 @@ export const solvers: Solvers = {
           monthIndex =>
             aprilCount * calculateProduct(factors.slice(0, monthIndex)),
         );
-        return Math.max(...counts) - Math.min(...counts) - countRange;
+        return calculateRange(counts) - countRange;
       },
       0,
       1000,

@@ -13,6 +13,7 @@ import {
   listTuples,
 } from '../support/combinatorics';
 import { findOppositeCellIndex } from '../support/cubeNets';
+import { resolvePoints } from '../support/drawings';
 import { listShapes } from '../support/figureData';
 import { requireFigure } from '../support/figures';
 import {
@@ -56,12 +57,6 @@ function canTileRegion(squares, sizes) {
         canTileRegion(subtractSquares(squares, piece), otherSizes),
       );
   });
-}
-
-/** Returns the coordinates of the points of `figure` in the space-separated `names`. */
-function listNamedPoints(figure, names) {
-  const { points } = requireFigure(figure, 'geometry');
-  return names.split(' ').map(name => points[name]);
 }
 
 function countFrameCubes(edgeLength) {
@@ -152,7 +147,7 @@ export const solvers: Solvers = {
 
   'amc8-6-10-0066': ({ figure }) => {
     const [, , width, height] = getOnlyElement(listShapes(figure, 'rect')).rect;
-    const cut = listNamedPoints(figure, 'a b c d e f g h');
+    const cut = resolvePoints(figure, 'a b c d e f g h');
     return calculateSum(
       [0, width].map(edgeX =>
         calculatePolygonPerimeter([[edgeX, 0], [edgeX, height], ...cut]),
@@ -334,7 +329,7 @@ export const solvers: Solvers = {
   },
 
   'amc8-6-10-0081': ({ figure }) => {
-    const [vertexA, midpointM, midpointN] = listNamedPoints(figure, 'A M N');
+    const [vertexA, midpointM, midpointN] = resolvePoints(figure, 'A M N');
     const vertexB = interpolatePoint(vertexA, midpointM, 2);
     const vertexC = interpolatePoint(vertexB, midpointN, 2);
     return calculatePolygonArea([vertexA, vertexB, vertexC]);

@@ -7,23 +7,10 @@ import {
 import { listCompositions, listPermutations } from '../support/combinatorics';
 import { requireFigure } from '../support/figures';
 import { joinDigits } from '../support/numbers';
+import { listPairings } from '../support/partitions';
 import { listReachableStates } from '../support/search';
+import { calculateRange, getCommonValue, listColumns } from '../support/values';
 import type { Solvers } from '../support/solver';
-import { getCommonValue, listColumns } from '../support/values';
-
-/** Returns every partition of `items` into unordered pairs. */
-function listPairings(items) {
-  if (items.length === 0) {
-    return [[]];
-  }
-  const [first, ...otherItems] = items;
-  return otherItems.flatMap(partner =>
-    listPairings(otherItems.filter(item => item !== partner)).map(pairs => [
-      [first, partner],
-      ...pairs,
-    ]),
-  );
-}
 
 export const solvers: Solvers = {
   'amc8-6-10-0102': ({ figure }) => {
@@ -93,7 +80,7 @@ export const solvers: Solvers = {
           ) === riderCount,
       )
       .map(carsByOccupancy => carsByOccupancy.at(-1));
-    return Math.max(...fullCounts) - Math.min(...fullCounts);
+    return calculateRange(fullCounts);
   },
 
   'amc8-6-10-0107': ({ figure }) => {

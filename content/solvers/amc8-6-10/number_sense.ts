@@ -13,10 +13,10 @@ import {
 import { joinDigits, listDigits, listDivisors } from '../support/numbers';
 import { findRoot } from '../support/search';
 import { formatTime, parseTime } from '../support/time';
-import { getCommonValue } from '../support/values';
+import { MINUTES_PER_DAY } from '../support/units';
+import { calculateRange, getCommonValue } from '../support/values';
 import type { Solvers } from '../support/solver';
 
-const MINUTES_PER_DAY = 24 * 60;
 const DESCENDING_COIN_VALUES = [25, 10, 5, 1];
 
 /** Returns the least number of coins worth `cents`. The greedy choice is optimal for US coins. */
@@ -42,7 +42,7 @@ export const solvers: Solvers = {
         roundToHundred(value) === 700 &&
         roundToHundred(joinDigits(listDigits(value).reverse())) === 300,
     );
-    return Math.max(...houseNumbers) - Math.min(...houseNumbers);
+    return calculateRange(houseNumbers);
   },
 
   'amc8-6-10-0002': () => {

@@ -1,4 +1,3 @@
-import { listConsecutivePairs } from '../kangaroo-1/support/sequences';
 import {
   calculateMedian,
   calculateSum,
@@ -10,6 +9,7 @@ import { getPanels, readGridNumbers } from '../support/figureData';
 import { requireFigure } from '../support/figures';
 import { interpolatePoint } from '../support/geometry';
 import { findRoot } from '../support/search';
+import { listConsecutivePairs } from '../support/sequences';
 import type { Solvers } from '../support/solver';
 
 const MS_PER_DAY = 24 * 60 * 60 * 1000;

@@ -5,7 +5,7 @@ import {
   listCombinations,
   listTuples,
 } from '../support/combinatorics';
-import { listSceneNumbers } from '../support/figureData';
+import { listSceneNumbers } from '../support/scenes';
 import type { Solvers } from '../support/solver';
 
 /** Returns the probability that draw number `drawNumber` from `pieces` is a half biscuit. */

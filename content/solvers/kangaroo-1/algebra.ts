@@ -1,22 +1,23 @@
 import { getOnlyElement, listRange } from '../support/collections';
 import { listPermutations } from '../support/combinatorics';
 import {
-  findObjectLetter,
-  getPanels,
-  listSceneNumbers,
-} from '../support/figureData';
-import { findChoiceLetter, requireFigure } from '../support/figures';
-import { findShortestDistance } from '../support/search';
-import type { Solvers } from '../support/solver';
-import { findUniqueMaximum, getCommonValue } from '../support/values';
-import {
   evaluateExpression,
   isEquationTrue,
   listAssignments,
   matchesBalance,
   sumAssignedValues,
-} from './support/equations';
-import { getSceneRows, listSceneNames } from './support/tokens';
+} from '../support/equations';
+import { getPanels } from '../support/figureData';
+import { findChoiceLetter, requireFigure } from '../support/figures';
+import {
+  findObjectLetter,
+  getSceneRows,
+  listSceneNames,
+  listSceneNumbers,
+} from '../support/scenes';
+import { findShortestDistance } from '../support/search';
+import { findUniqueMaximum, getCommonValue } from '../support/values';
+import type { Solvers } from '../support/solver';
 
 /** Returns the value from 0 to 20 of the only object in the scene row `equation`. */
 function solveEquation(equation) {

@@ -11,36 +11,27 @@ import {
   listTuples,
 } from '../support/combinatorics';
 import {
-  findObjectLetter,
-  getGridRows,
-  getPanels,
-  listSceneNumbers,
-  listSceneObjects,
-  listShapes,
-} from '../support/figureData';
-import { findChoiceLetter } from '../support/figures';
-import { interpolatePoint } from '../support/geometry';
-import { joinDigits } from '../support/numbers';
-import type { Solvers } from '../support/solver';
-import { areEqual, countOccurrences, getCommonValue } from '../support/values';
-import {
   countTriangles,
   listMatchsticks,
   listRectangles,
-} from './support/drawings';
-import { listAssignments } from './support/equations';
+} from '../support/drawings';
+import { listAssignments } from '../support/equations';
+import { getGridRows, getPanels, listShapes } from '../support/figureData';
+import { findChoiceLetter } from '../support/figures';
+import { interpolatePoint, listEdges } from '../support/geometry';
+import { joinDigits } from '../support/numbers';
+import { isInsidePolygon, isOnSegment, isSquare } from '../support/polygons';
 import {
-  isInsidePolygon,
-  isOnSegment,
-  isSquare,
-  listEdges,
-} from './support/polygons';
-import { listConsecutivePairs } from './support/sequences';
-import {
+  findObjectLetter,
   getTokenName,
   listSceneGroups,
   listSceneNames,
-} from './support/tokens';
+  listSceneNumbers,
+  listSceneObjects,
+} from '../support/scenes';
+import { listConsecutivePairs } from '../support/sequences';
+import { areEqual, countOccurrences, getCommonValue } from '../support/values';
+import type { Solvers } from '../support/solver';
 
 /** Counts the squares whose sides are covered by the horizontal and vertical `segments`. */
 function countSquares(segments) {

@@ -11,31 +11,31 @@ import {
   listPermutations,
   listTuples,
 } from '../support/combinatorics';
+import { areCubesAdjacent, listCubes } from '../support/cubes';
 import {
-  findObjectLetter,
+  listPolygons,
+  listPolylines,
+  listRectangles,
+} from '../support/drawings';
+import {
+  findGridCell,
+  getGridObject,
   getGridRows,
+  getGridSymbol,
   getPanels,
   listGridCells,
   listShapes,
 } from '../support/figureData';
 import { findChoiceLetter, requireFigure } from '../support/figures';
-import { calculatePolygonArea } from '../support/geometry';
-import { listReachableStates } from '../support/search';
-import { declareInspection, type Solvers } from '../support/solver';
-import { areEqual, countOccurrences, getCommonValue } from '../support/values';
-import { areCubesAdjacent, listCubes } from './support/cubes';
-import {
-  listPolygons,
-  listPolylines,
-  listRectangles,
-} from './support/drawings';
+import { calculatePolygonArea, listEdges } from '../support/geometry';
 import {
   listRectangleCells,
   listTilings,
   rotateRowsHalfTurn,
   STEP_OFFSETS,
   translateCell,
-} from './support/grids';
+} from '../support/grids';
+import { canPackPieces } from '../support/partitions';
 import {
   getSideOfLine,
   haveSamePoints,
@@ -43,31 +43,18 @@ import {
   isOnSegment,
   isSquare,
   joinPolygons,
-  listEdges,
   listPairDistances,
   reflectPoint,
-} from './support/polygons';
-import { listConsecutivePairs } from './support/sequences';
+} from '../support/polygons';
 import {
-  findGridCell,
-  getGridObject,
-  getGridSymbol,
+  findObjectLetter,
   listSceneGroups,
   listSceneNames,
-} from './support/tokens';
-
-/** Returns true when all `sticks` can be distributed so that they exactly fill `sideLengths`. */
-function canFillSides(sticks, sideLengths) {
-  if (sticks.length === 0) {
-    return sideLengths.every(length => length === 0);
-  }
-  const [stick, ...otherSticks] = sticks;
-  return sideLengths.some((length, sideIndex) => {
-    const remainingLengths = [...sideLengths];
-    remainingLengths[sideIndex] -= stick;
-    return stick <= length && canFillSides(otherSticks, remainingLengths);
-  });
-}
+} from '../support/scenes';
+import { listReachableStates } from '../support/search';
+import { listConsecutivePairs } from '../support/sequences';
+import { areEqual, countOccurrences, getCommonValue } from '../support/values';
+import { declareInspection, type Solvers } from '../support/solver';
 
 /** Returns the vertices of each polygon and rectangle of `figure`, and the center of each circle. */
 function listPointSets(figure) {
@@ -134,7 +121,7 @@ export const solvers: Solvers = {
     return getCommonValue(
       listCombinations(sticks, sticks.length - 1)
         .filter(usedSticks =>
-          canFillSides(
+          canPackPieces(
             usedSticks,
             Array(sideCount).fill(calculateSum(usedSticks) / sideCount),
           ),

@@ -13,17 +13,25 @@ import {
   listTuples,
 } from '../support/combinatorics';
 import {
-  findObjectLetter,
+  findGridCell,
+  getGridObject,
   getGridRows,
   getPanels,
   listGridCells,
-  listSceneNumbers,
-  listSceneObjects,
   listShapes,
+  readTableRows,
 } from '../support/figureData';
 import { findChoiceLetter, requireFigure } from '../support/figures';
 import { calculateDistance, interpolatePoint } from '../support/geometry';
+import { STEP_OFFSETS, translateCell } from '../support/grids';
+import { isOnSegment } from '../support/polygons';
+import {
+  findObjectLetter,
+  listSceneNumbers,
+  listSceneObjects,
+} from '../support/scenes';
 import { listReachableStates } from '../support/search';
+import { listConsecutivePairs, swapItems } from '../support/sequences';
 import {
   areEqual,
   countOccurrences,
@@ -31,10 +39,6 @@ import {
   getCommonValue,
   listColumns,
 } from '../support/values';
-import { STEP_OFFSETS, translateCell } from './support/grids';
-import { isOnSegment } from './support/polygons';
-import { listConsecutivePairs, swapItems } from './support/sequences';
-import { findGridCell, getGridObject, readTableRows } from './support/tokens';
 import type { Solvers } from '../support/solver';
 
 export const solvers: Solvers = {

@@ -11,20 +11,30 @@ import {
   listSubsets,
   listTuples,
 } from '../support/combinatorics';
+import { listPolygons, listRectangles } from '../support/drawings';
+import { sumAssignedValues } from '../support/equations';
 import {
-  findObjectLetter,
   getPanels,
   listGridCells,
-  listSceneNumbers,
-  listSceneObjects,
-  listSceneTokens,
   listShapes,
+  readClockMinutes,
+  readTableRows,
 } from '../support/figureData';
 import { findChoiceLetter } from '../support/figures';
 import { calculateDistance } from '../support/geometry';
-import { calculateModulo, joinDigits, listDigits } from '../support/numbers';
+import { calculateModulo, joinDigits, sumDigits } from '../support/numbers';
+import {
+  expandItems,
+  findObjectLetter,
+  getSceneRows,
+  listSceneGroups,
+  listSceneNames,
+  listSceneNumbers,
+  listSceneObjects,
+  listSceneTokens,
+} from '../support/scenes';
 import { listReachableStates } from '../support/search';
-import type { Solvers } from '../support/solver';
+import { isIncreasing, listConsecutivePairs } from '../support/sequences';
 import { formatTime, parseTime } from '../support/time';
 import {
   countOccurrences,
@@ -32,17 +42,7 @@ import {
   getCommonValue,
   listColumns,
 } from '../support/values';
-import { listPolygons, listRectangles } from './support/drawings';
-import { sumAssignedValues } from './support/equations';
-import { isIncreasing, listConsecutivePairs } from './support/sequences';
-import {
-  expandItems,
-  getSceneRows,
-  listSceneGroups,
-  listSceneNames,
-  readClockMinutes,
-  readTableRows,
-} from './support/tokens';
+import type { Solvers } from '../support/solver';
 
 export const solvers: Solvers = {
   'kangaroo-1-0001': ({ figure, choiceFigures }) => {
@@ -215,14 +215,13 @@ export const solvers: Solvers = {
 
   'kangaroo-1-0015': () => {
     const beadCount = 12;
-    const countBeads = value => calculateSum(listDigits(value));
     const shownNumber = getOnlyElement(
       listRange(0, 98).filter(
         value =>
-          countBeads(value) === beadCount && countBeads(value + 1) < beadCount,
+          sumDigits(value) === beadCount && sumDigits(value + 1) < beadCount,
       ),
     );
-    return countBeads(shownNumber + 1);
+    return sumDigits(shownNumber + 1);
   },
 
   'kangaroo-1-0016': ({ figure, choiceFigures }) => {

@@ -4,32 +4,35 @@ import {
   getOnlyElement,
   listRange,
 } from '../support/collections';
+import { listMatchsticks, listPolygons } from '../support/drawings';
+import { listAssignments, sumAssignedValues } from '../support/equations';
 import {
-  findObjectLetter,
   getGridRows,
   getPanels,
   listGridCells,
-  listSceneObjects,
   listShapes,
 } from '../support/figureData';
 import { findChoiceLetter, requireFigure } from '../support/figures';
+import {
+  findObjectLetter,
+  getTokenName,
+  listSceneNames,
+  listSceneObjects,
+} from '../support/scenes';
 import { listReachableStates } from '../support/search';
-import type { Solvers } from '../support/solver';
+import {
+  findRepeatingUnit,
+  getArithmeticTerm,
+  listSlices,
+  repeatToLength,
+} from '../support/sequences';
 import {
   areEqual,
   countOccurrences,
   getCommonValue,
   listColumns,
 } from '../support/values';
-import { listMatchsticks, listPolygons } from './support/drawings';
-import { listAssignments, sumAssignedValues } from './support/equations';
-import {
-  findRepeatingUnit,
-  getArithmeticTerm,
-  listSlices,
-  repeatToLength,
-} from './support/sequences';
-import { getTokenName, listSceneNames } from './support/tokens';
+import type { Solvers } from '../support/solver';
 
 /** Returns the symbols of a grid `row` with its trailing empty cells filled by the repeating pattern. */
 function completeRow(row) {

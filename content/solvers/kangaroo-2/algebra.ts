@@ -1,21 +1,13 @@
 import {
-  buildAssignment,
-  matchesBalance,
-} from '../kangaroo-1/support/equations';
-import {
   calculateSum,
   getOnlyElement,
   listRange,
 } from '../support/collections';
 import { listPermutations, listTuples } from '../support/combinatorics';
-import {
-  findObjectLetter,
-  getGridRows,
-  getPanels,
-  listGridCells,
-  listSceneObjects,
-} from '../support/figureData';
+import { buildAssignment, matchesBalance } from '../support/equations';
+import { getGridRows, getPanels, listGridCells } from '../support/figureData';
 import { findChoiceLetter, requireFigure } from '../support/figures';
+import { findObjectLetter, listSceneObjects } from '../support/scenes';
 import { listReachableStates } from '../support/search';
 import { areEqual, getCommonValue } from '../support/values';
 import type { Solvers } from '../support/solver';

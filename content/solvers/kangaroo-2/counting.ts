@@ -10,19 +10,13 @@ import {
   listPermutations,
   listTuples,
 } from '../support/combinatorics';
-import { findChoiceLetter } from '../support/figures';
-import { calculateDistance, calculatePolygonArea } from '../support/geometry';
-import { isCloseTo } from '../support/numbers';
 import { listGridCells, listShapes } from '../support/figureData';
-import { areEqual, getCommonValue } from '../support/values';
+import { findChoiceLetter } from '../support/figures';
+import { calculatePolygonArea } from '../support/geometry';
+import { isCloseTo } from '../support/numbers';
+import { isOnSegment } from '../support/polygons';
+import { areEqual, calculateRange, getCommonValue } from '../support/values';
 import type { Solvers } from '../support/solver';
-
-function isOnSegment(point, [start, end]) {
-  return isCloseTo(
-    calculateDistance(start, point) + calculateDistance(point, end),
-    calculateDistance(start, end),
-  );
-}
 
 /** Counts the polygons with `sideCount` corners from `points` whose sides each lie on one of `segments`. */
 function countTraceablePolygons(points, segments, sideCount) {
@@ -31,7 +25,7 @@ function countTraceablePolygons(points, segments, sideCount) {
       const next = corners[(index + 1) % sideCount];
       const afterNext = corners[(index + 2) % sideCount];
       const isSideDrawn = segments.some(
-        segment => isOnSegment(corner, segment) && isOnSegment(next, segment),
+        segment => isOnSegment(segment, corner) && isOnSegment(segment, next),
       );
       return (
         isSideDrawn &&
@@ -167,7 +161,7 @@ export const solvers: Solvers = {
         return positions;
       })
       .filter(positions => listDistinct(positions).length === positions.length)
-      .map(positions => Math.max(...positions) - Math.min(...positions) + 1);
+      .map(positions => calculateRange(positions) + 1);
     return Math.min(...rowLengths);
   },
 

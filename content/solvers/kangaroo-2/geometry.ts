@@ -1,9 +1,7 @@
-import { listCubes } from '../kangaroo-1/support/cubes';
 import {
   calculateCellPerimeter,
   hasCell,
   haveSameShape,
-  listAdjacentCells,
   listOrientations,
   listRotations,
   reflectCells,
@@ -20,114 +18,40 @@ import {
   listCompositions,
   listTuples,
 } from '../support/combinatorics';
+import { listCubePositions, listCubes } from '../support/cubes';
 import {
-  findObjectLetter,
   getGridRows,
   getPanels,
   listGridCells,
   listShapes,
 } from '../support/figureData';
 import { findChoiceLetter, requireFigure } from '../support/figures';
-import { calculateDistance, intersectLines } from '../support/geometry';
+import {
+  calculateDistance,
+  intersectLines,
+  listEdges,
+} from '../support/geometry';
+import { listDominoTilings, listTranslations } from '../support/grids';
 import { isCloseTo } from '../support/numbers';
+import { getSideOfLine, isInsidePolygon, isSquare } from '../support/polygons';
+import { findObjectLetter } from '../support/scenes';
 import { areEqual, countOccurrences, getCommonValue } from '../support/values';
 import { declareInspection, type Solvers } from '../support/solver';
-
-function listEdges(polygon) {
-  return polygon.map((vertex, index) => [
-    vertex,
-    polygon[(index + 1) % polygon.length],
-  ]);
-}
-
-/** Returns 1 when the point is left of the directed line, -1 when it is right of it, and 0 when it is on it. */
-function getLineSide([x, y], [[startX, startY], [endX, endY]]) {
-  return Math.sign(
-    (endX - startX) * (y - startY) - (endY - startY) * (x - startX),
-  );
-}
 
 /** Returns the part of the convex `polygon` that is left of the directed `line`. */
 function clipPolygon(polygon, line) {
   return listEdges(polygon).flatMap(([start, end]) => {
-    const vertices = getLineSide(start, line) >= 0 ? [start] : [];
-    if (getLineSide(start, line) * getLineSide(end, line) < 0) {
+    const vertices = getSideOfLine(line, start) >= 0 ? [start] : [];
+    if (getSideOfLine(line, start) * getSideOfLine(line, end) < 0) {
       vertices.push(intersectLines([start, end], line));
     }
     return vertices;
   });
 }
 
-/** Applies the even-odd rule to a point that is not on the boundary of `polygon`. */
-function isInsidePolygon([x, y], polygon) {
-  const horizontalLine = [
-    [x, y],
-    [x + 1, y],
-  ];
-  const crossings = listEdges(polygon)
-    .filter(
-      ([start, end]) =>
-        Math.min(start[1], end[1]) <= y && y < Math.max(start[1], end[1]),
-    )
-    .filter(edge => intersectLines(edge, horizontalLine)[0] > x);
-  return crossings.length % 2 === 1;
-}
-
-function isSquare(corners) {
-  const distances = sortNumbers(
-    listCombinations(corners, 2).map(pair => calculateDistance(...pair)),
-  );
-  const side = distances[0];
-  const diagonal = side * Math.SQRT2;
-  return [side, side, side, side, diagonal, diagonal].every((expected, index) =>
-    isCloseTo(distances[index], expected),
-  );
-}
-
 /** Returns every rotation and translation of `piece` that lies inside `region`. */
 function listPlacements(piece, region) {
-  return listRotations(piece)
-    .flatMap(cells => {
-      const [anchorRow, anchorColumn] = cells[0];
-      return region.map(([targetRow, targetColumn]) =>
-        cells.map(([row, column]) => [
-          row - anchorRow + targetRow,
-          column - anchorColumn + targetColumn,
-        ]),
-      );
-    })
-    .filter(cells => cells.every(cell => hasCell(region, cell)));
-}
-
-function listDominoTilings(cells) {
-  if (cells.length === 0) {
-    return [[]];
-  }
-  return listAdjacentCells(cells[0])
-    .filter(neighbor => hasCell(cells, neighbor))
-    .flatMap(neighbor => {
-      const domino = [cells[0], neighbor];
-      const remainingCells = cells.filter(cell => !hasCell(domino, cell));
-      return listDominoTilings(remainingCells).map(tiling => [
-        domino,
-        ...tiling,
-      ]);
-    });
-}
-
-/** Returns the `[x, y, level]` position of each cube in `figure`. */
-function listCubePositions(figure) {
-  const { heights, cubes } = requireFigure(figure, 'cubes');
-  const towerCubes = heights.flatMap((row, rowIndex) =>
-    row.flatMap((height, x) =>
-      listRange(0, height - 1).map(level => [
-        x,
-        heights.length - 1 - rowIndex,
-        level,
-      ]),
-    ),
-  );
-  return listDistinct([...towerCubes, ...cubes.map(cube => cube.slice(0, 3))]);
+  return listRotations(piece).flatMap(cells => listTranslations(cells, region));
 }
 
 /** Turns `movingLayers` over onto `fixedLayers`. Layers are listed from the top. */
@@ -398,7 +322,7 @@ export const solvers: Solvers = {
     };
     const hasFillAt = (panel, fill, point) =>
       listShapes(panel, 'polygon').some(
-        shape => shape.fill === fill && isInsidePolygon(point, shape.polygon),
+        shape => shape.fill === fill && isInsidePolygon(shape.polygon, point),
       );
     // A choice is either a whole square with white holes or a yellow outline.
     const isRemoved = (choice, point) =>

@@ -10,17 +10,17 @@ import {
   listSubsets,
   listTuples,
 } from '../support/combinatorics';
-import { findChoiceLetter, requireFigure } from '../support/figures';
-import { calculateDistance, rotatePoint } from '../support/geometry';
-import { listReachableStates } from '../support/search';
 import {
-  findObjectLetter,
   getGridRows,
+  getGridSymbol,
   getPanels,
   listGridCells,
-  listSceneObjects,
   listShapes,
 } from '../support/figureData';
+import { findChoiceLetter, requireFigure } from '../support/figures';
+import { calculateDistance, rotatePoint } from '../support/geometry';
+import { findObjectLetter, listSceneObjects } from '../support/scenes';
+import { listReachableStates } from '../support/search';
 import {
   areEqual,
   countOccurrences,
@@ -60,17 +60,16 @@ function readKiteTraits(figure) {
 
 export const solvers: Solvers = {
   'kangaroo-2-0105': ({ figure, choiceFigures }) => {
-    const { rows, legend } = requireFigure(figure, 'grid');
-    const getSymbol = ([row, column]) => rows[row][column];
+    const { legend } = requireFigure(figure, 'grid');
     const firstCell = moveCell(getOnlyElement(listGridCells(figure, 'b')), 'R');
     const path = listReachableStates(firstCell, cell =>
-      DIRECTIONS.includes(getSymbol(cell))
-        ? [moveCell(cell, getSymbol(cell))]
+      DIRECTIONS.includes(getGridSymbol(figure, cell))
+        ? [moveCell(cell, getGridSymbol(figure, cell))]
         : [],
     );
     return findObjectLetter(
       choiceFigures,
-      legend[getSymbol(path.at(-1).state)].object,
+      legend[getGridSymbol(figure, path.at(-1).state)].object,
     );
   },
 

@@ -14,25 +14,28 @@ import {
 import {
   getPanels,
   listGridCells,
-  listSceneFills,
-  listSceneNumbers,
-  listSceneObjects,
-  listSceneTokens,
+  readClockMinutes,
   readGridNumbers,
 } from '../support/figureData';
 import { findChoiceLetter, requireFigure } from '../support/figures';
 import { joinDigits, listDigits } from '../support/numbers';
+import {
+  listSceneFills,
+  listSceneNumbers,
+  listSceneObjects,
+  listSceneTokens,
+} from '../support/scenes';
 import { formatTime, parseTime } from '../support/time';
+import { INCHES_PER_FOOT } from '../support/units';
 import {
   areEqual,
+  calculateRange,
   countOccurrences,
   findUniqueMaximum,
   getCommonValue,
   listColumns,
 } from '../support/values';
 import type { Solvers } from '../support/solver';
-
-const INCHES_PER_FOOT = 12;
 
 function isEven(value) {
   return value % 2 === 0;
@@ -42,10 +45,6 @@ function listPrices(figure) {
   return listSceneTokens(figure).map(({ caption }) =>
     Number(caption.replace(/[$¢]/, '')),
   );
-}
-
-function readClockMinutes(figure) {
-  return parseTime(requireFigure(figure, 'clock').time);
 }
 
 export const solvers: Solvers = {
@@ -197,7 +196,7 @@ export const solvers: Solvers = {
       const numbers = listPermutations([visibleDigit, ...hiddenDigits], 2)
         .filter(([tensDigit]) => tensDigit !== 0)
         .map(joinDigits);
-      return Math.max(...numbers) - Math.min(...numbers) === difference;
+      return calculateRange(numbers) === difference;
     });
     return getCommonValue(hiddenPairs.map(calculateSum));
   },

@@ -4,18 +4,21 @@ import {
   listPermutations,
   listTuples,
 } from '../support/combinatorics';
+import { getGridRows, getPanels, listGridCells } from '../support/figureData';
 import { findChoiceLetter, requireFigure } from '../support/figures';
-import { findShortestDistance } from '../support/search';
-import { shiftWeekday, WEEKDAYS } from '../support/time';
 import {
   findObjectLetter,
-  getGridRows,
-  getPanels,
-  listGridCells,
   listSceneNumbers,
   listSceneObjects,
   listSceneTokens,
-} from '../support/figureData';
+} from '../support/scenes';
+import { findShortestDistance } from '../support/search';
+import {
+  findRepeatingUnit,
+  getArithmeticTerm,
+  listDifferences,
+} from '../support/sequences';
+import { shiftWeekday, WEEKDAYS } from '../support/time';
 import {
   areEqual,
   countOccurrences,
@@ -26,23 +29,12 @@ import type { Solvers } from '../support/solver';
 
 /** Returns the term at `termIndex` of the shortest repeating pattern that starts with `terms`. */
 function getPeriodicTerm(terms, termIndex) {
-  const period = listRange(1, terms.length).find(length =>
-    terms.every((term, index) => term === terms[index % length]),
-  );
-  return terms[termIndex % period];
-}
-
-function listDifferences(terms) {
-  return terms.slice(1).map((term, index) => term - terms[index]);
+  const unit = findRepeatingUnit(terms);
+  return unit[termIndex % unit.length];
 }
 
 function isArithmeticSequence(terms) {
   return new Set(listDifferences(terms)).size === 1;
-}
-
-/** Returns the term at `termIndex` of the arithmetic sequence that starts with `terms`. */
-function getArithmeticTerm(terms, termIndex) {
-  return terms[0] + termIndex * getCommonValue(listDifferences(terms));
 }
 
 export const solvers: Solvers = {
@@ -111,7 +103,7 @@ export const solvers: Solvers = {
 
   'kangaroo-2-0049': ({ choices }) => {
     const extendSequence = terms =>
-      listRange(0, 20).map(index => getArithmeticTerm(terms, index));
+      listRange(1, 21).map(termNumber => getArithmeticTerm(terms, termNumber));
     const fayNumbers = extendSequence([3, 7, 11]);
     const nedNumbers = extendSequence([52, 47, 42]);
     return getOnlyElement(
@@ -192,8 +184,7 @@ export const solvers: Solvers = {
     const rowCounts = patches.map(rows => rows.length);
     const columnCounts = patches.map(rows => rows[0].length);
     return (
-      getArithmeticTerm(rowCounts, year - 1) *
-      getArithmeticTerm(columnCounts, year - 1)
+      getArithmeticTerm(rowCounts, year) * getArithmeticTerm(columnCounts, year)
     );
   },
 
@@ -215,14 +206,14 @@ export const solvers: Solvers = {
     const rugs = getPanels(figure);
     const whiteCounts = rugs.map(rug => listGridCells(rug, '.').length);
     const shadedCounts = rugs.map(rug => listGridCells(rug, '#').length);
-    const rugIndex = getOnlyElement(
-      listRange(0, 50).filter(
-        index =>
-          getArithmeticTerm(whiteCounts, index) ===
-          getArithmeticTerm(shadedCounts, index),
+    const rugNumber = getOnlyElement(
+      listRange(1, 51).filter(
+        termNumber =>
+          getArithmeticTerm(whiteCounts, termNumber) ===
+          getArithmeticTerm(shadedCounts, termNumber),
       ),
     );
-    return getArithmeticTerm(whiteCounts, rugIndex);
+    return getArithmeticTerm(whiteCounts, rugNumber);
   },
 
   'kangaroo-2-0056': () => {

@@ -1,11 +1,8 @@
 import { calculateMean, getOnlyElement } from '../support/collections';
+import { listGridCells } from '../support/figureData';
 import { findChoiceLetter } from '../support/figures';
 import { listDigits } from '../support/numbers';
-import {
-  listGridCells,
-  listSceneFills,
-  listSceneNumbers,
-} from '../support/figureData';
+import { listSceneFills, listSceneNumbers } from '../support/scenes';
 import { countOccurrences, findUniqueMaximum } from '../support/values';
 import type { Solvers } from '../support/solver';
 

@@ -1,28 +1,28 @@
 import {
-  isEquationTrue,
-  listAssignments,
-  matchesBalance,
-  sumAssignedValues,
-} from '../kangaroo-1/support/equations';
-import { isIncreasing } from '../kangaroo-1/support/sequences';
-import {
-  getSceneRows,
-  listSceneGroups,
-  listSceneNames,
-} from '../kangaroo-1/support/tokens';
-import {
   calculateSum,
   getOnlyElement,
   listDistinct,
   listRange,
 } from '../support/collections';
 import { listTuples } from '../support/combinatorics';
+import {
+  isEquationTrue,
+  listAssignments,
+  matchesBalance,
+  sumAssignedValues,
+} from '../support/equations';
 import { getPanels } from '../support/figureData';
 import { findChoiceLetter } from '../support/figures';
 import { listDigits } from '../support/numbers';
+import {
+  getSceneRows,
+  listSceneGroups,
+  listSceneNames,
+} from '../support/scenes';
 import { listReachableStates } from '../support/search';
-import type { Solvers } from '../support/solver';
+import { isIncreasing } from '../support/sequences';
 import { areEqual, countOccurrences, getCommonValue } from '../support/values';
+import type { Solvers } from '../support/solver';
 
 export const solvers: Solvers = {
   'kangaroo-3-0032': ({ figure }) =>

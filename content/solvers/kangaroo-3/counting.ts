@@ -1,11 +1,3 @@
-import { countTriangles } from '../kangaroo-1/support/drawings';
-import { listRectangleCells, translateCell } from '../kangaroo-1/support/grids';
-import { listConsecutivePairs } from '../kangaroo-1/support/sequences';
-import {
-  getSceneRows,
-  getTokenName,
-  listSceneNames,
-} from '../kangaroo-1/support/tokens';
 import { hasCell, listAdjacentCells, parseCells } from '../support/cells';
 import {
   calculateSum,
@@ -18,18 +10,22 @@ import {
   listPermutations,
   listTuples,
 } from '../support/combinatorics';
-import {
-  getGridRows,
-  getPanels,
-  listGridCells,
-  listSceneFills,
-  listSceneTokens,
-} from '../support/figureData';
+import { countTriangles } from '../support/drawings';
+import { getGridRows, getPanels, listGridCells } from '../support/figureData';
 import { findChoiceLetter, requireFigure } from '../support/figures';
+import { listRectangleCells, translateCell } from '../support/grids';
 import { joinDigits } from '../support/numbers';
+import {
+  getSceneRows,
+  getTokenName,
+  listSceneFills,
+  listSceneNames,
+  listSceneTokens,
+} from '../support/scenes';
 import { listReachableStates } from '../support/search';
-import type { Solvers } from '../support/solver';
+import { listConsecutivePairs } from '../support/sequences';
 import { countOccurrences, getCommonValue } from '../support/values';
+import type { Solvers } from '../support/solver';
 
 /** Returns the numbers of each ordered pair of side-adjacent cells in a grid `figure`. */
 function listAdjacentValuePairs(figure) {

@@ -1,5 +1,3 @@
-import { listConsecutivePairs } from '../kangaroo-1/support/sequences';
-import { readTableRows } from '../kangaroo-1/support/tokens';
 import {
   calculateSum,
   getOnlyElement,
@@ -9,12 +7,14 @@ import {
   getGridRows,
   getPanels,
   listGridCells,
-  listSceneObjects,
+  readTableRows,
 } from '../support/figureData';
 import { findChoiceLetter } from '../support/figures';
 import { isCloseTo } from '../support/numbers';
-import type { Solvers } from '../support/solver';
+import { listSceneObjects } from '../support/scenes';
+import { listConsecutivePairs } from '../support/sequences';
 import { countOccurrences, findUniqueMaximum } from '../support/values';
+import type { Solvers } from '../support/solver';
 
 export const solvers: Solvers = {
   'kangaroo-3-0025': ({ choiceFigures }) =>

@@ -1,33 +1,8 @@
-import { listCubes } from '../kangaroo-1/support/cubes';
-import {
-  listPolygons,
-  listPolylines,
-  listRectangles,
-} from '../kangaroo-1/support/drawings';
-import {
-  listRectangleCells,
-  listTilings,
-  rotateRowsHalfTurn,
-  translateCell,
-} from '../kangaroo-1/support/grids';
-import {
-  haveSamePoints,
-  isSquare,
-  reflectPoint,
-} from '../kangaroo-1/support/polygons';
-import { listConsecutivePairs } from '../kangaroo-1/support/sequences';
-import {
-  findGridCell,
-  getGridObject,
-  getGridSymbol,
-  getTokenName,
-} from '../kangaroo-1/support/tokens';
 import {
   calculateCellPerimeter,
   hasCell,
   listAdjacentCells,
   listRotations,
-  parseCells,
 } from '../support/cells';
 import {
   calculateSum,
@@ -41,13 +16,23 @@ import {
   listTuples,
 } from '../support/combinatorics';
 import { foldCubeNet, OPPOSITE_FACES } from '../support/cubeNets';
+import { listCubes } from '../support/cubes';
+import { cutPolygon } from '../support/cutPolygon';
 import {
-  findObjectLetter,
+  listPolygons,
+  listPolylines,
+  listRectangles,
+} from '../support/drawings';
+import {
+  countShadedCellsByColumn,
+  findGridCell,
+  getGridObject,
   getGridRows,
+  getGridSymbol,
   getPanels,
   listGridCells,
-  listSceneObjects,
   listShapes,
+  readGridSymbols,
 } from '../support/figureData';
 import { findChoiceLetter, requireFigure } from '../support/figures';
 import {
@@ -57,9 +42,23 @@ import {
   interpolatePoint,
   rotatePoint,
 } from '../support/geometry';
+import {
+  listCoveredCells,
+  listDominoTilings,
+  listRectangleCells,
+  listTilings,
+  rotateRowsHalfTurn,
+  translateCell,
+} from '../support/grids';
 import { calculateModulo } from '../support/numbers';
+import { haveSamePoints, isSquare, reflectPoint } from '../support/polygons';
+import {
+  findObjectLetter,
+  getTokenName,
+  listSceneObjects,
+} from '../support/scenes';
 import { listReachableStates } from '../support/search';
-import { declareInspection, type Solvers } from '../support/solver';
+import { listConsecutivePairs } from '../support/sequences';
 import {
   areEqual,
   countOccurrences,
@@ -67,9 +66,7 @@ import {
   getCommonValue,
   listColumns,
 } from '../support/values';
-import { cutPolygon } from './support/cutPolygon';
-
-const DOMINO_SHAPES = listRotations(parseCells(['##']));
+import { declareInspection, type Solvers } from '../support/solver';
 
 /** Returns true when repeatedly removing single-color rows and columns, the possible top strips, empties `rows`. */
 function canRemoveAllStrips(rows) {
@@ -86,7 +83,7 @@ function canRemoveAllStrips(rows) {
 }
 
 /** Returns each set of indexes that can form one stack when a strip of `length` cells is folded on its grid lines. */
-function listFoldedStacks(length) {
+function listStripStacks(length) {
   const indexes = listRange(0, length - 1);
   const foldings = listReachableStates(indexes, positions =>
     listRange(Math.min(...positions) + 1, Math.max(...positions)).map(
@@ -102,13 +99,6 @@ function listFoldedStacks(length) {
         indexes.filter(index => positions[index] === position),
       ),
     ),
-  );
-}
-
-/** Returns the cells covered by a geometry `rect` with integer coordinates, as `[y, x]`. */
-function listCoveredCells({ rect: [x, y, width, height] }) {
-  return listRectangleCells(height, width).map(cell =>
-    translateCell(cell, [y, x]),
   );
 }
 
@@ -175,8 +165,8 @@ export const solvers: Solvers = {
     findChoiceLetter(choiceFigures, choice => {
       const matchesTile = ([first, second]) =>
         getGridSymbol(choice, first) !== getGridSymbol(choice, second);
-      return !listTilings(listGridCells(choice, 'o#'), DOMINO_SHAPES).some(
-        tiles => tiles.every(matchesTile),
+      return !listDominoTilings(listGridCells(choice, 'o#')).some(tiles =>
+        tiles.every(matchesTile),
       );
     }),
 
@@ -199,17 +189,14 @@ export const solvers: Solvers = {
   'kangaroo-3-0067': ({ choiceFigures }) =>
     findChoiceLetter(
       choiceFigures,
-      choice => !canRemoveAllStrips(getGridRows(choice).map(row => [...row])),
+      choice => !canRemoveAllStrips(readGridSymbols(choice)),
     ),
 
   'kangaroo-3-0068': ({ figure }) => {
     const board = listGridCells(getPanels(figure)[0], 'l');
     return board.filter(
       coinCell =>
-        listTilings(
-          board.filter(cell => cell !== coinCell),
-          DOMINO_SHAPES,
-        ).length > 0,
+        listDominoTilings(board.filter(cell => cell !== coinCell)).length > 0,
     ).length;
   },
 
@@ -291,7 +278,7 @@ export const solvers: Solvers = {
 
   'kangaroo-3-0075': ({ choiceFigures }) => {
     const sheetSize = 4;
-    const holePatterns = listTuples(listFoldedStacks(sheetSize), 2).map(
+    const holePatterns = listTuples(listStripStacks(sheetSize), 2).map(
       listCartesianProduct,
     );
     return findChoiceLetter(choiceFigures, choice => {
@@ -346,10 +333,8 @@ export const solvers: Solvers = {
   },
 
   'kangaroo-3-0080': ({ figure }) => {
-    const [frontHeights, sideHeights] = getPanels(figure).map(view =>
-      listColumns(getGridRows(view).map(row => [...row])).map(column =>
-        countOccurrences(column, '#'),
-      ),
+    const [frontHeights, sideHeights] = getPanels(figure).map(
+      countShadedCellsByColumn,
     );
     const hasUnitSteps = heights =>
       listConsecutivePairs(heights).every(
@@ -439,7 +424,7 @@ export const solvers: Solvers = {
     const listCellsWithFill = fill =>
       listShapes(figure, 'rect')
         .filter(shape => shape.fill === fill)
-        .flatMap(listCoveredCells);
+        .flatMap(({ rect }) => listCoveredCells(rect));
     const visibleTiles = listCellsWithFill('shade');
     const [exitTile, ...finalTiles] = visibleTiles.slice(leftTileCount);
     const paths = listPathExtensions(
@@ -455,7 +440,7 @@ export const solvers: Solvers = {
   'kangaroo-3-0086': ({ figure }) => {
     const offset = [1, 2];
     const [, rug] = listShapes(figure, 'rect');
-    const initialCells = listCoveredCells(rug);
+    const initialCells = listCoveredCells(rug.rect);
     const finalCells = initialCells.map(cell => translateCell(cell, offset));
     return initialCells.filter(cell => !hasCell(finalCells, cell)).length;
   },

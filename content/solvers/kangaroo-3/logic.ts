@@ -1,28 +1,3 @@
-import { listPolylines, listRectangles } from '../kangaroo-1/support/drawings';
-import {
-  buildAssignment,
-  listAssignments,
-  sumAssignedValues,
-} from '../kangaroo-1/support/equations';
-import { STEP_OFFSETS, translateCell } from '../kangaroo-1/support/grids';
-import {
-  getSideOfLine,
-  getTurn,
-  isInsidePolygon,
-  projectOntoLine,
-} from '../kangaroo-1/support/polygons';
-import {
-  listConsecutivePairs,
-  listSlices,
-  repeatToLength,
-  swapItems,
-} from '../kangaroo-1/support/sequences';
-import {
-  findGridCell,
-  getGridObject,
-  listSceneNames,
-  readTableRows,
-} from '../kangaroo-1/support/tokens';
 import { hasCell, listAdjacentCells } from '../support/cells';
 import {
   calculateSum,
@@ -36,25 +11,51 @@ import {
   listPermutations,
   listTuples,
 } from '../support/combinatorics';
+import { listPolylines, listRectangles } from '../support/drawings';
 import {
-  findObjectLetter,
+  buildAssignment,
+  listAssignments,
+  sumAssignedValues,
+} from '../support/equations';
+import {
+  findGridCell,
+  getGridObject,
   getGridRows,
   listGridCells,
-  listSceneFills,
-  listSceneTokens,
   listShapes,
+  readTableRows,
 } from '../support/figureData';
 import { findChoiceLetter, requireFigure } from '../support/figures';
 import { calculateDistance, interpolatePoint } from '../support/geometry';
+import { findNodeId, listNeighborIds } from '../support/graphs';
+import { STEP_OFFSETS, translateCell } from '../support/grids';
 import { joinDigits } from '../support/numbers';
+import {
+  getSideOfLine,
+  getTurn,
+  isInsidePolygon,
+  projectOntoLine,
+} from '../support/polygons';
+import {
+  findObjectLetter,
+  listSceneFills,
+  listSceneNames,
+  listSceneTokens,
+} from '../support/scenes';
 import { listReachableStates } from '../support/search';
 import {
+  listConsecutivePairs,
+  listSlices,
+  repeatToLength,
+  swapItems,
+} from '../support/sequences';
+import {
   areEqual,
+  calculateRange,
   findUniqueMaximum,
   getCommonValue,
   listColumns,
 } from '../support/values';
-import { findNodeId, listNeighborIds } from './support/graphs';
 import type { Solvers } from '../support/solver';
 
 const LEFT = 1;
@@ -254,7 +255,7 @@ export const solvers: Solvers = {
   'kangaroo-3-0115': () => {
     const numbers = listRange(1, 9);
     const middleRowSum = 9;
-    const isRun = triple => Math.max(...triple) - Math.min(...triple) === 2;
+    const isRun = triple => calculateRange(triple) === 2;
     const runs = listPermutations(numbers, 3).filter(isRun);
     return getCommonValue(
       listTuples(runs, 2).flatMap(([topRow, bottomRow]) => {

@@ -1,14 +1,3 @@
-import { listMatchsticks } from '../kangaroo-1/support/drawings';
-import {
-  buildAssignment,
-  evaluateExpression,
-} from '../kangaroo-1/support/equations';
-import { repeatToLength } from '../kangaroo-1/support/sequences';
-import {
-  getSceneRows,
-  listSceneNames,
-  readClockMinutes,
-} from '../kangaroo-1/support/tokens';
 import {
   calculateMean,
   calculateMedian,
@@ -26,17 +15,27 @@ import {
   listPermutations,
   listTuples,
 } from '../support/combinatorics';
-import { listSceneNumbers, listSceneTokens } from '../support/figureData';
+import { listMatchsticks } from '../support/drawings';
+import { buildAssignment, evaluateExpression } from '../support/equations';
+import { readClockMinutes } from '../support/figureData';
 import { findChoiceLetter, requireFigure } from '../support/figures';
 import { joinDigits, listDigits } from '../support/numbers';
-import type { Solvers } from '../support/solver';
+import {
+  getSceneRows,
+  listSceneNames,
+  listSceneNumbers,
+  listSceneTokens,
+} from '../support/scenes';
+import { repeatToLength } from '../support/sequences';
 import { formatTime, parseTime } from '../support/time';
 import {
   areEqual,
+  calculateRange,
   countOccurrences,
   getCommonValue,
   listColumns,
 } from '../support/values';
+import type { Solvers } from '../support/solver';
 
 /** Returns each `[dimes, nickels, pennies]` that can be split into `shareCount` shares of `shareCents`. */
 function listSplittablePurses(shareCount, shareCents) {
@@ -158,7 +157,7 @@ export const solvers: Solvers = {
         const piles = changes.map((_, index) =>
           calculateSum(changes.slice(0, index)),
         );
-        return Math.max(...piles) - Math.min(...piles);
+        return calculateRange(piles);
       }),
     );
   },

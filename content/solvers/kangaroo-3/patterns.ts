@@ -1,22 +1,4 @@
 import {
-  listAssignments,
-  sumAssignedValues,
-} from '../kangaroo-1/support/equations';
-import {
-  findRepeatingUnit,
-  getArithmeticTerm,
-  listConsecutivePairs,
-  repeatToLength,
-} from '../kangaroo-1/support/sequences';
-import {
-  expandItems,
-  getSceneRows,
-  getTokenName,
-  listSceneGroups,
-  listSceneNames,
-  readTableRows,
-} from '../kangaroo-1/support/tokens';
-import {
   calculateProduct,
   calculateSum,
   getOnlyElement,
@@ -24,19 +6,33 @@ import {
   sortNumbers,
 } from '../support/collections';
 import { listCombinations, listTuples } from '../support/combinatorics';
+import { listAssignments, sumAssignedValues } from '../support/equations';
 import {
   getPanels,
   listGridCells,
-  listSceneTokens,
   readGridNumbers,
+  readTableRows,
 } from '../support/figureData';
 import { findChoiceLetter, requireFigure } from '../support/figures';
 import { listDigits } from '../support/numbers';
-import type { Solvers } from '../support/solver';
+import {
+  expandItems,
+  getSceneRows,
+  getTokenName,
+  listSceneGroups,
+  listSceneNames,
+  listSceneTokens,
+} from '../support/scenes';
+import {
+  findRepeatingUnit,
+  getArithmeticTerm,
+  listConsecutivePairs,
+  repeatToLength,
+} from '../support/sequences';
 import { shiftWeekday, WEEKDAYS } from '../support/time';
+import { DAYS_PER_WEEK } from '../support/units';
 import { areEqual, countOccurrences, listColumns } from '../support/values';
-
-const DAYS_PER_WEEK = WEEKDAYS.length;
+import type { Solvers } from '../support/solver';
 
 export const solvers: Solvers = {
   'kangaroo-3-0047': ({ figure, choiceFigures }) => {

@@ -1,19 +1,19 @@
-import { findGridCell, getGridObject } from '../kangaroo-1/support/tokens';
 import { listAdjacentCells } from '../support/cells';
 import {
   getOnlyElement,
   listDistinct,
   listRange,
 } from '../support/collections';
+import { findGridCell, getGridObject } from '../support/figureData';
+import { findChoiceLetter } from '../support/figures';
 import {
   findObjectLetter,
   listSceneNumbers,
   listSceneTokens,
-} from '../support/figureData';
-import { findChoiceLetter } from '../support/figures';
+} from '../support/scenes';
 import { listReachableStates } from '../support/search';
-import type { Solvers } from '../support/solver';
 import { countOccurrences, findUniqueMaximum } from '../support/values';
+import type { Solvers } from '../support/solver';
 
 export const solvers: Solvers = {
   'kangaroo-3-0101': ({ choiceFigures }) =>

@@ -1,6 +1,5 @@
 import {
   calculateMean,
-  calculateSum,
   getOnlyElement,
   listRange,
   sortNumbers,
@@ -10,27 +9,21 @@ import {
   listPermutations,
   listTuples,
 } from '../support/combinatorics';
+import { calculateLoadWeight } from '../support/equations';
 import { getGridRows, getPanels } from '../support/figureData';
 import { findChoiceLetter, requireFigure } from '../support/figures';
 import { isCloseTo } from '../support/numbers';
-import { areEqual, getCommonValue } from '../support/values';
+import { areEqual, calculateRange, getCommonValue } from '../support/values';
 import type { Solvers } from '../support/solver';
 
 const CANDIDATES = listRange(1, 20);
 
-/** Returns the total weight of `tokens`; `weights` is keyed by object or shape name. */
-function calculateWeight(tokens, weights) {
-  return calculateSum(
-    tokens.map(
-      token => weights[token.object ?? token.shape] * (token.count ?? 1),
-    ),
-  );
-}
-
 /** Returns the weight of the left pan of `balance` minus that of its right pan. */
 function calculateImbalance(balance, weights) {
   const { left, right } = requireFigure(balance, 'balance');
-  return calculateWeight(left, weights) - calculateWeight(right, weights);
+  return (
+    calculateLoadWeight(left, weights) - calculateLoadWeight(right, weights)
+  );
 }
 
 export const solvers: Solvers = {
@@ -60,7 +53,7 @@ export const solvers: Solvers = {
         .map(([fox, panda, owl]) => ({ fox, panda, owl }))
         .filter(values =>
           areEqual(
-            sortNumbers(rows.map(row => calculateWeight(row, values))),
+            sortNumbers(rows.map(row => calculateLoadWeight(row, values))),
             totals,
           ),
         )
@@ -78,7 +71,7 @@ export const solvers: Solvers = {
           findChoiceLetter(
             choiceFigures,
             choice =>
-              calculateWeight(choice.rows.flat(), weights) ===
+              calculateLoadWeight(choice.rows.flat(), weights) ===
               squareCount * weights.square,
           ),
         ),
@@ -98,8 +91,8 @@ export const solvers: Solvers = {
         const transferredWeight =
           weights['teddy-bear'] - ballCount * weights.basketball;
         return (
-          calculateWeight(left, weights) - transferredWeight ===
-          calculateWeight(right, weights) + transferredWeight
+          calculateLoadWeight(left, weights) - transferredWeight ===
+          calculateLoadWeight(right, weights) + transferredWeight
         );
       }),
     );
@@ -192,7 +185,7 @@ export const solvers: Solvers = {
             piles.some(pile => piles.includes(pile * ratio)),
           ),
         )
-        .map(piles => Math.max(...piles) - Math.min(...piles)),
+        .map(calculateRange),
     );
   },
 

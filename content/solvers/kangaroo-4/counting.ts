@@ -1,5 +1,3 @@
-import { listPolygons } from '../kangaroo-1/support/drawings';
-import { listPairDistances } from '../kangaroo-1/support/polygons';
 import {
   calculateSum,
   getOnlyElement,
@@ -14,9 +12,12 @@ import {
   listPermutations,
   listTuples,
 } from '../support/combinatorics';
-import { getGridRows, listSceneObjects } from '../support/figureData';
+import { listPolygons } from '../support/drawings';
+import { getGridRows } from '../support/figureData';
 import { requireFigure } from '../support/figures';
 import { listDigits } from '../support/numbers';
+import { listPairDistances } from '../support/polygons';
+import { listSceneObjects } from '../support/scenes';
 import { areEqual, countOccurrences } from '../support/values';
 import type { Solvers } from '../support/solver';
 

@@ -4,12 +4,7 @@ import {
   listRange,
 } from '../support/collections';
 import { listTuples } from '../support/combinatorics';
-import {
-  getPanels,
-  listGridCells,
-  listSceneTokens,
-  listShapes,
-} from '../support/figureData';
+import { getPanels, listGridCells, listShapes } from '../support/figureData';
 import { findChoiceLetter } from '../support/figures';
 import {
   calculatePolygonArea,
@@ -17,6 +12,7 @@ import {
   rotatePoint,
 } from '../support/geometry';
 import { isCloseTo } from '../support/numbers';
+import { listSceneTokens } from '../support/scenes';
 import { findRoot } from '../support/search';
 import type { Solvers } from '../support/solver';
 

@@ -1,4 +1,3 @@
-import { hasPoint } from '../kangaroo-1/support/polygons';
 import { hasCell, listAdjacentCells, parseCells } from '../support/cells';
 import {
   calculateMean,
@@ -21,12 +20,9 @@ import {
   readGridNumbers,
 } from '../support/figureData';
 import { findChoiceLetter, requireFigure } from '../support/figures';
-import {
-  calculateDistance,
-  interpolatePoint,
-  rotatePoint,
-} from '../support/geometry';
+import { calculateDistance, listEdges, rotatePoint } from '../support/geometry';
 import { calculateModulo, isCloseTo } from '../support/numbers';
+import { hasPoint, isInsidePolygon } from '../support/polygons';
 import { findRoot, listReachableStates } from '../support/search';
 import { parseTime } from '../support/time';
 import {
@@ -45,13 +41,6 @@ function listCyclicShifts(items) {
   return items.map((_, index) => [
     ...items.slice(index),
     ...items.slice(0, index),
-  ]);
-}
-
-function listEdges(vertices) {
-  return vertices.map((vertex, index) => [
-    vertex,
-    vertices[(index + 1) % vertices.length],
   ]);
 }
 
@@ -94,19 +83,7 @@ function listShapeKeys({ shapes, points }, transformPoint = point => point) {
     .sort();
 }
 
-function isInsidePolygon([x, y], vertices) {
-  const crossedEdges = listEdges(vertices).filter(([start, end]) => {
-    const spansY =
-      Math.min(start[1], end[1]) <= y && y < Math.max(start[1], end[1]);
-    return (
-      spansY &&
-      x < interpolatePoint(start, end, (y - start[1]) / (end[1] - start[1]))[0]
-    );
-  });
-  return crossedEdges.length % 2 === 1;
-}
-
-function calculateDirection([start, end]) {
+function calculateDirectionDegrees([start, end]) {
   return (Math.atan2(end[1] - start[1], end[0] - start[0]) * 180) / Math.PI;
 }
 
@@ -123,7 +100,8 @@ function listEdgePlacements(polygon, outline) {
           ) < lengthTolerance,
       )
       .map(([source, target]) => {
-        const degrees = calculateDirection(target) - calculateDirection(source);
+        const degrees =
+          calculateDirectionDegrees(target) - calculateDirectionDegrees(source);
         const [sourceStart] = source;
         const [targetStart] = target;
         return vertices
@@ -180,7 +158,7 @@ function readJigsawSides({ region }) {
       step =>
         step.arc &&
         calculateModulo(
-          Math.round(calculateDirection([center, step.arc])),
+          Math.round(calculateDirectionDegrees([center, step.arc])),
           360,
         ) === direction,
     );
@@ -227,7 +205,7 @@ function canAssembleJigsaw(pieces, size, placedPieces = []) {
 }
 
 /** Returns every final stack from folding `sheet` in half repeatedly. `sheet` is a matrix of stacks, each listed top layer first. */
-function listFoldedStacks(sheet) {
+function listSheetStacks(sheet) {
   if (sheet.length === 1 && sheet[0].length === 1) {
     const [[stack]] = sheet;
     return [stack, [...stack].reverse()];
@@ -244,7 +222,7 @@ function listFoldedStacks(sheet) {
           ),
         ),
     )
-    .flatMap(listFoldedStacks);
+    .flatMap(listSheetStacks);
 }
 
 export const solvers: Solvers = {
@@ -252,7 +230,7 @@ export const solvers: Solvers = {
     const shadow = getOnlyElement(listShapes(figure, 'polygon')).polygon;
     const samplePoints = listTuples(listRange(-1.05, 8, 0.5), 2);
     const sampleCoverage = polygon =>
-      samplePoints.map(point => isInsidePolygon(point, polygon));
+      samplePoints.map(point => isInsidePolygon(polygon, point));
     const shadowCoverage = sampleCoverage(shadow);
     return findChoiceLetter(choiceFigures, choice => {
       const shape = getOnlyElement(choice.shapes);
@@ -482,7 +460,7 @@ export const solvers: Solvers = {
     const sheet = rows.map(row =>
       [...row].map(symbol => [legend[symbol]?.object]),
     );
-    const bottomObjects = listFoldedStacks(sheet)
+    const bottomObjects = listSheetStacks(sheet)
       .filter(stack => stack[0] === 'crown')
       .map(stack => stack.at(-1));
     return findChoiceLetter(choiceFigures, choice =>

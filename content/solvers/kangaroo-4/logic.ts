@@ -14,14 +14,14 @@ import {
 import {
   getGridRows,
   listGridCells,
-  listSceneObjects,
-  listSceneTokens,
   listShapes,
   readGridNumbers,
 } from '../support/figureData';
 import { findChoiceLetter, requireFigure } from '../support/figures';
 import { calculateDistance, rotatePoint } from '../support/geometry';
+import { listNeighborIds } from '../support/graphs';
 import { isCloseTo, joinDigits } from '../support/numbers';
+import { listSceneObjects, listSceneTokens } from '../support/scenes';
 import { findShortestDistance, listReachableStates } from '../support/search';
 import {
   areEqual,
@@ -404,13 +404,12 @@ export const solvers: Solvers = {
 
   'kangaroo-4-0120': ({ figure }) => {
     const { nodes, edges } = requireFigure(figure, 'graph');
-    const listNeighbors = stone =>
-      edges
-        .filter(({ from, to }) => from === stone || to === stone)
-        .map(({ from, to }) => (from === stone ? to : from));
     return findShortestDistance(
       Object.keys(nodes).filter(stone => nodes[stone].object === 'frog'),
-      stones => listCartesianProduct(stones.map(listNeighbors)),
+      stones =>
+        listCartesianProduct(
+          stones.map(stone => listNeighborIds(edges, stone)),
+        ),
       ([first, second]) => first === second,
     );
   },

@@ -9,16 +9,14 @@ import {
   listCombinations,
   listTuples,
 } from '../support/combinatorics';
-import {
-  getPanels,
-  listSceneNumbers,
-  listShapes,
-  readGridNumbers,
-} from '../support/figureData';
+import { getPanels, listShapes, readGridNumbers } from '../support/figureData';
 import { findChoiceLetter, requireFigure } from '../support/figures';
 import { isPrime, joinDigits, listDivisors } from '../support/numbers';
+import { listSceneNumbers } from '../support/scenes';
 import { parseTime } from '../support/time';
+import { MINUTES_PER_HOUR } from '../support/units';
 import {
+  areDistinct,
   countOccurrences,
   findUniqueMaximum,
   getCommonValue,
@@ -26,7 +24,6 @@ import {
 import type { Solvers } from '../support/solver';
 
 const CANDIDATES = listRange(1, 100);
-const MINUTES_PER_HOUR = 60;
 
 /** Returns the most stickers that `coins` buy at `price`, with `credit` already inserted and no change given. */
 function countMaxStickers(coins, price, credit = 0) {
@@ -272,9 +269,7 @@ export const solvers: Solvers = {
           ),
         )
         .filter(
-          values =>
-            values.every(Number.isInteger) &&
-            new Set(values).size === values.length,
+          values => values.every(Number.isInteger) && areDistinct(values),
         ),
     );
     return hiddenNumbers[0] * hiddenNumbers.at(-1);

@@ -8,16 +8,13 @@ import {
   listCombinations,
   listTuples,
 } from '../support/combinatorics';
-import {
-  getGridRows,
-  listSceneNumbers,
-  listSceneTokens,
-  listShapes,
-} from '../support/figureData';
+import { getGridRows, listShapes } from '../support/figureData';
 import { findChoiceLetter, requireFigure } from '../support/figures';
 import { calculateDistance, calculatePolygonArea } from '../support/geometry';
 import { isCloseTo } from '../support/numbers';
-import { WEEKDAYS, shiftWeekday } from '../support/time';
+import { listSceneNumbers, listSceneTokens } from '../support/scenes';
+import { findRepeatingUnit, repeatToLength } from '../support/sequences';
+import { shiftWeekday, WEEKDAYS } from '../support/time';
 import {
   areEqual,
   countOccurrences,
@@ -26,24 +23,13 @@ import {
 } from '../support/values';
 import type { Solvers } from '../support/solver';
 
-function repeatPattern(pattern, length) {
-  return listRange(0, length - 1).map(index => pattern[index % pattern.length]);
-}
-
-/** Returns the shortest prefix of `items` whose repetition gives `items`. */
-function findRepeatingUnit(items) {
-  return listRange(1, items.length)
-    .map(length => items.slice(0, length))
-    .find(unit => areEqual(repeatPattern(unit, items.length), items));
-}
-
 export const solvers: Solvers = {
   'kangaroo-4-0048': ({ figure, choiceFigures }) => {
     const shapeCount = 22;
     const endingLength = 3;
     const listGarlandShapes = scene =>
       listSceneTokens(scene).flatMap(token => token.shape ?? []);
-    const garland = repeatPattern(
+    const garland = repeatToLength(
       findRepeatingUnit(listGarlandShapes(figure)),
       shapeCount,
     );
@@ -60,10 +46,10 @@ export const solvers: Solvers = {
       const direction = end.map((value, axis) =>
         Math.sign(value - start[axis]),
       );
-      return repeatPattern([direction], calculateDistance(start, end));
+      return repeatToLength([direction], calculateDistance(start, end));
     });
     return calculateSum(
-      repeatPattern(findRepeatingUnit(unitSteps), walkLength).map(([x]) => x),
+      repeatToLength(findRepeatingUnit(unitSteps), walkLength).map(([x]) => x),
     );
   },
 
@@ -75,7 +61,7 @@ export const solvers: Solvers = {
     ];
     const targetLength = 60;
     const countBlackBeads = (group, length) =>
-      countOccurrences(repeatPattern(group, length), 'black');
+      countOccurrences(repeatToLength(group, length), 'black');
     return getCommonValue(
       listTuples(['black', 'white'], groupSize)
         .filter(group =>
@@ -121,7 +107,7 @@ export const solvers: Solvers = {
 
   'kangaroo-4-0053': () => {
     const stickCount = 12;
-    const sticks = repeatPattern(['horizontal', 'vertical'], stickCount);
+    const sticks = repeatToLength(['horizontal', 'vertical'], stickCount);
     return listCombinations(sticks, 2).filter(
       ([first, second]) => first !== second,
     ).length;

@@ -4,8 +4,9 @@ import {
   listRange,
 } from '../support/collections';
 import { calculateProbability } from '../support/combinatorics';
-import { getGridRows, listSceneTokens } from '../support/figureData';
+import { readGridSymbols } from '../support/figureData';
 import { findChoiceLetter } from '../support/figures';
+import { listSceneTokens } from '../support/scenes';
 import {
   countOccurrences,
   findUniqueMaximum,
@@ -48,7 +49,7 @@ export const solvers: Solvers = {
 
   'kangaroo-4-0102': ({ figure }) => {
     const boneLength = 3;
-    const rows = getGridRows(figure).map(row => [...row]);
+    const rows = readGridSymbols(figure);
     const positions = [...rows, ...listColumns(rows)]
       .flatMap(line =>
         listRange(0, line.length - boneLength).map(start =>
@@ -63,7 +64,7 @@ export const solvers: Solvers = {
   },
 
   'kangaroo-4-0103': ({ figure }) => {
-    const rows = getGridRows(figure).map(row => [...row]);
+    const rows = readGridSymbols(figure);
     const countNuts = piece => countOccurrences(piece.flat(), 'n');
     const splits = [rows, listColumns(rows)].flatMap(lines =>
       listRange(1, lines.length - 1).map(index => [

@@ -11,15 +11,20 @@ import {
   listTuples,
 } from '../support/combinatorics';
 import {
-  getGridRows,
   getPanels,
   listGridCells,
-  listSceneNumbers,
+  readGridSymbols,
 } from '../support/figureData';
 import { findChoiceLetter } from '../support/figures';
 import { joinDigits, listDigits } from '../support/numbers';
+import { listSceneNumbers } from '../support/scenes';
 import { findRoot } from '../support/search';
-import { areEqual, getCommonValue, listColumns } from '../support/values';
+import {
+  areEqual,
+  calculateRange,
+  getCommonValue,
+  listColumns,
+} from '../support/values';
 import type { Solvers } from '../support/solver';
 
 /** Returns the state after the seeds of `bowls[bowlIndex]` are dropped one by one clockwise. */
@@ -101,9 +106,9 @@ export const solvers: Solvers = {
 
   'kangaroo-5-0037': ({ figure, choiceFigures }) =>
     findChoiceLetter(choiceFigures, choice => {
-      const rotatedRows = listColumns(
-        getGridRows(choice).map(row => [...row]),
-      ).map(column => column.reverse().join(''));
+      const rotatedRows = listColumns(readGridSymbols(choice)).map(column =>
+        column.reverse().join(''),
+      );
       const movedPieces = parseCells(rotatedRows, 'o').map(([row, column]) => [
         row + 1,
         column,
@@ -219,7 +224,7 @@ export const solvers: Solvers = {
     const sums = listPermutations(listSceneNumbers(figure))
       .filter(
         ([median, range, ...numbers]) =>
-          range === Math.max(...numbers) - Math.min(...numbers) &&
+          range === calculateRange(numbers) &&
           median === calculateMedian([...numbers, range]),
       )
       .map(([, , ...numbers]) => calculateSum(numbers));

@@ -1,4 +1,3 @@
-import { findGridCell, getGridSymbol } from '../kangaroo-1/support/tokens';
 import { hasCell } from '../support/cells';
 import {
   calculateSum,
@@ -12,7 +11,12 @@ import {
   listPermutations,
   listTuples,
 } from '../support/combinatorics';
-import { listGridCells, listShapes } from '../support/figureData';
+import {
+  findGridCell,
+  getGridSymbol,
+  listGridCells,
+  listShapes,
+} from '../support/figureData';
 import { listDigits, listDivisors } from '../support/numbers';
 import { areEqual, getCommonValue, listColumns } from '../support/values';
 import type { Solvers } from '../support/solver';

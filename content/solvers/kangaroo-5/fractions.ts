@@ -8,12 +8,11 @@ import { listTuples } from '../support/combinatorics';
 import {
   getGridRows,
   listGridCells,
-  listSceneFills,
-  listSceneObjects,
   readGridNumbers,
 } from '../support/figureData';
 import { findChoiceLetter, requireFigure } from '../support/figures';
 import { isCloseTo } from '../support/numbers';
+import { listSceneFills, listSceneObjects } from '../support/scenes';
 import { findRoot, listReachableStates } from '../support/search';
 import { countOccurrences, getCommonValue } from '../support/values';
 import type { Solvers } from '../support/solver';

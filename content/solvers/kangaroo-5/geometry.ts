@@ -23,9 +23,16 @@ import {
   listTuples,
 } from '../support/combinatorics';
 import { findOppositeCellIndex } from '../support/cubeNets';
-import { getGridRows, getPanels, listGridCells } from '../support/figureData';
+import { listCubePositions } from '../support/cubes';
+import {
+  getGridRows,
+  getPanels,
+  listGridCells,
+  readGridSymbols,
+} from '../support/figureData';
 import { findChoiceLetter, requireFigure } from '../support/figures';
 import { calculatePolygonArea } from '../support/geometry';
+import { anchorCells } from '../support/grids';
 import { joinDigits } from '../support/numbers';
 import {
   findRoot,
@@ -34,6 +41,7 @@ import {
 } from '../support/search';
 import {
   areEqual,
+  calculateRange,
   countOccurrences,
   getCommonValue,
   listColumns,
@@ -50,15 +58,6 @@ function countRegions(cells) {
     listAdjacentCells(cell).filter(neighbor => hasCell(cells, neighbor)),
   ).map(({ state }) => state);
   return 1 + countRegions(cells.filter(cell => !hasCell(region, cell)));
-}
-
-/** Translates `cells` so that `cells[0]` is at the anchor cell. */
-function anchorCells(cells, [anchorRow, anchorColumn]) {
-  const [firstRow, firstColumn] = cells[0];
-  return cells.map(([row, column]) => [
-    row - firstRow + anchorRow,
-    column - firstColumn + anchorColumn,
-  ]);
 }
 
 /** Returns the orders of piece indices that extend rows of `rowLengths` to a rectangle, left to right, allowing half turns. */
@@ -161,15 +160,6 @@ function foldIndex(index, panelSize) {
   return isReflected ? panelSize - 1 - offset : offset;
 }
 
-/** Returns the `[row, column, level]` of each cube in `figure`, in lexicographic order. */
-function listCubes(figure) {
-  return requireFigure(figure, 'cubes').heights.flatMap((heights, row) =>
-    heights.flatMap((height, column) =>
-      listRange(1, height).map(level => [row, column, level]),
-    ),
-  );
-}
-
 /** Returns the least number of vertical pairs in a pairing of adjacent `cubes`, or Infinity when there is no pairing. */
 function countMinUprightBricks(cubes) {
   if (cubes.length === 0) {
@@ -198,7 +188,7 @@ function projectTowers(towers) {
 
 /** Returns the columns of a grid `view`, each read from the bottom up. */
 function readViewColumns(view) {
-  return listColumns(getGridRows(view).map(row => [...row])).map(column =>
+  return listColumns(readGridSymbols(view)).map(column =>
     column.reverse().join('').replaceAll('_', ''),
   );
 }
@@ -296,7 +286,7 @@ export const solvers: Solvers = {
 
   'kangaroo-5-0067': ({ choiceFigures }) =>
     findChoiceLetter(choiceFigures, choice => {
-      const card = getGridRows(choice).map(row => [...row]);
+      const card = readGridSymbols(choice);
       const orientations = [card, listColumns(card)]
         .flatMap(rows => [rows, [...rows].reverse()])
         .flatMap(rows => [rows, rows.map(row => [...row].reverse())]);
@@ -376,8 +366,8 @@ export const solvers: Solvers = {
   'kangaroo-5-0072': ({ choiceFigures }) => {
     const boxSides = [2, 2, 3];
     return findChoiceLetter(choiceFigures, choice => {
-      const extents = listColumns(listCubes(choice)).map(
-        values => Math.max(...values) - Math.min(...values) + 1,
+      const extents = listColumns(listCubePositions(choice)).map(
+        values => calculateRange(values) + 1,
       );
       return sortNumbers(extents).every(
         (extent, index) => extent <= boxSides[index],
@@ -385,7 +375,8 @@ export const solvers: Solvers = {
     });
   },
 
-  'kangaroo-5-0073': ({ figure }) => countMinUprightBricks(listCubes(figure)),
+  'kangaroo-5-0073': ({ figure }) =>
+    countMinUprightBricks(listCubePositions(figure)),
 
   'kangaroo-5-0074': ({ figure }) => {
     const maxHeight = 5;

@@ -12,12 +12,14 @@ import {
 } from '../support/combinatorics';
 import {
   getGridRows,
+  getGridSymbol,
   listGridCells,
-  listSceneObjects,
   listShapes,
 } from '../support/figureData';
 import { findChoiceLetter, requireFigure } from '../support/figures';
 import { calculateModulo, joinDigits } from '../support/numbers';
+import { listPairings } from '../support/partitions';
+import { listSceneObjects } from '../support/scenes';
 import { findShortestDistance, listReachableStates } from '../support/search';
 import {
   areEqual,
@@ -47,20 +49,6 @@ function traceBeam(entryRow, mirrors, size) {
   return cell;
 }
 
-/** Returns every partition of `items` into pairs. */
-function listPairings(items) {
-  if (items.length === 0) {
-    return [[]];
-  }
-  const [first, ...otherItems] = items;
-  return otherItems.flatMap(second =>
-    listPairings(otherItems.filter(item => item !== second)).map(pairs => [
-      [first, second],
-      ...pairs,
-    ]),
-  );
-}
-
 /** Returns the permutations of `items` in which `canAppend(prefix, item)` holds at every index. */
 function listConstrainedPermutations(items, canAppend, prefix = []) {
   if (prefix.length === items.length) {
@@ -75,9 +63,8 @@ function listConstrainedPermutations(items, canAppend, prefix = []) {
 
 export const solvers: Solvers = {
   'kangaroo-5-0104': ({ figure, choiceFigures }) => {
-    const { rows, legend } = requireFigure(figure, 'grid');
+    const { legend } = requireFigure(figure, 'grid');
     const leftFirstTurns = [-1, 0, 1, 2];
-    const getSymbol = ([row, column]) => rows[row]?.[column];
     const advanceWalker = ({ cell, direction }) =>
       leftFirstTurns
         .map(turn => rotateDirection(direction, turn))
@@ -85,11 +72,11 @@ export const solvers: Solvers = {
           cell: listAdjacentCells(cell)[nextDirection],
           direction: nextDirection,
         }))
-        .find(candidate => getSymbol(candidate.cell) !== 'g');
+        .find(candidate => getGridSymbol(figure, candidate.cell) !== 'g');
     const fruits = new Set();
     let walker = { cell: [0, 3], direction: DIRECTIONS.down };
-    while (getSymbol(walker.cell) !== undefined) {
-      const fruit = legend[getSymbol(walker.cell)]?.object;
+    while (getGridSymbol(figure, walker.cell) !== undefined) {
+      const fruit = legend[getGridSymbol(figure, walker.cell)]?.object;
       if (fruit) {
         fruits.add(fruit);
       }

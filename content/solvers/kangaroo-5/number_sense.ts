@@ -14,11 +14,7 @@ import {
   listSubsets,
   listTuples,
 } from '../support/combinatorics';
-import {
-  listSceneNumbers,
-  listShapes,
-  readGridNumbers,
-} from '../support/figureData';
+import { listShapes, readGridNumbers } from '../support/figureData';
 import { findChoiceLetter, requireFigure } from '../support/figures';
 import {
   calculateModulo,
@@ -27,6 +23,7 @@ import {
   listDivisors,
   listPrimeFactors,
 } from '../support/numbers';
+import { listSceneNumbers } from '../support/scenes';
 import { findShortestDistance, listReachableStates } from '../support/search';
 import { formatTime, parseTime } from '../support/time';
 import { countOccurrences, getCommonValue } from '../support/values';

@@ -8,12 +8,9 @@ import {
   listCombinations,
   listTuples,
 } from '../support/combinatorics';
-import {
-  getGridRows,
-  listGridCells,
-  listSceneTokens,
-} from '../support/figureData';
+import { getGridRows, listGridCells } from '../support/figureData';
 import { requireFigure } from '../support/figures';
+import { listSceneTokens } from '../support/scenes';
 import { shiftWeekday, WEEKDAYS } from '../support/time';
 import { areEqual, findUniqueMaximum, getCommonValue } from '../support/values';
 import type { Solvers } from '../support/solver';

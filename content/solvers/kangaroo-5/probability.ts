@@ -4,9 +4,10 @@ import {
   calculateProbability,
   listCartesianProduct,
 } from '../support/combinatorics';
-import { listGridCells, listSceneFills } from '../support/figureData';
+import { listGridCells } from '../support/figureData';
 import { findChoiceLetter } from '../support/figures';
 import { listDigits } from '../support/numbers';
+import { listSceneFills } from '../support/scenes';
 import type { Solvers } from '../support/solver';
 
 export const solvers: Solvers = {

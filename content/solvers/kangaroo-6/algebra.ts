@@ -10,19 +10,18 @@ import {
   listCompositions,
   listTuples,
 } from '../support/combinatorics';
-import { getGridRows, listGridCells, listShapes } from '../support/figureData';
+import {
+  countShadedCellsByColumn,
+  listGridCells,
+  listShapes,
+} from '../support/figureData';
 import { isCloseTo } from '../support/numbers';
 import {
   findRoot,
   findShortestDistance,
   listReachableStates,
 } from '../support/search';
-import {
-  areEqual,
-  countOccurrences,
-  getCommonValue,
-  listColumns,
-} from '../support/values';
+import { areEqual, getCommonValue } from '../support/values';
 import type { Solvers } from '../support/solver';
 
 const CANDIDATES = listRange(1, 100);
@@ -219,9 +218,9 @@ export const solvers: Solvers = {
   },
 
   'kangaroo-6-0043': ({ figure }) => {
-    const heights = listColumns(getGridRows(figure).map(row => [...row]))
-      .map(column => countOccurrences(column, '#'))
-      .filter(height => height > 0);
+    const heights = countShadedCellsByColumn(figure).filter(
+      height => height > 0,
+    );
     const targetMedian = 2 * calculateMedian(heights);
     return findShortestDistance(
       heights,

@@ -13,14 +13,14 @@ import {
 } from '../support/combinatorics';
 import {
   listGridCells,
-  listSceneNumbers,
   listShapes,
   readGridNumbers,
 } from '../support/figureData';
 import { requireFigure } from '../support/figures';
 import { calculateDistance, calculatePolygonArea } from '../support/geometry';
-import { isPrime, joinDigits, listDigits } from '../support/numbers';
-import { areEqual, getCommonValue } from '../support/values';
+import { isPrime, joinDigits, sumDigits } from '../support/numbers';
+import { listSceneNumbers } from '../support/scenes';
+import { areDistinct, areEqual, getCommonValue } from '../support/values';
 import type { Solvers } from '../support/solver';
 
 export const solvers: Solvers = {
@@ -73,14 +73,11 @@ export const solvers: Solvers = {
           .filter(([, column]) => column === towerColumn)
           .map(([row]) => row),
     );
-    return listCartesianProduct(towers).filter(
-      rows => new Set(rows).size === rows.length,
-    ).length;
+    return listCartesianProduct(towers).filter(areDistinct).length;
   },
 
   'kangaroo-6-0095': () => {
     const addend = 27;
-    const sumDigits = value => calculateSum(listDigits(value));
     return listRange(10, 99).filter(
       value => sumDigits(value) === sumDigits(value + addend),
     ).length;

@@ -14,12 +14,12 @@ import {
   getGridRows,
   getPanels,
   listGridCells,
-  listSceneTokens,
   listShapes,
 } from '../support/figureData';
 import { requireFigure } from '../support/figures';
 import { calculateDistance } from '../support/geometry';
 import { calculateGcd, isCloseTo } from '../support/numbers';
+import { listSceneTokens } from '../support/scenes';
 import { findRoot } from '../support/search';
 import { areEqual, findUniqueMaximum, getCommonValue } from '../support/values';
 import type { Solvers } from '../support/solver';

@@ -29,15 +29,17 @@ import {
   getPanels,
   listGridCells,
   listShapes,
+  readGridSymbols,
 } from '../support/figureData';
 import { findChoiceLetter, requireFigure } from '../support/figures';
 import {
   calculateDistance,
   calculatePolygonArea,
   intersectLines,
-  rotatePoint,
 } from '../support/geometry';
+import { translateCells } from '../support/grids';
 import { calculateModulo } from '../support/numbers';
+import { haveSamePoints, reflectPoint } from '../support/polygons';
 import { findRoot, listReachableStates } from '../support/search';
 import {
   areEqual,
@@ -65,10 +67,6 @@ function listExactCovers(keys, subsets) {
     );
 }
 
-function translateCells(cells, [rowOffset, columnOffset]) {
-  return cells.map(([row, column]) => [row + rowOffset, column + columnOffset]);
-}
-
 /** Returns the cells that `piece` covers in each rotation and position where its symbols match those of the square `board`. */
 function listMatchingPlacements(piece, board) {
   const offsets = listTuples(listRange(0, board.length - 1), 2);
@@ -91,27 +89,6 @@ function listMatchingPlacements(piece, board) {
         ),
       );
   });
-}
-
-function reflectPoint(point, [start, end]) {
-  const calculateDirection = ([x, y]) =>
-    (Math.atan2(y - start[1], x - start[0]) * 180) / Math.PI;
-  return rotatePoint(
-    point,
-    2 * (calculateDirection(end) - calculateDirection(point)),
-    start,
-  );
-}
-
-/** Compares two sets of distinct points, allowing for the rounded coordinates of figures. */
-function haveSamePoints(left, right) {
-  const tolerance = 0.01;
-  return (
-    left.length === right.length &&
-    left.every(point =>
-      right.some(other => calculateDistance(point, other) < tolerance),
-    )
-  );
 }
 
 function calculateRectArea({ rect: [, , width, height] }) {
@@ -212,13 +189,12 @@ export const solvers: Solvers = {
   },
 
   'kangaroo-6-0065': ({ figure, choiceFigures }) => {
-    const readMatrix = grid => getGridRows(grid).map(row => [...row]);
     const listMirrorPictures = lines =>
       listRange(1, lines.length - 1).flatMap(index => [
         [...lines.slice(0, index), ...lines.slice(0, index).reverse()],
         [...lines.slice(index).reverse(), ...lines.slice(index)],
       ]);
-    const card = readMatrix(figure);
+    const card = readGridSymbols(figure);
     const pictures = [
       ...listMirrorPictures(card),
       ...listMirrorPictures(listColumns(card)).map(listColumns),
@@ -226,7 +202,7 @@ export const solvers: Solvers = {
     return findChoiceLetter(
       choiceFigures,
       choice =>
-        !pictures.some(picture => areEqual(picture, readMatrix(choice))),
+        !pictures.some(picture => areEqual(picture, readGridSymbols(choice))),
     );
   },
 
@@ -265,6 +241,7 @@ export const solvers: Solvers = {
   },
 
   'kangaroo-6-0068': ({ figure, choiceFigures }) => {
+    const roundingTolerance = 0.01;
     const [sheet, packet] = getPanels(figure);
     const foldLines = listCombinations(
       sheet.shapes.find(shape => shape.dashed).polygon,
@@ -276,6 +253,7 @@ export const solvers: Solvers = {
       haveSamePoints(
         listShapes(choice, 'circle').map(shape => shape.circle),
         holes,
+        roundingTolerance,
       ),
     );
   },

@@ -16,14 +16,10 @@ import {
   listTuples,
 } from '../support/combinatorics';
 import { OPPOSITE_FACES } from '../support/cubeNets';
-import {
-  findObjectLetter,
-  getGridRows,
-  listSceneTokens,
-  listShapes,
-} from '../support/figureData';
+import { getGridRows, listShapes } from '../support/figureData';
 import { findChoiceLetter, requireFigure } from '../support/figures';
 import { isCloseTo, joinDigits } from '../support/numbers';
+import { findObjectLetter, listSceneTokens } from '../support/scenes';
 import { listReachableStates } from '../support/search';
 import {
   areEqual,

@@ -11,7 +11,7 @@ import {
   listPermutations,
   listTuples,
 } from '../support/combinatorics';
-import { listSceneTokens, listShapes } from '../support/figureData';
+import { listShapes } from '../support/figureData';
 import { findChoiceLetter, requireFigure } from '../support/figures';
 import {
   isPrime,
@@ -19,8 +19,9 @@ import {
   listDigits,
   listDivisors,
 } from '../support/numbers';
+import { listSceneTokens } from '../support/scenes';
 import { formatTime } from '../support/time';
-import { getCommonValue } from '../support/values';
+import { areDistinct, getCommonValue } from '../support/values';
 import type { Solvers } from '../support/solver';
 
 export const solvers: Solvers = {
@@ -211,8 +212,7 @@ export const solvers: Solvers = {
       )
       .filter(
         digits =>
-          new Set(digits).size === digits.length &&
-          joinDigits(digits.slice(1)) % divisor === 0,
+          areDistinct(digits) && joinDigits(digits.slice(1)) % divisor === 0,
       ).length;
   },
 

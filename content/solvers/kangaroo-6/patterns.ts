@@ -4,15 +4,13 @@ import {
   listRange,
 } from '../support/collections';
 import { listPermutations } from '../support/combinatorics';
-import {
-  listSceneNumbers,
-  listSceneTokens,
-  listShapes,
-} from '../support/figureData';
+import { listShapes } from '../support/figureData';
 import { findChoiceLetter, requireFigure } from '../support/figures';
 import { calculateDistance } from '../support/geometry';
 import { joinDigits } from '../support/numbers';
-import { WEEKDAYS, shiftWeekday } from '../support/time';
+import { listSceneNumbers, listSceneTokens } from '../support/scenes';
+import { listDifferences } from '../support/sequences';
+import { shiftWeekday, WEEKDAYS } from '../support/time';
 import { areEqual, getCommonValue } from '../support/values';
 import type { Solvers } from '../support/solver';
 
@@ -51,8 +49,6 @@ export const solvers: Solvers = {
     const visibleCards = listSceneNumbers(figure).filter(Number.isInteger);
     const lastCard = visibleCards.at(-1);
     const cards = visibleCards.slice(0, -1);
-    const listDifferences = values =>
-      values.slice(1).map((value, index) => value - values[index]);
     const secondDifference = getCommonValue(
       listDifferences(listDifferences(cards)),
     );

@@ -2,6 +2,7 @@ import {
   calculateMean,
   calculateMedian,
   calculateSum,
+  calculateWeightedSum,
   getOnlyElement,
   listDistinct,
   listRange,
@@ -15,23 +16,10 @@ import {
 import { requireFigure } from '../support/figures';
 import { intersectLines } from '../support/geometry';
 import { calculateModulo, isCloseTo } from '../support/numbers';
+import { listPartitions } from '../support/partitions';
 import { findRoot } from '../support/search';
 import { areEqual, getCommonValue, listColumns } from '../support/values';
 import type { Solvers } from '../support/solver';
-
-/** Returns the non-increasing sequences of positive integers whose sum is `total`. */
-function listPartitions(total, maxPart = total) {
-  if (total === 0) {
-    return [[]];
-  }
-  return listRange(1, Math.min(total, maxPart)).flatMap(part =>
-    listPartitions(total - part, part).map(tail => [part, ...tail]),
-  );
-}
-
-function calculateWeightedSum(values, weights) {
-  return calculateSum(values.map((value, index) => value * weights[index]));
-}
 
 /** Returns a table whose entry `[size][sum]` is the number of such subsets of `values`. */
 function countSubsetsBySizeAndSum(values) {
@@ -76,9 +64,15 @@ export const solvers: Solvers = {
       sortNumbers([...towers.map(height => height - 1), towers.length]).filter(
         height => height > 0,
       );
-    const starts = listPartitions(calculateSum(finalTowers)).filter(towers =>
-      areEqual(listRange(1, moveCount).reduce(applyMove, towers), finalTowers),
-    );
+    const cubeCount = calculateSum(finalTowers);
+    const starts = listRange(1, cubeCount)
+      .flatMap(towerCount => listPartitions(cubeCount, towerCount))
+      .filter(towers =>
+        areEqual(
+          listRange(1, moveCount).reduce(applyMove, towers),
+          finalTowers,
+        ),
+      );
     return getCommonValue(starts.map(towers => towers.length));
   },
 

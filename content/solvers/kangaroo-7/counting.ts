@@ -12,24 +12,12 @@ import {
   listPermutations,
   listTuples,
 } from '../support/combinatorics';
-import { calculateDistance, rotatePoint } from '../support/geometry';
-import { isCloseTo, listDigits } from '../support/numbers';
+import { ORIGIN, rotatePoint } from '../support/geometry';
+import { listDigits } from '../support/numbers';
+import { getSideOfLine, isOnSegment } from '../support/polygons';
 import { shiftWeekday } from '../support/time';
-import { getCommonValue } from '../support/values';
+import { calculateRange, getCommonValue } from '../support/values';
 import type { Solvers } from '../support/solver';
-
-function isPointOnSegment(point, [start, end]) {
-  return isCloseTo(
-    calculateDistance(start, point) + calculateDistance(point, end),
-    calculateDistance(start, end),
-  );
-}
-
-/** Returns 1 for a left turn between two vectors, -1 for a right turn and 0 when they are parallel. */
-function calculateTurnSign([firstX, firstY], [secondX, secondY]) {
-  const crossProduct = firstX * secondY - firstY * secondX;
-  return isCloseTo(crossProduct, 0) ? 0 : Math.sign(crossProduct);
-}
 
 function isCounterclockwiseTrapezoid(vertices) {
   const sides = vertices.map(([x, y], index) => {
@@ -37,12 +25,12 @@ function isCounterclockwiseTrapezoid(vertices) {
     return [x - previousX, y - previousY];
   });
   const parallelPairCount = [0, 1].filter(
-    index => calculateTurnSign(sides[index], sides[index + 2]) === 0,
+    index => getSideOfLine([ORIGIN, sides[index]], sides[index + 2]) === 0,
   ).length;
   return (
     parallelPairCount === 1 &&
     sides.every(
-      (side, index) => calculateTurnSign(sides.at(index - 1), side) === 1,
+      (side, index) => getSideOfLine([ORIGIN, sides.at(index - 1)], side) === 1,
     )
   );
 }
@@ -69,7 +57,7 @@ export const solvers: Solvers = {
         partLengths.forEach((length, index) => {
           positions.push(positions[index] + directions[index] * length);
         });
-        return Math.max(...positions) - Math.min(...positions);
+        return calculateRange(positions);
       },
     );
     return listDistinct(overallLengths).length;
@@ -106,7 +94,7 @@ export const solvers: Solvers = {
     const points = [[0, 0], ...hexagons.flat()];
     const indices = listRange(0, points.length - 1);
     const indicesBySegment = segments.map(segment =>
-      indices.filter(index => isPointOnSegment(points[index], segment)),
+      indices.filter(index => isOnSegment(segment, points[index])),
     );
     const neighbors = indices.map(index =>
       listDistinct(

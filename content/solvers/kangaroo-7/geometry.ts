@@ -22,23 +22,20 @@ import {
   calculatePolygonArea,
   interpolatePoint,
   intersectLines,
+  ORIGIN,
   rotatePoint,
 } from '../support/geometry';
+import { calculateArcLength } from '../support/measurement';
 import { calculateModulo, isCloseTo, listDivisors } from '../support/numbers';
+import { hasPoint } from '../support/polygons';
 import { findRoot, listReachableStates } from '../support/search';
 import { areEqual, getCommonValue, listColumns } from '../support/values';
 import type { Solvers } from '../support/solver';
-
-const ORIGIN = [0, 0];
 
 /** Returns the point at `distance` from the start, in the direction `degrees` from the x-axis. */
 function movePoint([x, y], distance, degrees) {
   const [offsetX, offsetY] = rotatePoint([distance, 0], degrees);
   return [x + offsetX, y + offsetY];
-}
-
-function calculateArcLength(radius, degrees) {
-  return (radius * degrees * Math.PI) / 180;
 }
 
 /** Returns the cells of each rectangle of `area` cells that fits a square grid of side `gridSize`. */
@@ -61,9 +58,7 @@ function hasHalfTurnSymmetry(points) {
   const center = listColumns(points).map(calculateMean);
   return points
     .map(point => rotatePoint(point, 180, center))
-    .every(image =>
-      points.some(point => isCloseTo(calculateDistance(point, image), 0)),
-    );
+    .every(image => hasPoint(points, image));
 }
 
 function listLatinSquares(size) {

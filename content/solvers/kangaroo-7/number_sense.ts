@@ -9,9 +9,10 @@ import {
   listPermutations,
   listTuples,
 } from '../support/combinatorics';
-import { getPanels, listSceneNumbers } from '../support/figureData';
+import { getPanels } from '../support/figureData';
 import { requireFigure } from '../support/figures';
 import { joinDigits, listDivisors } from '../support/numbers';
+import { listSceneNumbers } from '../support/scenes';
 import { formatTime, parseTime } from '../support/time';
 import {
   countOccurrences,

@@ -11,13 +11,9 @@ import { getPanels, listGridCells } from '../support/figureData';
 import { requireFigure } from '../support/figures';
 import { listDigits } from '../support/numbers';
 import { findRoot } from '../support/search';
+import { listDifferences } from '../support/sequences';
 import { shiftWeekday, WEEKDAYS } from '../support/time';
 import type { Solvers } from '../support/solver';
-
-/** Returns each entry of `values` minus the entry before it. */
-function listDifferences(values) {
-  return values.slice(1).map((value, index) => value - values[index]);
-}
 
 export const solvers: Solvers = {
   'kangaroo-7-0052': ({ figure }) => {

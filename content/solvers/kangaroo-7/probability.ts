@@ -4,9 +4,10 @@ import {
   listCombinations,
   listTuples,
 } from '../support/combinatorics';
-import { listGridCells, listSceneNumbers } from '../support/figureData';
+import { listGridCells } from '../support/figureData';
 import { requireFigure } from '../support/figures';
 import { joinDigits } from '../support/numbers';
+import { listSceneNumbers } from '../support/scenes';
 import { findUniqueMaximum } from '../support/values';
 import type { Solvers } from '../support/solver';
 

@@ -1,5 +1,3 @@
-import { listConsecutivePairs } from '../kangaroo-1/support/sequences';
-import { listNeighborIds } from '../kangaroo-3/support/graphs';
 import {
   calculateMean,
   calculateMedian,
@@ -19,9 +17,11 @@ import {
 } from '../support/combinatorics';
 import { getGridRows } from '../support/figureData';
 import { requireFigure } from '../support/figures';
+import { listNeighborIds } from '../support/graphs';
 import { isCloseTo } from '../support/numbers';
 import { findRoot } from '../support/search';
-import { countOccurrences, getCommonValue } from '../support/values';
+import { listConsecutivePairs } from '../support/sequences';
+import { getCommonValue, listModes } from '../support/values';
 import type { Solvers } from '../support/solver';
 
 /** Applies Gauss-Jordan elimination to `equations`, each a row of coefficients followed by its constant. */
@@ -38,15 +38,6 @@ function solveLinearSystem(equations) {
     rows.splice(column, 0, unitRow);
   }
   return rows.map(row => row.at(-1));
-}
-
-function listModes(values) {
-  const maxCount = Math.max(
-    ...values.map(value => countOccurrences(values, value)),
-  );
-  return listDistinct(values).filter(
-    value => countOccurrences(values, value) === maxCount,
-  );
 }
 
 export const solvers: Solvers = {

@@ -14,12 +14,9 @@ import {
 } from '../support/combinatorics';
 import { listGridCells } from '../support/figureData';
 import { requireFigure } from '../support/figures';
-import {
-  calculateDistance,
-  calculatePolygonArea,
-  intersectLines,
-} from '../support/geometry';
+import { calculatePolygonArea, intersectLines } from '../support/geometry';
 import { isCloseTo, listDivisors } from '../support/numbers';
+import { isOnSegment } from '../support/polygons';
 import { getCommonValue } from '../support/values';
 import type { Solvers } from '../support/solver';
 
@@ -35,12 +32,7 @@ function haveIntersection(segments) {
     return false;
   }
   const point = intersectLines(...segments);
-  return segments.every(([start, end]) =>
-    isCloseTo(
-      calculateDistance(start, point) + calculateDistance(point, end),
-      calculateDistance(start, end),
-    ),
-  );
+  return segments.every(segment => isOnSegment(segment, point));
 }
 
 /** Returns the number of trails from `start` to `end` that use each of `edges` once. */

@@ -1,4 +1,3 @@
-import { listConsecutivePairs } from '../kangaroo-1/support/sequences';
 import {
   hasCell,
   haveSameShape,
@@ -21,7 +20,12 @@ import {
   listTuples,
 } from '../support/combinatorics';
 import { foldCubeNet, OPPOSITE_FACES } from '../support/cubeNets';
-import { getGridRows, listGridCells, listShapes } from '../support/figureData';
+import {
+  getGridRows,
+  listGridCells,
+  listShapes,
+  readGridSymbols,
+} from '../support/figureData';
 import { findChoiceLetter, requireFigure } from '../support/figures';
 import {
   calculateAngle,
@@ -29,10 +33,14 @@ import {
   calculatePolygonArea,
   interpolatePoint,
   intersectLines,
+  ORIGIN,
   rotatePoint,
 } from '../support/geometry';
+import { calculateBoxSurfaceArea } from '../support/measurement';
 import { calculateModulo, isCloseTo } from '../support/numbers';
+import { isInsidePolygon, reflectPoint } from '../support/polygons';
 import { findRoot } from '../support/search';
+import { listConsecutivePairs } from '../support/sequences';
 import {
   areEqual,
   countOccurrences,
@@ -41,7 +49,6 @@ import {
 } from '../support/values';
 import type { Solvers } from '../support/solver';
 
-const ORIGIN = [0, 0];
 const SAMPLES_PER_UNIT = 4;
 /** One sample in each of the four triangles that the diagonals of a unit square form. */
 const SAMPLE_OFFSETS = [
@@ -50,19 +57,6 @@ const SAMPLE_OFFSETS = [
   [3, 2],
   [2, 3],
 ];
-
-function isInsidePolygon([x, y], vertices) {
-  const crossedEdges = vertices.filter((end, index) => {
-    const start = vertices.at(index - 1);
-    const fraction = (y - start[1]) / (end[1] - start[1]);
-    return (
-      fraction > 0 &&
-      fraction < 1 &&
-      interpolatePoint(start, end, fraction)[0] > x
-    );
-  });
-  return crossedEdges.length % 2 === 1;
-}
 
 /** Returns the sample points inside the polygon of `figure`, as normalized cells. */
 function listPolygonSamples(figure) {
@@ -77,7 +71,7 @@ function listPolygonSamples(figure) {
     SAMPLE_OFFSETS.map(([offsetX, offsetY]) => [x + offsetX, y + offsetY]),
   );
   return normalizeCells(
-    samples.filter(sample => isInsidePolygon(sample, vertices)),
+    samples.filter(sample => isInsidePolygon(vertices, sample)),
   );
 }
 
@@ -105,17 +99,6 @@ function countMinRectangles(cells, cache = new Map()) {
     cache.set(key, Math.min(...counts));
   }
   return cache.get(key);
-}
-
-function reflectPoint([x, y], [start, end]) {
-  const dotProduct =
-    (x - start[0]) * (end[0] - start[0]) + (y - start[1]) * (end[1] - start[1]);
-  const projection = interpolatePoint(
-    start,
-    end,
-    dotProduct / calculateDistance(start, end) ** 2,
-  );
-  return interpolatePoint([x, y], projection, 2);
 }
 
 export const solvers: Solvers = {
@@ -185,16 +168,15 @@ export const solvers: Solvers = {
 
   'kangaroo-8-0065': ({ figure, choiceFigures }) => {
     const pressCount = 15;
-    const readSymbols = grid => getGridRows(grid).map(row => [...row]);
     const flipPicture = rows => rows.map(row => [...row].reverse());
     const turnPicture = rows => flipPicture(listColumns(rows));
     const result = listRange(1, pressCount).reduce(
       (rows, press) =>
         press % 2 === 1 ? turnPicture(rows) : flipPicture(rows),
-      readSymbols(figure),
+      readGridSymbols(figure),
     );
     return findChoiceLetter(choiceFigures, choice =>
-      areEqual(readSymbols(choice), result),
+      areEqual(readGridSymbols(choice), result),
     );
   },
 
@@ -674,14 +656,12 @@ export const solvers: Solvers = {
   'kangaroo-8-0093': () => {
     const cubeEdge = 10;
     const surfaceSum = 344;
-    const calculateSurfaceArea = edges =>
-      2 * calculateSum(listCombinations(edges, 2).map(calculateProduct));
     return getCommonValue(
       listTuples(listRange(1, cubeEdge - 1), 3)
         .map(edges => [edges, edges.map(edge => cubeEdge - edge)])
         .filter(
           blocks =>
-            calculateSum(blocks.map(calculateSurfaceArea)) === surfaceSum,
+            calculateSum(blocks.map(calculateBoxSurfaceArea)) === surfaceSum,
         )
         .map(blocks => calculateSum(blocks.map(calculateProduct))),
     );

@@ -1,4 +1,3 @@
-import { listConsecutivePairs } from '../kangaroo-1/support/sequences';
 import { hasCell, listAdjacentCells } from '../support/cells';
 import {
   calculateMedian,
@@ -14,7 +13,6 @@ import {
   listPermutations,
   listTuples,
 } from '../support/combinatorics';
-import { listSceneNumbers } from '../support/figureData';
 import { requireFigure } from '../support/figures';
 import {
   calculateModulo,
@@ -22,12 +20,14 @@ import {
   isPerfectSquare,
   joinDigits,
 } from '../support/numbers';
+import { listSceneNumbers } from '../support/scenes';
 import { listReachableStates } from '../support/search';
+import { listConsecutivePairs } from '../support/sequences';
 import { areEqual, getCommonValue } from '../support/values';
 import type { Solvers } from '../support/solver';
 
 /** Returns the `deals` in which the other cards do not determine the card at `playerIndex`. */
-function listUndecidedDeals(deals, playerIndex) {
+function listAmbiguousDeals(deals, playerIndex) {
   const haveSameView = (first, second) =>
     first.every(
       (card, index) => index === playerIndex || card === second[index],
@@ -63,7 +63,7 @@ export const solvers: Solvers = {
     );
     return getCommonValue(
       [hugoIndex, piaIndex]
-        .reduce(listUndecidedDeals, dealsAfterFern)
+        .reduce(listAmbiguousDeals, dealsAfterFern)
         .map(([fern, hugo]) => Math.abs(fern - hugo)),
     );
   },

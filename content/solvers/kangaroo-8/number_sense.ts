@@ -10,7 +10,6 @@ import {
   listCombinations,
   listPermutations,
 } from '../support/combinatorics';
-import { listSceneNumbers } from '../support/figureData';
 import { requireFigure } from '../support/figures';
 import {
   calculateGcd,
@@ -19,6 +18,7 @@ import {
   listDivisors,
   listPrimeFactors,
 } from '../support/numbers';
+import { listSceneNumbers } from '../support/scenes';
 import { findRoot } from '../support/search';
 import {
   countOccurrences,

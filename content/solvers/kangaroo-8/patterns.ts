@@ -7,12 +7,9 @@ import { listShapes, readGridNumbers } from '../support/figureData';
 import { requireFigure } from '../support/figures';
 import { isCloseTo } from '../support/numbers';
 import { findRoot } from '../support/search';
+import { listConsecutivePairs } from '../support/sequences';
 import { shiftWeekday } from '../support/time';
 import type { Solvers } from '../support/solver';
-
-function listConsecutivePairs(items) {
-  return items.slice(1).map((item, index) => [items[index], item]);
-}
 
 export const solvers: Solvers = {
   'kangaroo-8-0052': () => {

@@ -14,18 +14,13 @@ import {
   listTuples,
 } from '../support/combinatorics';
 import { findRoot } from '../support/search';
+import {
+  areEqual,
+  countOccurrences,
+  getCommonValue,
+  listModes,
+} from '../support/values';
 import type { Solvers } from '../support/solver';
-import { areEqual, countOccurrences, getCommonValue } from '../support/values';
-
-/** Returns the values that occur most often in `values`. */
-function listModes(values) {
-  const maxCount = Math.max(
-    ...values.map(value => countOccurrences(values, value)),
-  );
-  return [...new Set(values)].filter(
-    value => countOccurrences(values, value) === maxCount,
-  );
-}
 
 function sumPairDistances(positions) {
   return calculateSum(

@@ -13,10 +13,9 @@ import { listShapes } from '../support/figureData';
 import { calculatePolygonArea } from '../support/geometry';
 import { calculateGcd, isCloseTo } from '../support/numbers';
 import { findRoot, findShortestDistance } from '../support/search';
+import { MINUTES_PER_HOUR } from '../support/units';
 import { countOccurrences, getCommonValue } from '../support/values';
 import type { Solvers } from '../support/solver';
-
-const MINUTES_PER_HOUR = 60;
 
 export const solvers: Solvers = {
   'math-league-4-5-0121': () => {

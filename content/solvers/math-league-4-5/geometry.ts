@@ -19,17 +19,14 @@ import {
 } from '../support/geometry';
 import { isCloseTo } from '../support/numbers';
 import { findRoot, findShortestDistance } from '../support/search';
-import type { Solvers } from '../support/solver';
+import { FULL_TURN, RIGHT_ANGLE, STRAIGHT_ANGLE } from '../support/units';
 import {
   areEqual,
   countOccurrences,
   getCommonValue,
   listColumns,
 } from '../support/values';
-
-const RIGHT_ANGLE = 90;
-const STRAIGHT_ANGLE = 180;
-const FULL_TURN = 360;
+import type { Solvers } from '../support/solver';
 
 /** Returns how many of the names parallelogram, rectangle, rhombus and square fit the quadrilateral. */
 function countQuadrilateralNames([first, second, third, fourth]) {

@@ -11,15 +11,11 @@ import {
   listTuples,
 } from '../support/combinatorics';
 import { joinDigits, listDigits } from '../support/numbers';
+import { areDistinct, areEqual, getCommonValue } from '../support/values';
 import type { Solvers } from '../support/solver';
-import { areEqual, getCommonValue } from '../support/values';
 
 function areNeighbors(order, first, second) {
   return Math.abs(order.indexOf(first) - order.indexOf(second)) === 1;
-}
-
-function areAllDistinct(values) {
-  return new Set(values).size === values.length;
 }
 
 export const solvers: Solvers = {
@@ -98,7 +94,7 @@ export const solvers: Solvers = {
         .filter(
           grid =>
             calculateSum(grid.map(joinDigits)) === numberTotal &&
-            areAllDistinct(grid.flat()),
+            areDistinct(grid.flat()),
         )
         .map(grid => grid[1][2]),
     );
@@ -122,7 +118,7 @@ export const solvers: Solvers = {
           w !== 0 &&
           m !== 0 &&
           product === joinDigits([h, a, h, a]) &&
-          areAllDistinct([w, o, m, e, h, a]);
+          areDistinct([w, o, m, e, h, a]);
         return isSolution ? [product] : [];
       },
     );

@@ -1,5 +1,6 @@
 import {
   calculateSum,
+  calculateWeightedSum,
   getOnlyElement,
   listDistinct,
   listRange,
@@ -11,22 +12,24 @@ import {
   listTuples,
 } from '../support/combinatorics';
 import { requireFigure } from '../support/figures';
-import { isPerfectSquare, listDigits } from '../support/numbers';
+import {
+  isPerfectSquare,
+  listDigits,
+  roundToNearest,
+  sumDigits,
+} from '../support/numbers';
 import { findRoot, findShortestDistance } from '../support/search';
-import type { Solvers } from '../support/solver';
 import { formatTime, parseTime } from '../support/time';
+import {
+  DIME_CENTS,
+  FEET_PER_YARD,
+  INCHES_PER_FOOT,
+  MINUTES_PER_HOUR,
+  NICKEL_CENTS,
+  QUARTER_CENTS,
+} from '../support/units';
 import { getCommonValue } from '../support/values';
-
-const NICKEL_CENTS = 5;
-const DIME_CENTS = 10;
-const QUARTER_CENTS = 25;
-const INCHES_PER_FOOT = 12;
-const FEET_PER_YARD = 3;
-const MINUTES_PER_HOUR = 60;
-
-function roundToNearest(value, unit) {
-  return Math.round(value / unit) * unit;
-}
+import type { Solvers } from '../support/solver';
 
 export const solvers: Solvers = {
   'math-league-4-5-0001': () => {
@@ -66,7 +69,7 @@ export const solvers: Solvers = {
         roundToNearest(value, 1000) === 6000 &&
         new Set(listDigits(value)).size === 4,
     );
-    return calculateSum(listDigits(code));
+    return sumDigits(code);
   },
 
   'math-league-4-5-0005': () => {
@@ -105,15 +108,15 @@ export const solvers: Solvers = {
     const requiredCount = 20;
     const packSizes = [1, 5, 8];
     const packCents = [40, 150, 220];
-    const sumOverOrder = (order, packValues) =>
-      calculateSum(order.map((count, index) => count * packValues[index]));
     const orders = listCartesianProduct(
       packSizes.map(size => listRange(0, Math.ceil(requiredCount / size))),
     );
     return Math.min(
       ...orders
-        .filter(order => sumOverOrder(order, packSizes) >= requiredCount)
-        .map(order => sumOverOrder(order, packCents) / 100),
+        .filter(
+          order => calculateWeightedSum(order, packSizes) >= requiredCount,
+        )
+        .map(order => calculateWeightedSum(order, packCents) / 100),
     );
   },
 

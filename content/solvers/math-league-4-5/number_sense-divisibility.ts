@@ -13,6 +13,7 @@ import {
   listDigits,
   listDivisors,
   listPrimeFactors,
+  sumDigits,
 } from '../support/numbers';
 import { listReachableStates } from '../support/search';
 import type { Solvers } from '../support/solver';
@@ -29,7 +30,7 @@ export const solvers: Solvers = {
 
   'math-league-4-5-0031': () => {
     const flagCount = 1000;
-    const hasBell = flag => calculateSum(listDigits(flag)) % 2 === 1;
+    const hasBell = flag => sumDigits(flag) % 2 === 1;
     return listRange(1, flagCount - 1).filter(
       flag => hasBell(flag) && hasBell(flag + 1),
     ).length;

@@ -1,4 +1,3 @@
-import { listConsecutivePairs } from '../kangaroo-1/support/sequences';
 import {
   calculateSum,
   getOnlyElement,
@@ -6,11 +5,11 @@ import {
 } from '../support/collections';
 import { listTuples } from '../support/combinatorics';
 import { requireFigure } from '../support/figures';
+import { listConsecutivePairs } from '../support/sequences';
 import { shiftWeekday, WEEKDAYS } from '../support/time';
+import { DAYS_PER_WEEK } from '../support/units';
 import { getCommonValue, listColumns } from '../support/values';
 import type { Solvers } from '../support/solver';
-
-const DAYS_PER_WEEK = 7;
 
 /** Returns the entries of the matrix `rows` in clockwise spiral order from the top left. */
 function listSpiralEntries([firstRow, ...otherRows]) {

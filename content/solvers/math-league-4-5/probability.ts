@@ -10,8 +10,8 @@ import {
   listPermutations,
   listTuples,
 } from '../support/combinatorics';
-import { listSceneNumbers } from '../support/figureData';
 import { calculateGcd, isCloseTo } from '../support/numbers';
+import { listSceneNumbers } from '../support/scenes';
 import { findUniqueMaximum, getCommonValue } from '../support/values';
 import type { Solvers } from '../support/solver';
 

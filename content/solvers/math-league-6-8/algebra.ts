@@ -17,8 +17,8 @@ import { listShapes } from '../support/figureData';
 import { requireFigure } from '../support/figures';
 import { intersectLines } from '../support/geometry';
 import { findRoot, findShortestDistance } from '../support/search';
+import { calculateRange, getCommonValue, listColumns } from '../support/values';
 import type { Solvers } from '../support/solver';
-import { getCommonValue, listColumns } from '../support/values';
 
 export const solvers: Solvers = {
   'math-league-6-8-0156': () => {
@@ -119,7 +119,7 @@ export const solvers: Solvers = {
     const scores = totals.map(
       (total, index) => total - (totals[index - 1] ?? 0),
     );
-    return Math.max(...scores) - Math.min(...scores);
+    return calculateRange(scores);
   },
 
   'math-league-6-8-0165': () => {
@@ -154,7 +154,6 @@ export const solvers: Solvers = {
   'math-league-6-8-0166': () => {
     const counts = [2, 6, 9, 14, 15];
     const medianRise = 3;
-    const calculateRange = values => Math.max(...values) - Math.min(...values);
     return getOnlyElement(
       listRange(1, 50).filter(gain =>
         counts.some(diggerCount => {

@@ -1,4 +1,3 @@
-import { swapItems } from '../kangaroo-1/support/sequences';
 import {
   calculateProduct,
   calculateSum,
@@ -18,6 +17,7 @@ import {
   listDigits,
   listDivisors,
 } from '../support/numbers';
+import { swapItems } from '../support/sequences';
 import type { Solvers } from '../support/solver';
 
 export const solvers: Solvers = {

@@ -13,10 +13,8 @@ import {
 import { requireFigure } from '../support/figures';
 import { calculateGcd, isCloseTo } from '../support/numbers';
 import { findRoot } from '../support/search';
+import { MINUTES_PER_HOUR, SECONDS_PER_MINUTE } from '../support/units';
 import type { Solvers } from '../support/solver';
-
-const MINUTES_PER_HOUR = 60;
-const SECONDS_PER_MINUTE = 60;
 
 export const solvers: Solvers = {
   'math-league-6-8-0121': () =>

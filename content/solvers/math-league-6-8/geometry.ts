@@ -20,14 +20,13 @@ import {
   calculatePolygonArea,
   rotatePoint,
 } from '../support/geometry';
+import { listRectangleCells } from '../support/grids';
+import { calculateBoxSurfaceArea } from '../support/measurement';
 import { isCloseTo, listDivisors } from '../support/numbers';
 import { findRoot, listReachableStates } from '../support/search';
+import { FULL_TURN, RIGHT_ANGLE, STRAIGHT_ANGLE } from '../support/units';
 import { areEqual, getCommonValue } from '../support/values';
 import type { Solvers } from '../support/solver';
-
-const RIGHT_ANGLE = 90;
-const STRAIGHT_ANGLE = 180;
-const FULL_TURN = 360;
 
 function canFormPolygon(sides) {
   return 2 * Math.max(...sides) < calculateSum(sides);
@@ -56,10 +55,7 @@ function listNetFoldAxes() {
 
 /** Returns `cellCount` cells without holes: the top row and left column of a `height` by `width` box, then its other cells in reading order. */
 function buildIsland(height, width, cellCount) {
-  const cells = listCartesianProduct([
-    listRange(0, height - 1),
-    listRange(0, width - 1),
-  ]);
+  const cells = listRectangleCells(height, width);
   return [
     ...cells.filter(cell => cell.includes(0)),
     ...cells.filter(cell => !cell.includes(0)),
@@ -486,21 +482,19 @@ export const solvers: Solvers = {
     const length = 15;
     const halfHeightLoss = 0.25;
     const halfWidthLoss = 0.35;
-    const calculateSurfaceArea = (width, height) =>
-      2 * (length * width + length * height + width * height);
     return (
       length *
       calculateProduct(
         getOnlyElement(
           listTuples(listRange(1, 50), 2).filter(([width, height]) => {
-            const area = calculateSurfaceArea(width, height);
+            const area = calculateBoxSurfaceArea([length, width, height]);
             return (
               isCloseTo(
-                calculateSurfaceArea(width, height / 2) / area,
+                calculateBoxSurfaceArea([length, width, height / 2]) / area,
                 1 - halfHeightLoss,
               ) &&
               isCloseTo(
-                calculateSurfaceArea(width / 2, height) / area,
+                calculateBoxSurfaceArea([length, width / 2, height]) / area,
                 1 - halfWidthLoss,
               )
             );

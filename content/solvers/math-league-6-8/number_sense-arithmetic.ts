@@ -11,23 +11,24 @@ import {
   listCombinations,
 } from '../support/combinatorics';
 import { requireFigure } from '../support/figures';
-import { isCloseTo, listDivisors, listPrimeFactors } from '../support/numbers';
-import { findRoot, findShortestDistance } from '../support/search';
-import type { Solvers } from '../support/solver';
-import { formatTime, parseTime } from '../support/time';
 import {
+  isCloseTo,
+  listDivisors,
+  listPrimeFactors,
+  roundToNearest,
+} from '../support/numbers';
+import { findRoot, findShortestDistance } from '../support/search';
+import { formatTime, parseTime } from '../support/time';
+import { MINUTES_PER_HOUR, SECONDS_PER_MINUTE } from '../support/units';
+import {
+  calculateRange,
   countOccurrences,
   findUniqueMaximum,
   getCommonValue,
 } from '../support/values';
+import type { Solvers } from '../support/solver';
 
-const MINUTES_PER_HOUR = 60;
-const SECONDS_PER_MINUTE = 60;
 const MINUTES_PER_DIAL = 12 * MINUTES_PER_HOUR;
-
-function roundToNearest(value, unit) {
-  return Math.round(value / unit) * unit;
-}
 
 /** Returns the distinct results of subtracting `terms` in sequence under every parenthesization. */
 function listSubtractionResults(terms, cache = new Map()) {
@@ -100,7 +101,7 @@ export const solvers: Solvers = {
       ({ ounces, cents }) =>
         cents * Math.ceil(requiredOunces / (ounces - stuckOunces)),
     );
-    return Math.max(...costs) - Math.min(...costs);
+    return calculateRange(costs);
   },
 
   'math-league-6-8-0006': () => {

@@ -18,15 +18,16 @@ import {
   listDigits,
   listDivisors,
   listPrimeFactors,
+  sumDigits,
 } from '../support/numbers';
 import { listReachableStates } from '../support/search';
-import type { Solvers } from '../support/solver';
 import { formatTime, parseTime } from '../support/time';
 import {
   countOccurrences,
   getCommonValue,
   listColumns,
 } from '../support/values';
+import type { Solvers } from '../support/solver';
 
 function isOdd(value) {
   return value % 2 === 1;
@@ -154,9 +155,7 @@ export const solvers: Solvers = {
 
   'math-league-6-8-0036': () => {
     const divisor = 11;
-    const halfDigitSums = listRange(0, 999).map(value =>
-      calculateSum(listDigits(value)),
-    );
+    const halfDigitSums = listRange(0, 999).map(sumDigits);
     const multiples = listRange(
       Math.ceil(100000 / divisor) * divisor,
       999999,

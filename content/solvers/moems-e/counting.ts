@@ -1,5 +1,3 @@
-import { isIncreasing } from '../kangaroo-1/support/sequences';
-import { findNodeId } from '../kangaroo-3/support/graphs';
 import { haveSameShape, listRotations } from '../support/cells';
 import {
   calculateSum,
@@ -17,7 +15,10 @@ import {
 } from '../support/combinatorics';
 import { listGridCells, listShapes } from '../support/figureData';
 import { requireFigure } from '../support/figures';
+import { findNodeId } from '../support/graphs';
 import { listDigits } from '../support/numbers';
+import { canPackPieces, listPartitions } from '../support/partitions';
+import { isIncreasing } from '../support/sequences';
 import {
   areEqual,
   countOccurrences,
@@ -25,35 +26,6 @@ import {
   listColumns,
 } from '../support/values';
 import type { Solvers } from '../support/solver';
-
-/** Returns the non-increasing lists of `partCount` integers in `1..maxPart` whose sum is `total`. */
-function listPartitions(total, partCount, maxPart) {
-  if (total > partCount * maxPart) {
-    return [];
-  }
-  if (partCount === 0) {
-    return [[]];
-  }
-  return listRange(1, Math.min(total, maxPart)).flatMap(part =>
-    listPartitions(total - part, partCount - 1, part).map(tail => [
-      part,
-      ...tail,
-    ]),
-  );
-}
-
-/** Returns true when all `pieces` fit, uncut, into bins with the given `capacities`. */
-function canPackPieces(pieces, capacities) {
-  if (pieces.length === 0) {
-    return true;
-  }
-  const [piece, ...otherPieces] = pieces;
-  return capacities.some(
-    (capacity, index) =>
-      capacity >= piece &&
-      canPackPieces(otherPieces, capacities.with(index, capacity - piece)),
-  );
-}
 
 export const solvers: Solvers = {
   'moems-e-0074': () => {

@@ -1,5 +1,3 @@
-import { listConsecutivePairs } from '../kangaroo-1/support/sequences';
-import { listSceneGroups } from '../kangaroo-1/support/tokens';
 import {
   calculateProduct,
   calculateSum,
@@ -12,7 +10,9 @@ import {
   listTuples,
 } from '../support/combinatorics';
 import { calculateGcd, isCloseTo } from '../support/numbers';
+import { listSceneGroups } from '../support/scenes';
 import { findRoot } from '../support/search';
+import { listConsecutivePairs } from '../support/sequences';
 import { getCommonValue } from '../support/values';
 import type { Solvers } from '../support/solver';
 

@@ -1,4 +1,3 @@
-import { listCubes } from '../kangaroo-1/support/cubes';
 import { listRotations, parseCells } from '../support/cells';
 import {
   calculateProduct,
@@ -13,13 +12,14 @@ import {
   listSubsets,
   listTuples,
 } from '../support/combinatorics';
+import { listCubes } from '../support/cubes';
 import { requireFigure } from '../support/figures';
 import {
   calculatePolygonArea,
   calculatePolygonPerimeter,
 } from '../support/geometry';
 import { findRoot } from '../support/search';
-import { getCommonValue, listColumns } from '../support/values';
+import { areDistinct, getCommonValue, listColumns } from '../support/values';
 import type { Solvers } from '../support/solver';
 
 /**
@@ -79,7 +79,7 @@ function isSimplePolygon(horizontalSteps, verticalSteps) {
       }
     });
   }
-  return new Set(visitedPoints).size === visitedPoints.length;
+  return areDistinct(visitedPoints);
 }
 
 export const solvers: Solvers = {

@@ -13,24 +13,15 @@ import {
 } from '../support/combinatorics';
 import { listGridCells, readGridNumbers } from '../support/figureData';
 import { requireFigure } from '../support/figures';
+import { listNeighborIds } from '../support/graphs';
 import { joinDigits, listDigits } from '../support/numbers';
 import { findShortestDistance, listReachableStates } from '../support/search';
+import { calculateTopBrick } from '../support/sequences';
+import { areDistinct, getCommonValue, listColumns } from '../support/values';
 import type { Solvers } from '../support/solver';
-import { getCommonValue, listColumns } from '../support/values';
-
-function areDistinct(values) {
-  return new Set(values).size === values.length;
-}
-
-/** Returns the nodes joined to `node` by one of the undirected `edges`. */
-function listNeighbors(edges, node) {
-  return edges
-    .filter(({ from, to }) => from === node || to === node)
-    .map(({ from, to }) => (from === node ? to : from));
-}
 
 function listConnectedNodes(edges, start) {
-  return listReachableStates(start, node => listNeighbors(edges, node)).map(
+  return listReachableStates(start, node => listNeighborIds(edges, node)).map(
     ({ state }) => state,
   );
 }
@@ -111,14 +102,6 @@ export const solvers: Solvers = {
 
   'moems-e-0126': () => {
     const middleBrick = 15;
-    function calculateTopBrick(row) {
-      if (row.length === 1) {
-        return row[0];
-      }
-      return calculateTopBrick(
-        row.slice(1).map((value, index) => value + row[index]),
-      );
-    }
     return getCommonValue(
       listCompositions(middleBrick, 2, 0).map(innerBricks =>
         calculateTopBrick([7, ...innerBricks, 4]),

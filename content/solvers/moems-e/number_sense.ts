@@ -12,21 +12,21 @@ import {
   listSubsets,
   listTuples,
 } from '../support/combinatorics';
-import { getPanels, listSceneNumbers } from '../support/figureData';
+import { getPanels } from '../support/figureData';
 import {
   calculateGcd,
   calculateLcm,
+  DIGITS,
   isPerfectSquare,
   joinDigits,
   listDigits,
   listDivisors,
   listPrimeFactors,
 } from '../support/numbers';
-import type { Solvers } from '../support/solver';
+import { listSceneNumbers } from '../support/scenes';
 import { parseTime } from '../support/time';
 import { areEqual, countOccurrences, getCommonValue } from '../support/values';
-
-const DIGITS = listRange(0, 9);
+import type { Solvers } from '../support/solver';
 
 export const solvers: Solvers = {
   'moems-e-0001': () => {

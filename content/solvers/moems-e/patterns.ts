@@ -1,4 +1,3 @@
-import { getArithmeticTerm } from '../kangaroo-1/support/sequences';
 import {
   calculateSum,
   getOnlyElement,
@@ -11,13 +10,14 @@ import {
 } from '../support/combinatorics';
 import { getGridRows, getPanels, listGridCells } from '../support/figureData';
 import { listDigits } from '../support/numbers';
+import {
+  getArithmeticTerm,
+  listDifferences,
+  sumConsecutiveIntegers,
+} from '../support/sequences';
 import { shiftWeekday, WEEKDAYS } from '../support/time';
 import { getCommonValue } from '../support/values';
 import type { Solvers } from '../support/solver';
-
-function listDifferences(values) {
-  return values.slice(1).map((value, index) => value - values[index]);
-}
 
 export const solvers: Solvers = {
   'moems-e-0034': ({ figure }) => {
@@ -154,15 +154,14 @@ export const solvers: Solvers = {
   'moems-e-0043': () => {
     const firstSum = 342;
     const secondSum = 486;
-    const sumPages = (firstPage, pageCount) =>
-      (pageCount * (2 * firstPage + pageCount - 1)) / 2;
     return getOnlyElement(
       listRange(1, 30).flatMap(pageCount =>
         listRange(1, firstSum)
           .filter(
             firstPage =>
-              sumPages(firstPage, pageCount) === firstSum &&
-              sumPages(firstPage + pageCount, pageCount) === secondSum,
+              sumConsecutiveIntegers(firstPage, pageCount) === firstSum &&
+              sumConsecutiveIntegers(firstPage + pageCount, pageCount) ===
+                secondSum,
           )
           .map(firstPage => firstPage + 2 * pageCount - 1),
       ),

@@ -13,9 +13,9 @@ import {
   listTuples,
 } from '../support/combinatorics';
 import { getGridRows, listGridCells } from '../support/figureData';
-import { joinDigits } from '../support/numbers';
+import { joinDigits, roundToNearest } from '../support/numbers';
+import { areDistinct, countOccurrences } from '../support/values';
 import type { Solvers } from '../support/solver';
-import { countOccurrences } from '../support/values';
 
 export const solvers: Solvers = {
   'moems-m-0073': () => {
@@ -95,17 +95,15 @@ export const solvers: Solvers = {
     ];
     return listCartesianProduct([...halfDisplay, ...halfDisplay]).filter(
       digits =>
-        digits[0] !== 0 &&
-        joinDigits(digits) % 2 === 1 &&
-        new Set(digits).size === digits.length,
+        digits[0] !== 0 && joinDigits(digits) % 2 === 1 && areDistinct(digits),
     ).length;
   },
 
   'moems-m-0078': () => {
-    const roundToUnit = (value, unit) => Math.round(value / unit) * unit;
     return listRange(100, 999).filter(
       value =>
-        roundToUnit(value, 100) !== roundToUnit(roundToUnit(value, 10), 100),
+        roundToNearest(value, 100) !==
+        roundToNearest(roundToNearest(value, 10), 100),
     ).length;
   },
 

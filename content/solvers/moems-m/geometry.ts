@@ -21,10 +21,11 @@ import {
   calculatePolygonPerimeter,
   intersectLines,
 } from '../support/geometry';
+import { calculateBoxSurfaceArea } from '../support/measurement';
 import { listDivisors } from '../support/numbers';
 import { findRoot } from '../support/search';
-import type { Solvers } from '../support/solver';
 import { areEqual, countOccurrences, getCommonValue } from '../support/values';
+import type { Solvers } from '../support/solver';
 
 /** In a row, `#` is a square covered from the previous row and `.` is a free square. */
 const PAVING_STEPS = [
@@ -47,10 +48,6 @@ function listNextRows(row, brickCount) {
         suffix => nextPrefix + suffix,
       ),
   );
-}
-
-function calculateSurfaceArea([width, depth, height]) {
-  return 2 * (width * depth + depth * height + height * width);
 }
 
 export const solvers: Solvers = {
@@ -449,7 +446,7 @@ export const solvers: Solvers = {
       divisions
         .filter(
           blocks =>
-            new Set(blocks.map(calculateSurfaceArea)).size === 1 &&
+            new Set(blocks.map(calculateBoxSurfaceArea)).size === 1 &&
             listDistinct(blocks.map(sortNumbers)).length > 1,
         )
         .map(blocks => Math.min(...blocks.map(calculateProduct))),

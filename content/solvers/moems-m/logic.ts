@@ -12,10 +12,12 @@ import {
   listPermutations,
   listTuples,
 } from '../support/combinatorics';
-import { getGridRows, listSceneObjects } from '../support/figureData';
+import { getGridRows } from '../support/figureData';
 import { requireFigure } from '../support/figures';
-import { joinDigits, listDigits } from '../support/numbers';
-import { areEqual, getCommonValue } from '../support/values';
+import { joinDigits, listDigits, sumDigits } from '../support/numbers';
+import { listSceneObjects } from '../support/scenes';
+import { calculateTopBrick } from '../support/sequences';
+import { areDistinct, areEqual, getCommonValue } from '../support/values';
 import type { Solvers } from '../support/solver';
 
 /** Returns the length of the shortest route from `start` to each node that the undirected `roads` reach. */
@@ -97,14 +99,6 @@ export const solvers: Solvers = {
 
   'moems-m-0130': () => {
     const topBrick = 150;
-    function calculateTopBrick(row) {
-      if (row.length === 1) {
-        return row[0];
-      }
-      return calculateTopBrick(
-        row.slice(1).map((value, index) => value + row[index]),
-      );
-    }
     return getCommonValue(
       listRange(0, 40)
         .flatMap(least => listPermutations(listRange(least, least + 3)))
@@ -177,7 +171,6 @@ export const solvers: Solvers = {
 
   'moems-m-0135': () => {
     const digitSum = 31;
-    const sumDigits = value => calculateSum(listDigits(value));
     // A number is congruent to its digit sum modulo 9.
     return listRange(digitSum % 9, 500_000, 9).find(
       value =>
@@ -191,7 +184,7 @@ export const solvers: Solvers = {
     const shellCount = 40;
     const [, joCount] = getOnlyElement(
       listCompositions(shellCount, 3, 0)
-        .filter(counts => new Set(counts).size === counts.length)
+        .filter(areDistinct)
         .filter(counts => {
           const [wim, jo, eda] = counts;
           const statements = [wim === 9, jo === wim + 7, eda === jo - 3];

@@ -18,20 +18,12 @@ import {
   listDigits,
   listDivisors,
   listPrimeFactors,
+  multiplyRange,
+  THREE_DIGIT_NUMBERS,
 } from '../support/numbers';
 import { findRoot } from '../support/search';
 import { findUniqueMaximum, getCommonValue } from '../support/values';
 import type { Solvers } from '../support/solver';
-
-const THREE_DIGIT_NUMBERS = listRange(100, 999);
-
-/** Returns the exact product of the integers `first..last`. */
-function multiplyRange(first, last) {
-  return listRange(first, last).reduce(
-    (product, factor) => product * BigInt(factor),
-    1n,
-  );
-}
 
 /** Returns how many entries of `values` are less than the previous entry. */
 function countDescents(values) {

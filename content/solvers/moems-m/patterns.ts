@@ -6,9 +6,10 @@ import {
 } from '../support/collections';
 import { listCartesianProduct, listTuples } from '../support/combinatorics';
 import { isCloseTo, joinDigits, listDigits } from '../support/numbers';
-import type { Solvers } from '../support/solver';
+import { sumConsecutiveIntegers } from '../support/sequences';
 import { shiftWeekday, WEEKDAYS } from '../support/time';
 import { countOccurrences } from '../support/values';
+import type { Solvers } from '../support/solver';
 
 /** Returns the ascending dates of each weekday in a month, keyed by weekday name. */
 function buildMonth(firstWeekday, dayCount) {
@@ -152,15 +153,14 @@ export const solvers: Solvers = {
   'moems-m-0042': () => {
     const knownNumber = 100;
     const countDifference = 6;
-    const sumRun = (first, count) => (count * (2 * first + count - 1)) / 2;
     return getOnlyElement(
       listTuples(listRange(0, knownNumber), 2).flatMap(
         ([first, upperCount]) => {
           const lowerCount = upperCount + countDifference;
           const last = first + lowerCount + upperCount - 1;
           const hasEqualSums =
-            sumRun(first, lowerCount) ===
-            sumRun(first + lowerCount, upperCount);
+            sumConsecutiveIntegers(first, lowerCount) ===
+            sumConsecutiveIntegers(first + lowerCount, upperCount);
           return hasEqualSums && last >= knownNumber ? [last] : [];
         },
       ),

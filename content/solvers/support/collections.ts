@@ -49,3 +49,10 @@ export function getOnlyElement<Item>(items: Iterable<Item>): Item {
   }
   return elements[0];
 }
+
+export function calculateWeightedSum(
+  values: readonly number[],
+  weights: readonly number[],
+): number {
+  return calculateSum(values.map((value, index) => value * weights[index]));
+}

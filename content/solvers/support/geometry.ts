@@ -4,6 +4,8 @@ import { isCloseTo } from './numbers';
 export type Point = readonly [x: number, y: number];
 type Line = readonly [Point, Point];
 
+export const ORIGIN: Point = [0, 0];
+
 export function calculateDistance(start: Point, end: Point): number {
   return Math.hypot(end[0] - start[0], end[1] - start[1]);
 }
@@ -24,7 +26,7 @@ export function interpolatePoint(
 export function rotatePoint(
   point: Point,
   degrees: number,
-  center: Point = [0, 0],
+  center: Point = ORIGIN,
 ): Point {
   const radians = calculateDirection(center, point) + (degrees * Math.PI) / 180;
   const radius = calculateDistance(center, point);
@@ -73,7 +75,7 @@ export function intersectLines(first: Line, second: Line): Point {
   return interpolatePoint(...first, startArea / (startArea - endArea));
 }
 
-function listEdges(vertices: readonly Point[]): Line[] {
+export function listEdges(vertices: readonly Point[]): Line[] {
   return vertices.map((vertex, index) => [
     vertex,
     vertices[(index + 1) % vertices.length],

@@ -1,6 +1,9 @@
-import { sortNumbers } from './collections';
+import { calculateSum, listRange, sortNumbers } from './collections';
 
-const TOLERANCE = 1e-9;
+export const TOLERANCE = 1e-9;
+
+export const DIGITS = listRange(0, 9);
+export const THREE_DIGIT_NUMBERS = listRange(100, 999);
 
 /** Compares two values of ordinary magnitude, ignoring floating-point rounding error. */
 export function isCloseTo(left: number, right: number): boolean {
@@ -10,6 +13,10 @@ export function isCloseTo(left: number, right: number): boolean {
 /** Returns the digits of the non-negative integer `value`, most significant first. */
 export function listDigits(value: number | bigint): number[] {
   return [...String(value)].map(Number);
+}
+
+export function sumDigits(value: number | bigint): number {
+  return calculateSum(listDigits(value));
 }
 
 export function joinDigits(digits: readonly number[]): number {
@@ -59,4 +66,17 @@ export function calculateLcm(left: number, right: number): number {
 /** Returns the remainder in `0..modulus - 1`, also for a negative `value`. */
 export function calculateModulo(value: number, modulus: number): number {
   return ((value % modulus) + modulus) % modulus;
+}
+
+/** Rounds `value` to the nearest multiple of `unit`. */
+export function roundToNearest(value: number, unit: number): number {
+  return Math.round(value / unit) * unit;
+}
+
+/** Returns the exact product of the integers `first..last`. */
+export function multiplyRange(first: number, last: number): bigint {
+  return listRange(first, last).reduce(
+    (product, factor) => product * BigInt(factor),
+    1n,
+  );
 }

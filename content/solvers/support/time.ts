@@ -1,4 +1,5 @@
 import { calculateModulo } from './numbers';
+import { MINUTES_PER_DAY } from './units';
 
 /** In the order of `Date.prototype.getUTCDay`. */
 export const WEEKDAYS = [
@@ -12,8 +13,6 @@ export const WEEKDAYS = [
 ] as const;
 
 type Weekday = (typeof WEEKDAYS)[number];
-
-const MINUTES_PER_DAY = 24 * 60;
 
 /** Returns the weekday `dayCount` days after `weekday`; `dayCount` may be negative. */
 export function shiftWeekday(weekday: Weekday, dayCount: number): Weekday {

@@ -1,11 +1,10 @@
+import { intersectLines, listEdges } from './geometry';
 import {
   getSideOfLine,
   getTurn,
   listCorners,
-  listEdges,
   projectOntoLine,
-} from '../../kangaroo-1/support/polygons';
-import { intersectLines } from '../../support/geometry';
+} from './polygons';
 
 /** Returns the corners of each piece that results from cutting the counterclockwise polygon `vertices` along the infinite `line`. */
 export function cutPolygon(vertices, line) {

@@ -1,7 +1,7 @@
-import { calculateSum } from '../../support/collections';
-import { listTuples } from '../../support/combinatorics';
-import { requireFigure } from '../../support/figures';
-import { expandItems, getTokenName } from './tokens';
+import { calculateSum } from './collections';
+import { listTuples } from './combinatorics';
+import { requireFigure } from './figures';
+import { getTokenName } from './scenes';
 
 /** Returns the object that maps each of `names` to the entry of `values` at the same index. */
 export function buildAssignment(names, values) {
@@ -39,11 +39,18 @@ export function isEquationTrue(tokens, assignment) {
   );
 }
 
+/** Returns the total weight of `tokens`; `weights` is keyed by object or shape name. */
+export function calculateLoadWeight(tokens, weights) {
+  return calculateSum(
+    tokens.map(token => weights[getTokenName(token)] * (token.count ?? 1)),
+  );
+}
+
 /** Returns true when `weights` tilt a balance `figure` the way it is drawn. */
 export function matchesBalance(figure, weights) {
   const { left, right, heavier } = requireFigure(figure, 'balance');
   const [leftWeight, rightWeight] = [left, right].map(pan =>
-    sumAssignedValues(expandItems(pan).map(getTokenName), weights),
+    calculateLoadWeight(pan, weights),
   );
   if (!heavier) {
     return leftWeight === rightWeight;

@@ -1,12 +1,7 @@
-import { sortNumbers } from '../../support/collections';
-import { listCombinations } from '../../support/combinatorics';
-import { calculateDistance, interpolatePoint } from '../../support/geometry';
-import { isCloseTo } from '../../support/numbers';
-import { listConsecutivePairs } from './sequences';
-
-export function listEdges(vertices) {
-  return listConsecutivePairs([...vertices, vertices[0]]);
-}
+import { sortNumbers } from './collections';
+import { listCombinations } from './combinatorics';
+import { calculateDistance, interpolatePoint, listEdges } from './geometry';
+import { isCloseTo, TOLERANCE } from './numbers';
 
 /** Returns 1 when `point` is left of the directed line, -1 when it is right of it and 0 when it is on it. The y-axis points up. */
 export function getSideOfLine([start, end], point) {
@@ -36,15 +31,15 @@ export function isOnSegment([start, end], point) {
   );
 }
 
-export function hasPoint(points, target) {
-  return points.some(point => isCloseTo(calculateDistance(point, target), 0));
+export function hasPoint(points, target, tolerance = TOLERANCE) {
+  return points.some(point => calculateDistance(point, target) < tolerance);
 }
 
-/** Compares `left` and `right` as sets of points. */
-export function haveSamePoints(left, right) {
+/** Compares `left` and `right` as sets of points. Points closer than `tolerance` are equal. */
+export function haveSamePoints(left, right, tolerance = TOLERANCE) {
   return (
-    left.every(point => hasPoint(right, point)) &&
-    right.every(point => hasPoint(left, point))
+    left.every(point => hasPoint(right, point, tolerance)) &&
+    right.every(point => hasPoint(left, point, tolerance))
   );
 }
 

@@ -1,5 +1,5 @@
-import { listRange } from '../../support/collections';
-import { getCommonValue } from '../../support/values';
+import { listRange } from './collections';
+import { areEqual, getCommonValue } from './values';
 
 export function listConsecutivePairs(items) {
   return items.slice(1).map((item, index) => [items[index], item]);
@@ -32,7 +32,7 @@ export function repeatToLength(unit, length) {
 /** Returns the shortest prefix of `items` whose repetition produces `items`. */
 export function findRepeatingUnit(items) {
   const period = listRange(1, items.length).find(length =>
-    items.every((item, index) => item === items[index % length]),
+    items.every((item, index) => areEqual(item, items[index % length])),
   );
   return items.slice(0, period);
 }
@@ -43,4 +43,24 @@ export function getArithmeticTerm(terms, termNumber) {
     listConsecutivePairs(terms).map(([left, right]) => right - left),
   );
   return terms[0] + (termNumber - 1) * difference;
+}
+
+/** Returns each entry of `values` minus the entry before it. */
+export function listDifferences(values) {
+  return values.slice(1).map((value, index) => value - values[index]);
+}
+
+/** Returns the top of the wall on `row` in which each brick is the sum of the two below it. */
+export function calculateTopBrick(row) {
+  if (row.length === 1) {
+    return row[0];
+  }
+  return calculateTopBrick(
+    row.slice(1).map((value, index) => value + row[index]),
+  );
+}
+
+/** Returns the sum of the `count` consecutive integers that start at `first`. */
+export function sumConsecutiveIntegers(first, count) {
+  return (count * (2 * first + count - 1)) / 2;
 }

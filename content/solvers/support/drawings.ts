@@ -1,8 +1,8 @@
-import { listDistinct } from '../../support/collections';
-import { listCombinations } from '../../support/combinatorics';
-import { listShapes } from '../../support/figureData';
-import { interpolatePoint } from '../../support/geometry';
-import { getSideOfLine, isOnSegment, listEdges } from './polygons';
+import { listDistinct } from './collections';
+import { listCombinations } from './combinatorics';
+import { listShapes } from './figureData';
+import { interpolatePoint, listEdges } from './geometry';
+import { getSideOfLine, isOnSegment } from './polygons';
 import { listConsecutivePairs } from './sequences';
 
 /** Returns the counterclockwise vertices of each `rect` of a geometry `figure`, from the bottom left. */
@@ -50,7 +50,7 @@ export function countTriangles(figure) {
 }
 
 /** Converts names and `between` points to coordinates. `points` is an array or a string of names. */
-function resolvePoints(figure, points) {
+export function resolvePoints(figure, points) {
   const entries = typeof points === 'string' ? points.split(' ') : points;
   return entries.map(point => {
     if (typeof point === 'string') {
