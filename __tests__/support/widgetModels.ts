@@ -3,11 +3,8 @@ import {
   getSpokenEquation,
   PHRASE_NAMESPACES,
 } from '../../src/components/lessons/widgets/spokenEquation';
-import { NUMBER_WIDGET_MODELS } from '../../src/domain/widgets/numbers/registry';
-import { SHAPE_WIDGET_MODELS } from '../../src/domain/widgets/shapes/registry';
+import { WIDGET_MODELS } from '../../src/domain/widgets/validation';
 import { widgetConfigSchema } from '../../src/domain/widgets/widgetConfig';
-
-const MODELS = { ...NUMBER_WIDGET_MODELS, ...SHAPE_WIDGET_MODELS };
 
 export function buildWidgetConfig(parameters, goals = {}) {
   return widgetConfigSchema.parse({
@@ -21,19 +18,23 @@ export function createControlMoves(values) {
   return Object.entries(values).map(([name, value]) => ({ name, value }));
 }
 
+export function describeEquation(equation) {
+  return getSpokenEquation(
+    equation,
+    i18next.getFixedT(null, PHRASE_NAMESPACES),
+  );
+}
+
 /** Returns the state, the spoken equation and the challenge status after `moves`. */
 export function applyMoves(config, moves = []) {
-  const model = MODELS[config.type];
+  const model = WIDGET_MODELS[config.type];
   const state = moves.reduce(
     (previousState, move) => model.applyMove(config, previousState, move),
     model.createInitialState(config),
   );
   return {
     state,
-    equation: getSpokenEquation(
-      model.getEquation(config, state),
-      i18next.getFixedT(null, PHRASE_NAMESPACES),
-    ),
+    equation: describeEquation(model.getEquation(config, state)),
     isChallengeMet: model.isChallengeMet(config, state),
   };
 }

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import MaximizeIcon from 'lucide-react-native/icons/maximize-2';
-import { colors, sizes } from '../../config/theme';
+import { colors, sizes, spacing } from '../../config/theme';
 import { useScreenMetrics } from '../../hooks/useScreenMetrics';
 import type { Figure } from '../../types/content';
 import { Icon } from '../common/Icon';
@@ -90,6 +90,7 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
+    gap: spacing.xs,
   },
   frame: { alignSelf: 'center', maxWidth: '100%', pointerEvents: 'none' },
   canvas: { width: '100%' },

@@ -62,6 +62,14 @@ export function joinTerms(
   );
 }
 
+/** Returns the terms that append `constant` to an expression, such as `− 3`; none for 0. */
+export function createConstantTerms(constant: number): EquationTerm[] {
+  if (constant === 0) {
+    return [];
+  }
+  return [constant < 0 ? '−' : '+', Math.abs(constant)];
+}
+
 /** Formats `value` with at most three decimals and a typographic minus sign. */
 export function formatNumber(value: number): string {
   return String(Number(value.toFixed(3))).replace('-', '−');

@@ -8,7 +8,7 @@ import type {
 } from './widgetConfig';
 import type { WidgetModel } from './widgetModel';
 
-const MODELS: {
+export const WIDGET_MODELS: {
   [Type in WidgetType]: WidgetModel<WidgetConfigByType[Type], unknown, unknown>;
 } = { ...NUMBER_WIDGET_MODELS, ...SHAPE_WIDGET_MODELS };
 
@@ -16,7 +16,7 @@ function findModelErrors<Type extends WidgetType>(
   type: Type,
   config: WidgetConfigByType[Type],
 ): string[] {
-  const model = MODELS[type];
+  const model = WIDGET_MODELS[type];
   const configErrors = model.findConfigErrors?.(config) ?? [];
   if (configErrors.length > 0) {
     return configErrors;

@@ -132,3 +132,21 @@ test('the second partial product ends in the tens column', () => {
 
   expect(locateLabel(drawing, 'Q').x).toBeCloseTo(locateLabel(drawing, '6').x);
 });
+
+describe('a leftward jump', () => {
+  /** Returns how far the label of a leftward jump from `start` is above that of an equal rightward jump. */
+  function measureRise(start) {
+    const drawing = renderSource(
+      `type: numberLine, min: 0, max: 8, jumps: [{from: 0, to: 4, text: R}, {from: ${start}, to: ${start - 4}, text: L}]`,
+    );
+    return locateLabel(drawing, 'R').y - locateLabel(drawing, 'L').y;
+  }
+
+  test('is as high as a rightward jump that it does not overlap', () => {
+    expect(measureRise(8)).toBeCloseTo(0);
+  });
+
+  test('is higher than a rightward jump that it overlaps', () => {
+    expect(measureRise(6)).toBeGreaterThan(20);
+  });
+});

@@ -61,20 +61,23 @@ describe('ratioBar', () => {
     ],
   };
 
+  const ratio = {
+    type: 'ratioBar',
+    bars: [
+      { label: 'A', units: 2 },
+      { label: 'B', units: 3 },
+    ],
+    show: ['ratio'],
+  };
+
   test('keeps the ratio when every box grows', () => {
-    expect(
-      getEquationText(
-        {
-          type: 'ratioBar',
-          bars: [
-            { label: 'A', units: 2 },
-            { label: 'B', units: 3 },
-          ],
-          show: ['ratio'],
-        },
-        { unitValue: 7 },
-      ),
-    ).toBe('14 : 21 equals 2 : 3');
+    expect(getEquationText(ratio, { unitValue: 7 })).toBe(
+      '14 : 21 equals 2 : 3',
+    );
+  });
+
+  test('does not repeat a ratio that is in lowest terms', () => {
+    expect(getEquationText(ratio)).toBe('2 : 3');
   });
 
   test('keeps the difference when both bars gain the same amount', () => {

@@ -1,5 +1,8 @@
 import { calculateHandTurn } from '../../../../src/domain/widgets/numbers/clock';
-import { countFewestCoins } from '../../../../src/domain/widgets/numbers/coins';
+import {
+  countFewestCoins,
+  listCoinTones,
+} from '../../../../src/domain/widgets/numbers/coins';
 import { findWidgetErrors } from '../../../../src/domain/widgets/validation';
 import {
   applyMoves,
@@ -86,6 +89,14 @@ describe('digitCards', () => {
 });
 
 describe('coins', () => {
+  test('gives a standard coin the same tone at any index', () => {
+    expect(listCoinTones([10, 5, 1])[0]).toBe(listCoinTones([25, 10, 1])[1]);
+  });
+
+  test('gives nonstandard coins distinct tones', () => {
+    expect(new Set(listCoinTones([7, 25, 3])).size).toBe(3);
+  });
+
   test('finds the fewest coins where the greedy choice fails', () => {
     expect(countFewestCoins([25, 10, 1], 30)).toBe(3);
   });
@@ -212,6 +223,10 @@ describe('hundredChart', () => {
     [
       { divisors: [9], selected: 74, show: 'digitSum' },
       '74 equals 8 times 9 plus 2. Digit sum 7 plus 4 equals 11',
+    ],
+    [
+      { divisors: [3], selected: 6, show: 'digitSum' },
+      '6 equals 2 times 3. Digit sum 6',
     ],
     [
       { columns: 7, selected: 21, show: 'position' },

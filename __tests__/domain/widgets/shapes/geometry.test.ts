@@ -80,6 +80,15 @@ describe('mirror', () => {
 
 describe('paperFold', () => {
   test.each([
+    [['vertical'], '1 poke makes 2 holes'],
+    [['vertical', 'horizontal'], '1 times 4 layers equals 4 holes'],
+  ])('describes one punch through the folds %j', (folds, expectedText) => {
+    const config = buildWidgetConfig({ type: 'paperFold', folds });
+
+    expect(applyMoves(config, [0]).equation).toBe(expectedText);
+  });
+
+  test.each([
     [['vertical'], 1, [1, 2]],
     [['horizontal'], 1, [1, 13]],
     [['vertical', 'horizontal'], 3, [5, 6, 9, 10]],

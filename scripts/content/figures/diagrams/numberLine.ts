@@ -160,6 +160,24 @@ function drawPoint(
   ]);
 }
 
+/** Raises a leftward jump that overlaps a rightward one, so that a return trip does not cover it. */
+function drawJumps(spec: NumberLineSpec, getX: Scale): Drawing[] {
+  const jumps = spec.jumps.map(({ from, to, text }) => ({
+    start: { x: getX(from), y: JUMP_Y },
+    end: { x: getX(to), y: JUMP_Y },
+    text,
+  }));
+  const rightwardJumps = jumps.filter(({ start, end }) => start.x < end.x);
+  return jumps.map(({ start, end, text }) => {
+    const isRaised =
+      end.x < start.x &&
+      rightwardJumps.some(
+        other => other.start.x < start.x && end.x < other.end.x,
+      );
+    return drawJump(start, end, text, isRaised);
+  });
+}
+
 function drawNumberLine(spec: NumberLineSpec, length: number): Drawing {
   const unit = length / (spec.max - spec.min);
   assertLegible(
@@ -199,13 +217,7 @@ function drawNumberLine(spec: NumberLineSpec, length: number): Drawing {
         : EMPTY_DRAWING,
     ];
   });
-  return combineDrawings([
-    ...ranges,
-    markedAxis,
-    ...spec.jumps.map(({ from, to, text }) =>
-      drawJump({ x: getX(from), y: JUMP_Y }, { x: getX(to), y: JUMP_Y }, text),
-    ),
-  ]);
+  return combineDrawings([...ranges, markedAxis, ...drawJumps(spec, getX)]);
 }
 
 export function renderNumberLine(

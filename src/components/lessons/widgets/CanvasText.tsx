@@ -6,6 +6,9 @@ import { formatNumber } from '../../../domain/widgets/equation';
 /** Half the height of Nunito's digits, in em. */
 const BASELINE_OFFSET = 0.35;
 
+/** The width of a Nunito digit, in em. */
+export const DIGIT_WIDTH = 0.6;
+
 interface CanvasTextProps {
   x: number;
   /** The vertical center of the text. */

@@ -18,8 +18,9 @@ import { WIDGET_TONES } from './widgetTones';
 export const MIN_CONTROL_WIDTH = 220;
 export const MAX_CONTROL_WIDTH = 380;
 
-const MIN_LABEL_WIDTH = 84;
-const MIN_VALUE_WIDTH = 48;
+const MIN_LABEL_WIDTH = 78;
+/** Fits "240°" with a margin, so that the buttons stay in place. */
+const MIN_VALUE_WIDTH = 54;
 
 interface StepperProps extends Control {
   label: string;

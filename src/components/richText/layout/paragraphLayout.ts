@@ -3,6 +3,7 @@ import { parseFormula } from '../../../domain/richText/formulas';
 import { isFormulaSpan, type Span } from '../../../domain/richText/spans';
 import { getMathFont, type RichTextStyle } from '../richTextStyle';
 import { estimateWidth, isTextRun, type Fragment } from './boxes';
+import { listBreakIndexes } from './formulaBreaks';
 import { layOutNode } from './formulaLayout';
 import { createRuns, getFontFamily, type TextRun } from './textRuns';
 
@@ -18,12 +19,15 @@ function layOutInlineFormula(span: Span, style: RichTextStyle): Fragment[] {
   const font = getMathFont(style, span.isBold);
   const { nodes } = parseFormula(span);
   const fragmentsByNode = nodes.map(node => layOutNode(node, font));
-  const fragments = fragmentsByNode.flat();
-  if (estimateWidth(fragments, font.fontSize) <= MAX_UNBROKEN_WIDTH) {
-    return fragments;
+  const isTooWide = (start: number, end: number): boolean =>
+    estimateWidth(fragmentsByNode.slice(start, end).flat(), font.fontSize) >
+    MAX_UNBROKEN_WIDTH;
+  if (!isTooWide(0, nodes.length)) {
+    return fragmentsByNode.flat();
   }
+  const breakIndexes = listBreakIndexes(nodes, isTooWide);
   return nodes.flatMap((node, index) =>
-    node.type === 'space' && node.isBreakable
+    node.type === 'space' && breakIndexes.includes(index)
       ? createRuns(`${node.text.slice(1)} `, getFontFamily(font.isBold, false))
       : fragmentsByNode[index],
   );

@@ -1,10 +1,10 @@
 import { z } from 'zod';
+import { formatMonomial, getRelation } from '../arithmetic';
 import { type ControlValues, createControlModel } from '../controls';
 import { createChip, type EquationTerm, joinTerms } from '../equation';
 import { createRange, listIntegers } from '../range';
+import { listFailures } from '../schemaParts';
 import { challengeTextShape } from '../widgetModel';
-import { formatMonomial, getRelation } from './arithmetic';
-import { listFailures } from './schemaParts';
 
 export const panSchema = z.strictObject({
   boxes: z.int().min(0).max(4).default(0),
@@ -30,6 +30,8 @@ export const balanceSchema = z.strictObject({
 });
 export type BalanceConfig = z.output<typeof balanceSchema>;
 
+export const UNKNOWN_LETTERS = { box: 'x', ball: 'y' };
+
 type Unknowns = ControlValues<'box' | 'ball'>;
 
 export function weighPan(
@@ -52,10 +54,12 @@ export function listPanTerms(
     );
   }
   if (!labels && boxes > 0) {
-    terms.push(createChip('purple', formatMonomial(boxes, 'x')));
+    terms.push(
+      createChip('purple', formatMonomial(boxes, UNKNOWN_LETTERS.box)),
+    );
   }
   if (!labels && balls > 0) {
-    terms.push(createChip('blue', formatMonomial(balls, 'y')));
+    terms.push(createChip('blue', formatMonomial(balls, UNKNOWN_LETTERS.ball)));
   }
   if (weight > 0 || terms.length === 0) {
     terms.push(weight);

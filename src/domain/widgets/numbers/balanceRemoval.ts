@@ -1,10 +1,10 @@
 import { z } from 'zod';
+import { getRelation } from '../arithmetic';
 import { type ControlValues, createControlModel } from '../controls';
 import { createRange } from '../range';
+import { listFailures } from '../schemaParts';
 import { challengeTextShape } from '../widgetModel';
-import { getRelation } from './arithmetic';
 import { listPanTerms, type Pan, panSchema, weighPan } from './balance';
-import { listFailures } from './schemaParts';
 
 const boxPanSchema = panSchema.omit({ balls: true });
 
@@ -19,6 +19,8 @@ export const balanceRemovalSchema = z.strictObject({
   }),
 });
 export type BalanceRemovalConfig = z.output<typeof balanceRemovalSchema>;
+
+export const UNKNOWN_MARKS = { box: '?', ball: '?' };
 
 const CONTROL_NAMES = [
   'leftBoxes',
@@ -98,7 +100,7 @@ export const balanceRemovalModel = createControlModel<
   },
   getEquation(config, state) {
     const { left, right, difference } = getWeighing(config, state);
-    const labels = config.letters ? undefined : { box: '?', ball: '?' };
+    const labels = config.letters ? undefined : UNKNOWN_MARKS;
     return [
       [
         ...listPanTerms(left, labels),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { sumValues } from '../arithmetic';
 import {
   createChip,
   createPhrase,
@@ -7,13 +8,19 @@ import {
 } from '../equation';
 import { createRange, snapToRange } from '../range';
 import { challengeTextShape, type WidgetModel } from '../widgetModel';
-import { sumValues } from './arithmetic';
 
 export const MAX_COINS_PER_VALUE = 8;
 
+const STANDARD_VALUES = [25, 10, 5, 1];
+const STANDARD_TONES: WidgetTone[] = ['blue', 'amber', 'gray', 'pink'];
+
 export const coinsSchema = z.strictObject({
   type: z.literal('coins'),
-  values: z.array(z.int().min(1).max(99)).min(2).max(4).default([25, 10, 5, 1]),
+  values: z
+    .array(z.int().min(1).max(99))
+    .min(2)
+    .max(4)
+    .default(STANDARD_VALUES),
   price: z.int().positive().optional(),
   challenge: z.strictObject({
     ...challengeTextShape,
@@ -29,7 +36,18 @@ interface CoinMove {
   change: 1 | -1;
 }
 
-export const COIN_TONES: WidgetTone[] = ['blue', 'green', 'pink', 'amber'];
+/** Gives each standard coin the same tone in every widget, and other values the remaining tones. */
+export function listCoinTones(values: number[]): WidgetTone[] {
+  const otherValues = values.filter(value => !STANDARD_VALUES.includes(value));
+  const remainingTones = STANDARD_TONES.filter(
+    (_tone, index) => !values.includes(STANDARD_VALUES[index]),
+  );
+  return values.map(value =>
+    STANDARD_VALUES.includes(value)
+      ? STANDARD_TONES[STANDARD_VALUES.indexOf(value)]
+      : remainingTones[otherValues.indexOf(value)],
+  );
+}
 
 /** Returns the fewest coins of `values` that add up to `total`, or Infinity if none do. */
 export function countFewestCoins(values: number[], total: number): number {
@@ -61,10 +79,11 @@ export const coinsModel: WidgetModel<CoinsConfig, number[], CoinMove> = {
   getEquation(config, counts) {
     const total = calculateTotal(config, counts);
     const totalChip = createChip('purple', `${total}¢`);
+    const tones = listCoinTones(config.values);
     const subtotals = counts.flatMap((count, index) =>
       count === 0
         ? []
-        : [createChip(COIN_TONES[index], count * config.values[index])],
+        : [createChip(tones[index], count * config.values[index])],
     );
     const countRow = [
       createPhrase('numberWidgets:coins.make', { count: sumValues(counts) }),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createChip, createPhrase, joinTerms } from '../equation';
+import { listIndexSequences, swapItems } from '../lists';
 import { listIntegers } from '../range';
 import { challengeTextShape, type WidgetModel } from '../widgetModel';
 
@@ -58,13 +59,10 @@ function calculateResult(
 }
 
 function listPermutations(digits: string): string[] {
-  if (digits.length <= 1) {
-    return [digits];
-  }
-  return [...digits].flatMap((digit, index) =>
-    listPermutations(digits.slice(0, index) + digits.slice(index + 1)).map(
-      rest => digit + rest,
-    ),
+  const indexCounts = [...digits].map(() => digits.length);
+  const allowRepeats = false;
+  return listIndexSequences(indexCounts, allowRepeats).map(indexes =>
+    indexes.map(index => digits[index]).join(''),
   );
 }
 
@@ -83,9 +81,7 @@ export const digitCardsModel: WidgetModel<
     if (selectedIndex === null) {
       return { digits, selectedIndex: index };
     }
-    const swapped = [...digits];
-    swapped[index] = digits[selectedIndex];
-    swapped[selectedIndex] = digits[index];
+    const swapped = swapItems([...digits], [selectedIndex, index]);
     return { digits: swapped.join(''), selectedIndex: null };
   },
   getEquation(config, { digits }) {

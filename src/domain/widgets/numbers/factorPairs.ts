@@ -1,10 +1,10 @@
 import { z } from 'zod';
+import { listFactorPairs } from '../arithmetic';
 import { matchesGoals } from '../controls';
 import { createChip } from '../equation';
 import { createRange, snapToRange } from '../range';
+import { listFailures } from '../schemaParts';
 import { challengeTextShape, type WidgetModel } from '../widgetModel';
-import { listFactorPairs } from './arithmetic';
-import { listFailures } from './schemaParts';
 
 export const factorPairsSchema = z.strictObject({
   type: z.literal('factorPairs'),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { calculateLcm, listFactorPairs, listPrimeFactors } from '../arithmetic';
 import {
   createChip,
   createPhrase,
@@ -7,9 +8,8 @@ import {
   type EquationTerm,
   joinTerms,
 } from '../equation';
+import { listFailures } from '../schemaParts';
 import { challengeTextShape, type WidgetModel } from '../widgetModel';
-import { calculateLcm, listFactorPairs, listPrimeFactors } from './arithmetic';
-import { listFailures } from './schemaParts';
 
 const MAX_LEAF_COUNT = 8;
 

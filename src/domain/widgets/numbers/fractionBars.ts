@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { formatLowestTerms, getEqualitySign, getRelation } from '../arithmetic';
 import { type ControlValues, createControlModel } from '../controls';
 import {
   createChip,
@@ -10,14 +11,13 @@ import {
   type WidgetTone,
 } from '../equation';
 import { createRange, type Range } from '../range';
-import { challengeTextShape } from '../widgetModel';
-import { formatLowestTerms, getEqualitySign, getRelation } from './arithmetic';
 import {
   fractionGoalSchema,
   fractionPairSchema,
   listFailures,
   MAX_DENOMINATOR,
-} from './schemaParts';
+} from '../schemaParts';
+import { challengeTextShape } from '../widgetModel';
 
 const MAX_PIECE_COUNT = 36;
 

@@ -1,11 +1,11 @@
 import Fraction from 'fraction.js';
 import { z } from 'zod';
+import { createRationalAtom, formatLowestTerms } from '../arithmetic';
 import { createControlModel } from '../controls';
 import { createChip, createFraction } from '../equation';
 import { createRange } from '../range';
+import { fractionGoalSchema, fractionPairSchema } from '../schemaParts';
 import { challengeTextShape } from '../widgetModel';
-import { createRationalAtom, formatLowestTerms } from './arithmetic';
-import { fractionGoalSchema, fractionPairSchema } from './schemaParts';
 
 export const fractionProductSchema = z.strictObject({
   type: z.literal('fractionProduct'),

@@ -1,11 +1,11 @@
 import Fraction from 'fraction.js';
 import { z } from 'zod';
+import { createRationalAtom } from '../arithmetic';
 import { type ControlValues, createControlModel } from '../controls';
 import { createChip, formatNumber } from '../equation';
 import { createRange } from '../range';
+import { listFailures } from '../schemaParts';
 import { challengeTextShape } from '../widgetModel';
-import { createRationalAtom } from './arithmetic';
-import { listFailures } from './schemaParts';
 
 const MAX_OPERAND = 50;
 

@@ -2,13 +2,14 @@ import { z } from 'zod';
 import { createControlModel } from '../controls';
 import {
   createChip,
+  createConstantTerms,
   createPhrase,
   type EquationTerm,
   joinTerms,
 } from '../equation';
 import { createRange, listIntegers } from '../range';
+import { listFailures } from '../schemaParts';
 import { challengeTextShape } from '../widgetModel';
-import { listFailures } from './schemaParts';
 
 export const growingPatternSchema = z.strictObject({
   type: z.literal('growingPattern'),
@@ -136,8 +137,7 @@ function getRuleTerms(pattern: Pattern, stage: number): EquationTerm[] {
   }
   const difference = listAddedPieces(pattern, 2).length;
   const constant = listAddedPieces(pattern, 1).length - difference;
-  const constantTerms =
-    constant === 0 ? [] : [constant < 0 ? '−' : '+', Math.abs(constant)];
+  const constantTerms = createConstantTerms(constant);
   return [difference, '×', stageChip, ...constantTerms];
 }
 

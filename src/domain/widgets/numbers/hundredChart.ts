@@ -1,16 +1,17 @@
 import { z } from 'zod';
+import { calculateLcm, sumValues } from '../arithmetic';
 import { type ControlValues, createControlModel } from '../controls';
 import {
   createChip,
+  createConstantTerms,
   createPhrase,
   type Equation,
   joinTerms,
   type WidgetTone,
 } from '../equation';
 import { createRange } from '../range';
+import { listFailures } from '../schemaParts';
 import { challengeTextShape } from '../widgetModel';
-import { calculateLcm, sumValues } from './arithmetic';
-import { listFailures } from './schemaParts';
 
 const MAX_COLUMNS = 12;
 const MAX_ROWS = 10;
@@ -89,8 +90,7 @@ function getDivisionRows(
 ): Equation {
   const { selected } = state;
   return listDivisors(config, state).map((divisor, index) => {
-    const remainderTerms =
-      selected % divisor === 0 ? [] : ['+', selected % divisor];
+    const remainderTerms = createConstantTerms(selected % divisor);
     return [
       createChip('purple', selected),
       '=',
@@ -158,12 +158,13 @@ export const hundredChartModel = createControlModel<
         return getDivisionRows(config, state);
       case 'digitSum': {
         const digits = [...String(state.selected)].map(Number);
+        const sumTerms =
+          digits.length === 1 ? [] : [...joinTerms(digits, '+'), '='];
         return [
           ...getDivisionRows(config, state),
           [
             createPhrase('numberWidgets:hundredChart.digitSum'),
-            ...joinTerms(digits, '+'),
-            '=',
+            ...sumTerms,
             createChip('pink', sumValues(digits)),
           ],
         ];

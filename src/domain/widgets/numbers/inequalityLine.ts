@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { createChip, createPhrase } from '../equation';
+import { formatMonomial, formatOperand, getRelation } from '../arithmetic';
+import { createChip, createConstantTerms, createPhrase } from '../equation';
 import { createRange, listIntegers, snapToRange } from '../range';
+import { listFailures } from '../schemaParts';
 import { challengeTextShape, type WidgetModel } from '../widgetModel';
-import { formatMonomial, formatOperand, getRelation } from './arithmetic';
-import { listFailures } from './schemaParts';
 
 const MAX_STEPS = 16;
 
@@ -64,8 +64,7 @@ export const inequalityLineModel: WidgetModel<
   },
   getEquation(config, { x }) {
     const { coefficient, constant, relation, bound } = config;
-    const constantTerms =
-      constant === 0 ? [] : [constant < 0 ? '−' : '+', Math.abs(constant)];
+    const constantTerms = createConstantTerms(constant);
     const factorTerms = coefficient === 1 ? [] : [coefficient, '×'];
     const isPlainVariable = coefficient === 1 && constant === 0;
     const substitution = isPlainVariable

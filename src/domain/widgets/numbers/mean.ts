@@ -1,9 +1,9 @@
 import { z } from 'zod';
+import { sumValues } from '../arithmetic';
 import { createChip, joinTerms } from '../equation';
 import { listIntegers } from '../range';
+import { listFailures } from '../schemaParts';
 import { challengeTextShape, type WidgetModel } from '../widgetModel';
-import { sumValues } from './arithmetic';
-import { listFailures } from './schemaParts';
 
 export const meanSchema = z.strictObject({
   type: z.literal('mean'),

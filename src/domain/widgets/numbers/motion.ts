@@ -8,8 +8,8 @@ import {
   type WidgetTone,
 } from '../equation';
 import { createRange, roundFloat } from '../range';
+import { labelSchema, listFailures, timelineShape } from '../schemaParts';
 import { challengeTextShape } from '../widgetModel';
-import { labelSchema, listFailures, timelineShape } from './schemaParts';
 
 const MAX_SPEED_STEPS = 20;
 

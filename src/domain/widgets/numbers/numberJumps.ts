@@ -2,9 +2,9 @@ import { z } from 'zod';
 import { createControlModel } from '../controls';
 import { createChip, createPhrase } from '../equation';
 import { createRange } from '../range';
+import { listFailures } from '../schemaParts';
 import { challengeTextShape } from '../widgetModel';
 import { MAX_LINE_STEPS } from './numberLine';
-import { listFailures } from './schemaParts';
 
 const MAX_JUMP_COUNT = 12;
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { getEqualitySign, getRelation } from '../arithmetic';
 import { createControlModel } from '../controls';
 import {
   createChip,
@@ -9,9 +10,8 @@ import {
   formatNumber,
 } from '../equation';
 import { createRange, roundFloat } from '../range';
+import { listFailures, MAX_DENOMINATOR } from '../schemaParts';
 import { challengeTextShape } from '../widgetModel';
-import { getEqualitySign, getRelation } from './arithmetic';
-import { listFailures, MAX_DENOMINATOR } from './schemaParts';
 
 export const MAX_LINE_STEPS = 50;
 

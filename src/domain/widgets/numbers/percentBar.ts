@@ -1,5 +1,6 @@
 import Fraction from 'fraction.js';
 import { z } from 'zod';
+import { createRationalAtom } from '../arithmetic';
 import { createControlModel } from '../controls';
 import {
   createChip,
@@ -9,7 +10,6 @@ import {
 } from '../equation';
 import { createRange, roundFloat } from '../range';
 import { challengeTextShape } from '../widgetModel';
-import { createRationalAtom } from './arithmetic';
 
 export const percentBarSchema = z.strictObject({
   type: z.literal('percentBar'),

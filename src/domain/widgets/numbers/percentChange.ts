@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { getEqualitySign } from '../arithmetic';
 import { type ControlValues, createControlModel } from '../controls';
 import {
   createChip,
@@ -8,10 +9,9 @@ import {
   type WidgetTone,
 } from '../equation';
 import { createRange } from '../range';
+import { listFailures } from '../schemaParts';
 import { challengeTextShape } from '../widgetModel';
-import { getEqualitySign } from './arithmetic';
 import { calculatePercentOf } from './percentBar';
-import { listFailures } from './schemaParts';
 
 export const CHANGE_NAMES = ['firstChange', 'secondChange'] as const;
 type ChangeName = (typeof CHANGE_NAMES)[number];

@@ -1,9 +1,9 @@
 import { z } from 'zod';
+import { sumValues } from '../arithmetic';
 import { type ControlValues, createControlModel } from '../controls';
 import { createChip, joinTerms, type WidgetTone } from '../equation';
 import { createRange, roundFloat } from '../range';
 import { challengeTextShape } from '../widgetModel';
-import { sumValues } from './arithmetic';
 
 export const placeValueSchema = z.strictObject({
   type: z.literal('placeValue'),

@@ -1,11 +1,11 @@
 import Fraction from 'fraction.js';
 import { z } from 'zod';
+import { sumValues } from '../arithmetic';
 import { type ControlValues, createControlModel } from '../controls';
 import { createChip, joinTerms, type WidgetTone } from '../equation';
 import { createRange, listIntegers } from '../range';
+import { labelSchema, listFailures } from '../schemaParts';
 import { challengeTextShape } from '../widgetModel';
-import { sumValues } from './arithmetic';
-import { labelSchema, listFailures } from './schemaParts';
 
 const MAX_UNITS = 8;
 
@@ -132,6 +132,9 @@ export const ratioBarModel = createControlModel<RatioBarConfig, ControlName>({
     );
     const [largerChip, smallerChip] =
       totals[0] >= totals[1] ? chips : [chips[1], chips[0]];
+    const lowestTerms = simplifyRatio(totals).join(' : ');
+    const simplifiedTerms =
+      lowestTerms === totals.join(' : ') ? [] : ['=', lowestTerms];
     const rows = {
       total: [...joinTerms(chips, '+'), '=', sumValues(totals)],
       difference: [
@@ -141,7 +144,7 @@ export const ratioBarModel = createControlModel<RatioBarConfig, ControlName>({
         '=',
         Math.abs(totals[0] - totals[1]),
       ],
-      ratio: [...joinTerms(chips, ':'), '=', simplifyRatio(totals).join(' : ')],
+      ratio: [...joinTerms(chips, ':'), ...simplifiedTerms],
     };
     return config.show.map(name => rows[name]);
   },

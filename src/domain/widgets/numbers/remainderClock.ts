@@ -7,9 +7,9 @@ import {
   type Equation,
 } from '../equation';
 import { createRange } from '../range';
+import { listFailures } from '../schemaParts';
 import { challengeTextShape } from '../widgetModel';
 import { getWeekdayAfter, WEEKDAYS } from './calendar';
-import { listFailures } from './schemaParts';
 
 const patternShapeSchema = z.enum(['circle', 'square', 'triangle', 'star']);
 export type PatternShape = z.output<typeof patternShapeSchema>;

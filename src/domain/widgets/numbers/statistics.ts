@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { getEqualitySign, sumValues } from '../arithmetic';
 import { matchesGoals } from '../controls';
 import {
   createChip,
@@ -8,7 +9,6 @@ import {
 } from '../equation';
 import { createRange, listIntegers, snapToRange } from '../range';
 import { challengeTextShape, type WidgetModel } from '../widgetModel';
-import { getEqualitySign, sumValues } from './arithmetic';
 
 const STATISTIC_NAMES = ['mean', 'median', 'mode', 'range'] as const;
 type StatisticName = (typeof STATISTIC_NAMES)[number];

@@ -1,5 +1,6 @@
 import Fraction from 'fraction.js';
 import { z } from 'zod';
+import { createRationalAtom } from '../arithmetic';
 import { createControlModel } from '../controls';
 import {
   createChip,
@@ -9,9 +10,12 @@ import {
   type WidgetTone,
 } from '../equation';
 import { createRange } from '../range';
+import {
+  fractionGoalSchema,
+  listFailures,
+  timelineShape,
+} from '../schemaParts';
 import { challengeTextShape } from '../widgetModel';
-import { createRationalAtom } from './arithmetic';
-import { fractionGoalSchema, listFailures, timelineShape } from './schemaParts';
 
 export const tankSchema = z.strictObject({
   type: z.literal('tank'),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { getEqualitySign } from '../arithmetic';
 import { type ControlValues, createControlModel } from '../controls';
 import {
   createChip,
@@ -7,7 +8,6 @@ import {
   formatNumber,
   joinTerms,
 } from '../equation';
-import { getEqualitySign } from '../numbers/arithmetic';
 import { createRange, type Range } from '../range';
 import { challengeTextShape } from '../widgetModel';
 

@@ -1,14 +1,14 @@
 import { z } from 'zod';
 import { createPhrase } from '../equation';
-import { listFailures } from '../numbers/schemaParts';
-import { challengeTextShape, type WidgetModel } from '../widgetModel';
 import {
   hasDuplicates,
   type IndexPair,
   listIndexPairs,
   listIndexSequences,
   swapItems,
-} from './lists';
+} from '../lists';
+import { listFailures } from '../schemaParts';
+import { challengeTextShape, type WidgetModel } from '../widgetModel';
 import { createProgressChip } from './terms';
 
 const MAX_ITEM_COUNT = 5;

@@ -1,5 +1,6 @@
 import Fraction from 'fraction.js';
 import { z } from 'zod';
+import { createRationalAtom, formatMonomial } from '../arithmetic';
 import { type ControlValues, createControlModel } from '../controls';
 import {
   createChip,
@@ -8,9 +9,8 @@ import {
   createPower,
   type EquationAtom,
 } from '../equation';
-import { createRationalAtom, formatMonomial } from '../numbers/arithmetic';
-import { fractionGoalSchema } from '../numbers/schemaParts';
 import { createRange } from '../range';
+import { fractionGoalSchema } from '../schemaParts';
 import { challengeTextShape } from '../widgetModel';
 
 export const FULL_ANGLE = 360;

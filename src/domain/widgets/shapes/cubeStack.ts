@@ -1,8 +1,9 @@
 import { z } from 'zod';
+import { sumValues } from '../arithmetic';
 import { createChip, createPhrase, type Equation } from '../equation';
-import { sumValues } from '../numbers/arithmetic';
-import { listFailures } from '../numbers/schemaParts';
+import { replaceItem } from '../lists';
 import { listIntegers } from '../range';
+import { listFailures } from '../schemaParts';
 import { challengeTextShape, type WidgetModel } from '../widgetModel';
 import { getCell } from './cells';
 import {
@@ -13,7 +14,6 @@ import {
   listHiddenCubes,
 } from './cubes';
 import { calculateGoalDistance } from './goals';
-import { replaceItem } from './lists';
 import { createSumTerms } from './terms';
 
 const MAX_PLAN_SIZE = 3;

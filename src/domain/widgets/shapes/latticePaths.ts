@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { matchesGoals } from '../controls';
 import { createChip, createPhrase } from '../equation';
-import { listFailures } from '../numbers/schemaParts';
+import { toggleIndex } from '../lists';
 import { listIntegers } from '../range';
+import { listFailures } from '../schemaParts';
 import { challengeTextShape, type WidgetModel } from '../widgetModel';
-import { toggleIndex } from './lists';
 import { isSamePoint, type Point, pointSchema } from './plane';
 
 export const latticePathsSchema = z.strictObject({

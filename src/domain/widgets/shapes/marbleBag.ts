@@ -1,9 +1,9 @@
 import { z } from 'zod';
+import { formatLowestTerms } from '../arithmetic';
 import { createControlModel } from '../controls';
 import { createChip, createFraction, createPhrase } from '../equation';
-import { formatLowestTerms } from '../numbers/arithmetic';
-import { fractionGoalSchema } from '../numbers/schemaParts';
 import { createRange } from '../range';
+import { fractionGoalSchema } from '../schemaParts';
 import { challengeTextShape } from '../widgetModel';
 import { MARBLE_COLORS, type MarbleColor } from './marbles';
 import { createRatioTerms } from './terms';

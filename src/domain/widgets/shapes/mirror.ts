@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { createChip, createPhrase } from '../equation';
-import { listFailures } from '../numbers/schemaParts';
+import { toggleIndex } from '../lists';
+import { listFailures } from '../schemaParts';
 import { challengeTextShape, type WidgetModel } from '../widgetModel';
 import { createRowsSchema, getCell, listCellIndexes } from './cells';
-import { toggleIndex } from './lists';
 import { createProgressChip } from './terms';
 
 export const mirrorSchema = z.strictObject({

@@ -1,14 +1,14 @@
 import { z } from 'zod';
+import { sumValues } from '../arithmetic';
 import {
   createChip,
   createPhrase,
   type Equation,
   joinTerms,
 } from '../equation';
-import { sumValues } from '../numbers/arithmetic';
-import { listFailures } from '../numbers/schemaParts';
+import { type IndexPair, listIndexPairs, swapItems } from '../lists';
+import { listFailures } from '../schemaParts';
 import { challengeTextShape, type WidgetModel } from '../widgetModel';
-import { type IndexPair, listIndexPairs, swapItems } from './lists';
 import { createProgressChip } from './terms';
 
 export const numberGridSchema = z.strictObject({

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { createChip, createPhrase } from '../equation';
-import { listFailures } from '../numbers/schemaParts';
+import { listIndexSequences } from '../lists';
 import { listIntegers } from '../range';
+import { listFailures } from '../schemaParts';
 import { challengeTextShape, type WidgetModel } from '../widgetModel';
-import { listIndexSequences } from './lists';
 import { createProgressChip, createRatioTerms } from './terms';
 
 const MAX_OUTCOME_COUNT = 16;

@@ -1,11 +1,11 @@
 import { uniformInt } from 'pure-rand/distribution/uniformInt';
 import { mersenne } from 'pure-rand/generator/mersenne';
 import { z } from 'zod';
+import { formatLowestTerms } from '../arithmetic';
 import { type ControlValues, createControlModel } from '../controls';
 import { createChip, createPhrase } from '../equation';
-import { formatLowestTerms } from '../numbers/arithmetic';
-import { fractionGoalSchema } from '../numbers/schemaParts';
 import { createRange, listIntegers } from '../range';
+import { fractionGoalSchema } from '../schemaParts';
 import { challengeTextShape } from '../widgetModel';
 import { createRatioTerms } from './terms';
 

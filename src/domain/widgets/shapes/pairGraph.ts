@@ -6,10 +6,10 @@ import {
   type EquationTerm,
   joinTerms,
 } from '../equation';
-import { listFailures } from '../numbers/schemaParts';
+import { type IndexPair, listIndexPairs } from '../lists';
 import { createRange, listIntegers } from '../range';
+import { listFailures } from '../schemaParts';
 import { challengeTextShape } from '../widgetModel';
-import { type IndexPair, listIndexPairs } from './lists';
 
 const MAX_NODE_COUNT = 10;
 const MIN_NODE_COUNTS = {

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { matchesGoals } from '../controls';
 import { createChip, createPhrase } from '../equation';
-import { listFailures } from '../numbers/schemaParts';
+import { toggleIndex } from '../lists';
 import { listIntegers } from '../range';
+import { listFailures } from '../schemaParts';
 import { challengeTextShape, type WidgetModel } from '../widgetModel';
 import { getCell, listCellIndexes } from './cells';
-import { toggleIndex } from './lists';
 
 /** The number of cells along each side of the unfolded sheet. */
 export const SHEET_SIZE = 4;
@@ -75,23 +75,26 @@ export const paperFoldModel: WidgetModel<PaperFoldConfig, number[], number> = {
   applyMove: (_config, punchIndexes, index) => toggleIndex(punchIndexes, index),
   getEquation({ folds }, { length: punchCount }) {
     const layerCount = 2 ** folds.length;
-    return [
-      [
-        punchCount,
-        '×',
-        createChip(
-          'amber',
-          createPhrase('shapeWidgets:paperFold.layers', { count: layerCount }),
-        ),
-        '=',
-        createChip(
-          'purple',
-          createPhrase('shapeWidgets:paperFold.holes', {
-            count: punchCount * layerCount,
-          }),
-        ),
-      ],
-    ];
+    const holesChip = createChip(
+      'purple',
+      createPhrase('shapeWidgets:paperFold.holes', {
+        count: punchCount * layerCount,
+      }),
+    );
+    // A single fold is for children who do not multiply yet.
+    if (folds.length === 1) {
+      return [
+        [
+          createPhrase('shapeWidgets:paperFold.punches', { count: punchCount }),
+          holesChip,
+        ],
+      ];
+    }
+    const layersChip = createChip(
+      'amber',
+      createPhrase('shapeWidgets:paperFold.layers', { count: layerCount }),
+    );
+    return [[punchCount, '×', layersChip, '=', holesChip]];
   },
   isChallengeMet(config, punchIndexes) {
     const { pattern } = config.challenge;

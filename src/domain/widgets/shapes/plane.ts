@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { sumValues } from '../numbers/arithmetic';
+import { sumValues } from '../arithmetic';
 
 /** A point or a vector. The y axis points up. */
 export type Point = [x: number, y: number];

@@ -1,9 +1,9 @@
 import { z } from 'zod';
+import { formatLowestTerms, sumValues } from '../arithmetic';
 import { type ControlValues, createControlModel } from '../controls';
 import { createFraction, createPhrase, joinTerms } from '../equation';
-import { formatLowestTerms, sumValues } from '../numbers/arithmetic';
-import { fractionGoalSchema } from '../numbers/schemaParts';
 import { createRange } from '../range';
+import { fractionGoalSchema } from '../schemaParts';
 import { challengeTextShape } from '../widgetModel';
 import { createRatioTerms } from './terms';
 

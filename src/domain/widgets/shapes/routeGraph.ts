@@ -1,10 +1,10 @@
 import { z } from 'zod';
+import { sumValues } from '../arithmetic';
 import { matchesGoals } from '../controls';
 import { createPhrase } from '../equation';
-import { sumValues } from '../numbers/arithmetic';
-import { listFailures } from '../numbers/schemaParts';
+import { hasDuplicates } from '../lists';
+import { listFailures } from '../schemaParts';
 import { challengeTextShape, type WidgetModel } from '../widgetModel';
-import { hasDuplicates } from './lists';
 import { type Edge, interpolatePoint, isOnEdge } from './plane';
 import { createProgressChip, createSumTerms } from './terms';
 

@@ -1,4 +1,5 @@
 import Fraction from 'fraction.js';
+import { createRationalAtom, sumValues } from '../arithmetic';
 import {
   createChip,
   createFraction,
@@ -7,7 +8,6 @@ import {
   joinTerms,
   type WidgetTone,
 } from '../equation';
-import { createRationalAtom, sumValues } from '../numbers/arithmetic';
 
 /** Returns `part` over `whole`, followed by its lowest terms if they differ. */
 export function createRatioTerms(

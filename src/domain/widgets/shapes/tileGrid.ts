@@ -1,13 +1,13 @@
 import Fraction from 'fraction.js';
 import { z } from 'zod';
+import { formatLowestTerms } from '../arithmetic';
 import { matchesGoals, type Measures } from '../controls';
 import { createChip, createPhrase, type EquationTerm } from '../equation';
-import { formatLowestTerms } from '../numbers/arithmetic';
-import { fractionGoalSchema } from '../numbers/schemaParts';
+import { toggleIndex } from '../lists';
+import { fractionGoalSchema } from '../schemaParts';
 import { challengeTextShape, type WidgetModel } from '../widgetModel';
 import { type Cell, createRowsSchema, getCell, listCellIndexes } from './cells';
 import { calculateGoalDistance } from './goals';
-import { toggleIndex } from './lists';
 import { createRatioTerms, createSumTerms } from './terms';
 
 export const tileGridSchema = z.strictObject({

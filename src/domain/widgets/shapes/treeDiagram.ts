@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { type ControlValues, createControlModel } from '../controls';
 import { createChip, createPhrase, joinTerms } from '../equation';
-import { labelSchema, listFailures } from '../numbers/schemaParts';
+import { listIndexSequences } from '../lists';
 import { createRange } from '../range';
+import { labelSchema, listFailures } from '../schemaParts';
 import { challengeTextShape } from '../widgetModel';
-import { listIndexSequences } from './lists';
 
 export const STAGE_NAMES = ['first', 'second', 'third'] as const;
 export const STAGE_TONES = ['blue', 'amber', 'pink'] as const;

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { type ControlValues, createControlModel } from '../controls';
 import { createChip, createPhrase } from '../equation';
-import { labelSchema } from '../numbers/schemaParts';
 import { createRange } from '../range';
+import { labelSchema } from '../schemaParts';
 import { challengeTextShape } from '../widgetModel';
 
 const MAX_SET_SIZE = 20;

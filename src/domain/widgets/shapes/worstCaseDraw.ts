@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { createControlModel } from '../controls';
 import { createChip, createPhrase } from '../equation';
-import { listFailures } from '../numbers/schemaParts';
 import { createRange, listIntegers } from '../range';
+import { listFailures } from '../schemaParts';
 import { challengeTextShape } from '../widgetModel';
 import { listMarbles, MARBLE_COLORS, type MarbleColor } from './marbles';
 

@@ -5,12 +5,19 @@ import { formatPoint } from '../../svg';
 import { drawTextBeside } from '../../text';
 import { interpolatePoints, type Point } from '../../vectors';
 
-/** A backward jump is higher than a forward one, so that a return trip does not cover it. */
-export function drawJump(start: Point, end: Point, text = ''): Drawing {
-  const isBackward = end.x < start.x;
-  const color = isBackward ? COLORS.orange : COLORS.purple;
+const RAISED_OFFSET = 30;
+
+/** A jump with `isRaised` clears any other jump and its label. */
+export function drawJump(
+  start: Point,
+  end: Point,
+  text = '',
+  isRaised = false,
+): Drawing {
+  const color = end.x < start.x ? COLORS.orange : COLORS.purple;
   const height =
-    Math.min(28, 10 + Math.abs(end.x - start.x) / 5) + (isBackward ? 30 : 0);
+    Math.min(28, 10 + Math.abs(end.x - start.x) / 5) +
+    (isRaised ? RAISED_OFFSET : 0);
   const peak = { x: (start.x + end.x) / 2, y: start.y - height };
   const controls = [0.12, 0.88].map(ratio => ({
     x: start.x + ratio * (end.x - start.x),

@@ -7,17 +7,17 @@ import {
   listRegions,
   listSpans,
 } from '../../../../domain/widgets/numbers/areaModel';
+import { Block } from '../Block';
 import { CanvasText } from '../CanvasText';
+import { ControlHandle } from '../ControlHandle';
+import { ControlSteppers } from '../ControlSteppers';
+import { GridLines } from '../GridLines';
 import { useControlWidget } from '../useControlWidget';
 import type { WidgetProps } from '../useWidget';
 import { CANVAS_WIDTH, type CanvasPoint, WidgetCanvas } from '../WidgetCanvas';
 import { WidgetCard } from '../WidgetCard';
 import { WIDGET_TONES } from '../widgetTones';
-import { Block } from './Block';
-import { ControlHandle } from './ControlHandle';
-import { ControlSteppers } from './ControlSteppers';
 import { CornerHandle } from './CornerHandle';
-import { GridLines } from './GridLines';
 import { createLinearScale } from './linearScale';
 
 const TOP = 24;

@@ -1,16 +1,18 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { UNKNOWN_LETTERS } from '../../../../domain/widgets/numbers/balance';
 import {
   type BalanceRemovalConfig,
   balanceRemovalModel,
   getWeighing,
+  UNKNOWN_MARKS,
 } from '../../../../domain/widgets/numbers/balanceRemoval';
+import { ControlSteppers } from '../ControlSteppers';
 import { useControlWidget } from '../useControlWidget';
 import type { WidgetProps } from '../useWidget';
 import { WidgetCanvas } from '../WidgetCanvas';
 import { WidgetCard } from '../WidgetCard';
 import { BalanceScale, getTiltName, measureScaleHeight } from './BalanceScale';
-import { ControlSteppers } from './ControlSteppers';
 
 export function BalanceRemovalWidget({
   config,
@@ -59,7 +61,7 @@ export function BalanceRemovalWidget({
       >
         <BalanceScale
           {...weighing}
-          labels={{ box: config.letters ? 'x' : '?', ball: '' }}
+          labels={config.letters ? UNKNOWN_LETTERS : UNKNOWN_MARKS}
           bottom={height}
         />
       </WidgetCanvas>

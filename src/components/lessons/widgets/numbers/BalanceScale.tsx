@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { Circle, Line, Path } from 'react-native-svg';
 import { colors } from '../../../../config/theme';
-import { getRelation } from '../../../../domain/widgets/numbers/arithmetic';
+import { getRelation } from '../../../../domain/widgets/arithmetic';
 import type { Pan } from '../../../../domain/widgets/numbers/balance';
+import { Block } from '../Block';
 import { CanvasText } from '../CanvasText';
 import type { CanvasPoint } from '../WidgetCanvas';
-import { Block } from './Block';
 
 const CENTER_X = 150;
 const ARM_LENGTH = 84;
 const PAN_HALF_WIDTH = 62;
-const PAN_RISE = 18;
+const PAN_RISE = 26;
 const STAND_HEIGHT = 34;
 const MAX_DROP = 16;
 const ITEM_SIZE = 28;

@@ -3,14 +3,15 @@ import { useTranslation } from 'react-i18next';
 import {
   type BalanceConfig,
   balanceModel,
+  UNKNOWN_LETTERS,
   weighPan,
 } from '../../../../domain/widgets/numbers/balance';
+import { ControlSteppers } from '../ControlSteppers';
 import { useControlWidget } from '../useControlWidget';
 import type { WidgetProps } from '../useWidget';
 import { WidgetCanvas } from '../WidgetCanvas';
 import { WidgetCard } from '../WidgetCard';
 import { BalanceScale, getTiltName, measureScaleHeight } from './BalanceScale';
-import { ControlSteppers } from './ControlSteppers';
 
 export function BalanceWidget({
   config,
@@ -29,14 +30,14 @@ export function BalanceWidget({
             {
               name: 'box',
               label: config.letters
-                ? t('shared.letterValue', { letter: 'x' })
+                ? t('shared.letterValue', { letter: UNKNOWN_LETTERS.box })
                 : t('balance.box'),
               tone: 'purple',
             },
             {
               name: 'ball',
               label: config.letters
-                ? t('shared.letterValue', { letter: 'y' })
+                ? t('shared.letterValue', { letter: UNKNOWN_LETTERS.ball })
                 : t('balance.ball'),
               tone: 'blue',
             },
@@ -58,7 +59,7 @@ export function BalanceWidget({
               left={left}
               right={right}
               difference={difference}
-              labels={widget.state}
+              labels={config.letters ? UNKNOWN_LETTERS : widget.state}
               bottom={height}
             />
           </WidgetCanvas>

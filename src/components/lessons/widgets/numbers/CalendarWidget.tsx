@@ -7,11 +7,11 @@ import {
   WEEKDAYS,
 } from '../../../../domain/widgets/numbers/calendar';
 import { CanvasText } from '../CanvasText';
+import { ControlSteppers } from '../ControlSteppers';
 import { useControlWidget } from '../useControlWidget';
 import type { WidgetProps } from '../useWidget';
 import { type CanvasPoint, WidgetCanvas } from '../WidgetCanvas';
 import { WidgetCard } from '../WidgetCard';
-import { ControlSteppers } from './ControlSteppers';
 import { createNumberGridLayout, NumberGrid } from './NumberGrid';
 
 const HEADER_HEIGHT = 22;
@@ -22,12 +22,10 @@ export function CalendarWidget({
   const { t } = useTranslation('numberWidgets');
   const widget = useControlWidget(calendarModel, config);
   const { date, firstWeekday } = widget.state;
-  const layout = createNumberGridLayout(
-    config.dayCount,
-    WEEKDAYS.length,
-    HEADER_HEIGHT,
-    firstWeekday,
-  );
+  const layout = createNumberGridLayout(config.dayCount, WEEKDAYS.length, {
+    top: HEADER_HEIGHT,
+    blankCount: firstWeekday,
+  });
   const maxBlankCount = widget.isAdjustable('firstWeekday')
     ? WEEKDAYS.length - 1
     : firstWeekday;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Circle, Line, Path } from 'react-native-svg';
+import { Circle, Path } from 'react-native-svg';
 import { colors } from '../../../../config/theme';
 import {
   calculateHandTurn,
@@ -12,13 +12,14 @@ import {
 } from '../../../../domain/widgets/numbers/clock';
 import { listIntegers } from '../../../../domain/widgets/range';
 import { CanvasText } from '../CanvasText';
+import { createArcPath, getDialDegrees, getDialPoint } from '../dial';
 import { DragHandle } from '../DragHandle';
+import { Segment } from '../Segment';
 import { Stepper } from '../Stepper';
 import { useControlWidget } from '../useControlWidget';
 import type { WidgetProps } from '../useWidget';
 import { WidgetCanvas } from '../WidgetCanvas';
 import { WidgetCard } from '../WidgetCard';
-import { createArcPath, getDialDegrees, getDialPoint } from './dial';
 
 const CENTER = { x: 150, y: 116 };
 const RADIUS = 98;
@@ -39,17 +40,12 @@ function RadialLine({
   color,
   width,
 }: RadialLineProps): ReactNode {
-  const inner = getDialPoint(CENTER, innerRadius, degrees);
-  const outer = getDialPoint(CENTER, outerRadius, degrees);
   return (
-    <Line
-      x1={inner.x}
-      y1={inner.y}
-      x2={outer.x}
-      y2={outer.y}
-      stroke={color}
-      strokeWidth={width}
-      strokeLinecap="round"
+    <Segment
+      start={getDialPoint(CENTER, innerRadius, degrees)}
+      end={getDialPoint(CENTER, outerRadius, degrees)}
+      color={color}
+      width={width}
     />
   );
 }

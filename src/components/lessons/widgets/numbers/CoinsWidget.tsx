@@ -4,9 +4,9 @@ import { Circle, G, Rect } from 'react-native-svg';
 import { colors } from '../../../../config/theme';
 import type { WidgetTone } from '../../../../domain/widgets/equation';
 import {
-  COIN_TONES,
   type CoinsConfig,
   coinsModel,
+  listCoinTones,
   MAX_COINS_PER_VALUE,
 } from '../../../../domain/widgets/numbers/coins';
 import { listIntegers } from '../../../../domain/widgets/range';
@@ -58,6 +58,7 @@ function getCoinOffset(coinIndex: number, coinCount: number): number {
 export function CoinsWidget({ config }: WidgetProps<CoinsConfig>): ReactNode {
   const { t } = useTranslation('numberWidgets');
   const widget = useWidget(coinsModel, config);
+  const coinTones = listCoinTones(config.values);
   const columnWidth = (CANVAS_WIDTH - 8) / config.values.length;
   const getColumnX = (index: number): number => 4 + index * columnWidth;
   return (
@@ -121,7 +122,7 @@ export function CoinsWidget({ config }: WidgetProps<CoinsConfig>): ReactNode {
                 x={centerX}
                 y={30}
                 radius={28}
-                tone={COIN_TONES[index]}
+                tone={coinTones[index]}
                 label={`${value}¢`}
               />
               {listIntegers(0, widget.state[index] - 1).map(coinIndex => (
@@ -130,7 +131,7 @@ export function CoinsWidget({ config }: WidgetProps<CoinsConfig>): ReactNode {
                   x={centerX + getCoinOffset(coinIndex, widget.state[index])}
                   y={TRAY_TOP + 21 + Math.floor(coinIndex / 2) * COIN_PITCH}
                   radius={15}
-                  tone={COIN_TONES[index]}
+                  tone={coinTones[index]}
                   label={String(value)}
                 />
               ))}

@@ -6,12 +6,12 @@ import {
   digitCardsModel,
   splitNumerals,
 } from '../../../../domain/widgets/numbers/digitCards';
+import { Block } from '../Block';
 import { CanvasButton } from '../CanvasButton';
 import { CanvasText } from '../CanvasText';
 import { useWidget, type WidgetProps } from '../useWidget';
 import { CANVAS_WIDTH, WidgetCanvas } from '../WidgetCanvas';
 import { WidgetCard } from '../WidgetCard';
-import { Block } from './Block';
 
 const CARD_PITCH = 60;
 const CARD_WIDTH = 52;

@@ -5,11 +5,11 @@ import {
   factorPairsModel,
 } from '../../../../domain/widgets/numbers/factorPairs';
 import { createRange, listIntegers } from '../../../../domain/widgets/range';
+import { Block } from '../Block';
 import { Stepper } from '../Stepper';
 import { useWidget, type WidgetProps } from '../useWidget';
 import { CANVAS_WIDTH, WidgetCanvas } from '../WidgetCanvas';
 import { WidgetCard } from '../WidgetCard';
-import { Block } from './Block';
 
 const HEIGHT = 160;
 const MAX_TILE_PITCH = 36;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { G, Line, Path, Rect } from 'react-native-svg';
 import { colors, spacing } from '../../../../config/theme';
-import { sumValues } from '../../../../domain/widgets/numbers/arithmetic';
+import { sumValues } from '../../../../domain/widgets/arithmetic';
 import {
   type FactorNode,
   type FactorTreeConfig,
@@ -15,11 +15,11 @@ import {
 import { Button } from '../../../common/Button';
 import { ButtonRow } from '../../../common/ButtonRow';
 import { Typography } from '../../../common/Typography';
+import { Block } from '../Block';
 import { MAX_CONTROL_WIDTH } from '../Stepper';
 import { useWidget, type WidgetProps } from '../useWidget';
 import { CANVAS_WIDTH, WidgetCanvas } from '../WidgetCanvas';
 import { WidgetCard } from '../WidgetCard';
-import { Block } from './Block';
 
 const LEVEL_HEIGHT = 48;
 const NODE_SIZE = 34;

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { G, Path, Rect } from 'react-native-svg';
 import { colors } from '../../../../config/theme';
+import { getEqualitySign } from '../../../../domain/widgets/arithmetic';
 import type { WidgetTone } from '../../../../domain/widgets/equation';
-import { getEqualitySign } from '../../../../domain/widgets/numbers/arithmetic';
 import {
   type BarPieces,
   combineBars,
@@ -12,14 +12,14 @@ import {
   getBarPieces,
 } from '../../../../domain/widgets/numbers/fractionBars';
 import { listIntegers } from '../../../../domain/widgets/range';
+import { Block } from '../Block';
 import { CanvasText } from '../CanvasText';
+import { ControlHandle } from '../ControlHandle';
+import { ControlSteppers } from '../ControlSteppers';
 import { useControlWidget } from '../useControlWidget';
 import type { WidgetProps } from '../useWidget';
 import { CANVAS_WIDTH, type CanvasPoint, WidgetCanvas } from '../WidgetCanvas';
 import { WidgetCard } from '../WidgetCard';
-import { Block } from './Block';
-import { ControlHandle } from './ControlHandle';
-import { ControlSteppers } from './ControlSteppers';
 import { createLinearScale, type LinearScale } from './linearScale';
 
 const BAR_LEFT = 18;

@@ -4,16 +4,16 @@ import {
   type FractionProductConfig,
   fractionProductModel,
 } from '../../../../domain/widgets/numbers/fractionProduct';
+import { Block } from '../Block';
 import { CanvasText } from '../CanvasText';
+import { ControlSteppers } from '../ControlSteppers';
+import { GridLines } from '../GridLines';
 import { useControlWidget } from '../useControlWidget';
 import type { WidgetProps } from '../useWidget';
 import { type CanvasPoint, WidgetCanvas } from '../WidgetCanvas';
 import { WidgetCard } from '../WidgetCard';
 import { WIDGET_TONES } from '../widgetTones';
-import { Block } from './Block';
-import { ControlSteppers } from './ControlSteppers';
 import { CornerHandle } from './CornerHandle';
-import { GridLines } from './GridLines';
 
 const LEFT = 62;
 const TOP = 24;

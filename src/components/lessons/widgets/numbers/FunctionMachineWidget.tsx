@@ -11,13 +11,13 @@ import {
   functionMachineModel,
   listSteps,
 } from '../../../../domain/widgets/numbers/functionMachine';
+import { Block } from '../Block';
 import { CanvasText } from '../CanvasText';
+import { ControlSteppers } from '../ControlSteppers';
 import { useControlWidget } from '../useControlWidget';
 import type { WidgetProps } from '../useWidget';
 import { CANVAS_WIDTH, WidgetCanvas } from '../WidgetCanvas';
 import { WidgetCard } from '../WidgetCard';
-import { Block } from './Block';
-import { ControlSteppers } from './ControlSteppers';
 import { createLinearScale } from './linearScale';
 
 const VALUE_WIDTH = 46;

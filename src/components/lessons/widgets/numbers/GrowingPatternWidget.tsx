@@ -11,14 +11,14 @@ import {
   listPieces,
   type PatternPiece,
 } from '../../../../domain/widgets/numbers/growingPattern';
+import { Block } from '../Block';
 import { Stepper } from '../Stepper';
+import { ToggleButton } from '../ToggleButton';
 import { useControlWidget } from '../useControlWidget';
 import type { WidgetProps } from '../useWidget';
 import { CANVAS_WIDTH, WidgetCanvas } from '../WidgetCanvas';
 import { WidgetCard } from '../WidgetCard';
 import { WIDGET_TONES } from '../widgetTones';
-import { Block } from './Block';
-import { ToggleButton } from './ToggleButton';
 
 const TILE_CANVAS_HEIGHT = 180;
 const STICK_CANVAS_HEIGHT = 90;

@@ -5,12 +5,17 @@ import {
   type HundredChartConfig,
   hundredChartModel,
 } from '../../../../domain/widgets/numbers/hundredChart';
+import { ControlSteppers } from '../ControlSteppers';
 import { useControlWidget } from '../useControlWidget';
 import type { WidgetProps } from '../useWidget';
 import { type CanvasPoint, WidgetCanvas } from '../WidgetCanvas';
 import { WidgetCard } from '../WidgetCard';
-import { ControlSteppers } from './ControlSteppers';
 import { createNumberGridLayout, NumberGrid } from './NumberGrid';
+
+const MARGIN = 1;
+
+/** A chart with adjustable columns keeps this height, so that its steppers stay in place. */
+const REFLOWING_HEIGHT = 240;
 
 export function HundredChartWidget({
   config,
@@ -18,13 +23,11 @@ export function HundredChartWidget({
   const { t } = useTranslation('numberWidgets');
   const widget = useControlWidget(hundredChartModel, config);
   const { state } = widget;
-  const layout = createNumberGridLayout(config.count, state.columns, 1);
+  const layout = createNumberGridLayout(config.count, state.columns, {
+    top: MARGIN,
+    fixedHeight: widget.isAdjustable('columns') ? REFLOWING_HEIGHT : undefined,
+  });
   const isSelectable = widget.isAdjustable('selected');
-  // The canvas has room for the tallest layout, so the steppers stay in place.
-  const fewestColumns = widget.isAdjustable('columns')
-    ? widget.getControl('columns').range.min
-    : state.columns;
-  const tallestLayout = createNumberGridLayout(config.count, fewestColumns, 1);
 
   function selectTappedNumber(point: CanvasPoint): void {
     widget.applyMove({
@@ -62,11 +65,7 @@ export function HundredChartWidget({
       }
     >
       <WidgetCanvas
-        height={
-          tallestLayout.getCellOrigin(config.count).y +
-          tallestLayout.cellSize +
-          1
-        }
+        height={layout.height + 2 * MARGIN}
         label={t('hundredChart.drawing', {
           last: config.count,
           columns: state.columns,

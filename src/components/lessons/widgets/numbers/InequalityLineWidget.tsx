@@ -8,12 +8,12 @@ import {
   isSolution,
 } from '../../../../domain/widgets/numbers/inequalityLine';
 import { createRange } from '../../../../domain/widgets/range';
+import { ControlHandle } from '../ControlHandle';
 import { Stepper } from '../Stepper';
 import { useWidget, type WidgetProps } from '../useWidget';
 import { WidgetCanvas } from '../WidgetCanvas';
 import { WidgetCard } from '../WidgetCard';
 import { AxisDot } from './AxisMarks';
-import { ControlHandle } from './ControlHandle';
 import { createLinearScale } from './linearScale';
 import { NumberAxis } from './NumberAxis';
 

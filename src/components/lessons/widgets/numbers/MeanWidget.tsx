@@ -2,18 +2,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { G, Line } from 'react-native-svg';
 import { colors } from '../../../../config/theme';
-import { sumValues } from '../../../../domain/widgets/numbers/arithmetic';
+import { sumValues } from '../../../../domain/widgets/arithmetic';
 import {
   type MeanConfig,
   meanModel,
 } from '../../../../domain/widgets/numbers/mean';
 import { listIntegers } from '../../../../domain/widgets/range';
+import { Block } from '../Block';
 import { CanvasButton } from '../CanvasButton';
 import { CanvasText } from '../CanvasText';
 import { useWidget, type WidgetProps } from '../useWidget';
 import { CANVAS_WIDTH, WidgetCanvas } from '../WidgetCanvas';
 import { WidgetCard } from '../WidgetCard';
-import { Block } from './Block';
 
 const TOWER_PITCH = 58;
 const BLOCK_WIDTH = 40;

@@ -7,26 +7,23 @@ import {
   listPositions,
   type MotionConfig,
   motionModel,
-  type MotionState,
   MOVER_TONES,
   SPEED_NAMES,
 } from '../../../../domain/widgets/numbers/motion';
 import { CanvasText } from '../CanvasText';
+import { ControlSteppers } from '../ControlSteppers';
 import { useControlWidget } from '../useControlWidget';
 import type { WidgetProps } from '../useWidget';
 import { CANVAS_WIDTH, type CanvasPoint, WidgetCanvas } from '../WidgetCanvas';
 import { WidgetCard } from '../WidgetCard';
 import { WIDGET_TONES } from '../widgetTones';
-import { AxisDot } from './AxisMarks';
-import { ControlSteppers } from './ControlSteppers';
-import { GridLines } from './GridLines';
 import { createLinearScale } from './linearScale';
+import { PositionGraph } from './PositionGraph';
 import { TimeScrubber } from './TimeScrubber';
 
 const ROAD_LEFT = 24;
 const ROAD_RIGHT = 276;
 const LANE_HEIGHT = 50;
-const GRAPH_HEIGHT = 110;
 
 interface CarProps extends CanvasPoint {
   tone: WidgetTone;
@@ -58,72 +55,6 @@ function Car({ x, y, tone, direction }: CarProps): ReactNode {
         />
       ))}
     </G>
-  );
-}
-
-interface PositionGraphProps {
-  config: MotionConfig;
-  state: MotionState;
-}
-
-/** Position against time. Its time axis lines up with the scrubber below it. */
-function PositionGraph({ config, state }: PositionGraphProps): ReactNode {
-  const { t } = useTranslation('numberWidgets');
-  const top = 22;
-  const bottom = top + GRAPH_HEIGHT;
-  const x = createLinearScale(
-    0,
-    config.maxTime,
-    ROAD_LEFT,
-    ROAD_RIGHT,
-  ).getCoordinate(state.time);
-  const getY = createLinearScale(0, config.length, bottom, top).getCoordinate;
-  return (
-    <WidgetCanvas height={bottom + 8} label={t('motion.graph')}>
-      <CanvasText
-        x={ROAD_LEFT}
-        y={9}
-        size={14}
-        anchor="start"
-        color={colors.textSecondary}
-      >{`${config.length} ${config.distanceUnit}`}</CanvasText>
-      <CanvasText
-        x={ROAD_LEFT - 14}
-        y={bottom}
-        size={14}
-        color={colors.textSecondary}
-      >
-        {0}
-      </CanvasText>
-      <GridLines
-        x={ROAD_LEFT}
-        y={top}
-        rows={4}
-        columns={config.maxTime}
-        cellWidth={(ROAD_RIGHT - ROAD_LEFT) / config.maxTime}
-        cellHeight={GRAPH_HEIGHT / 4}
-      />
-      <Path
-        d={`M${ROAD_LEFT} ${top}V${bottom}H${ROAD_RIGHT}`}
-        fill="none"
-        stroke={colors.text}
-        strokeWidth={2}
-      />
-      {listPositions(config, state).map((position, index) => (
-        <G key={index}>
-          <Line
-            x1={ROAD_LEFT}
-            y1={getY(config.movers[index].start)}
-            x2={x}
-            y2={getY(position)}
-            stroke={WIDGET_TONES[MOVER_TONES[index]].text}
-            strokeWidth={3}
-            strokeLinecap="round"
-          />
-          <AxisDot x={x} y={getY(position)} tone={MOVER_TONES[index]} />
-        </G>
-      ))}
-    </WidgetCanvas>
   );
 }
 

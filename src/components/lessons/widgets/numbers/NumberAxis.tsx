@@ -7,8 +7,7 @@ import {
   type Range,
   roundFloat,
 } from '../../../../domain/widgets/range';
-import { CanvasText } from '../CanvasText';
-import { DIGIT_WIDTH } from './Block';
+import { CanvasText, DIGIT_WIDTH } from '../CanvasText';
 import type { LinearScale } from './linearScale';
 
 const LABEL_INTERVALS = [1, 2, 5, 10, 20, 25];
@@ -21,6 +20,8 @@ interface NumberAxisProps {
   y: number;
   /** Treats values as numerators, and labels only the whole numbers. */
   denominator?: number;
+  /** The distance from the axis to its labels. The default clears a drag handle. */
+  labelOffset?: number;
 }
 
 /** Returns the number of steps between labels that keeps them from touching. */
@@ -40,6 +41,7 @@ export function NumberAxis({
   scale,
   y,
   denominator,
+  labelOffset = 28,
 }: NumberAxisProps): ReactNode {
   const values = listIntegers(
     0,
@@ -81,7 +83,7 @@ export function NumberAxis({
             {isLabeled && (
               <CanvasText
                 x={x}
-                y={y + 28}
+                y={y + labelOffset}
                 size={LABEL_SIZE}
                 color={colors.textSecondary}
               >

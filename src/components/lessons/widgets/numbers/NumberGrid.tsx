@@ -13,35 +13,54 @@ export interface NumberGridLayout {
   count: number;
   cellSize: number;
   left: number;
+  height: number;
   getCellOrigin(value: number): CanvasPoint;
   /** Returns the number at `point`, or null outside the numbered cells. */
   findValue(point: CanvasPoint): number | null;
 }
 
-/** Lays out 1 to `count` in centered rows that start at `top`, after `blankCount` empty cells. */
+interface NumberGridOptions {
+  top: number;
+  /** The number of empty cells before 1. */
+  blankCount?: number;
+  /** The rows shrink to fit this height, and are centered in it. */
+  fixedHeight?: number;
+}
+
+/** Lays out 1 to `count` in centered rows of `columns` cells. */
 export function createNumberGridLayout(
   count: number,
   columns: number,
-  top: number,
-  blankCount = 0,
+  { top, blankCount = 0, fixedHeight }: NumberGridOptions,
 ): NumberGridLayout {
-  const cellSize = Math.min(MAX_CELL_SIZE, (CANVAS_WIDTH - 2) / columns);
+  const rowCount = Math.ceil((count + blankCount) / columns);
+  const cellSize = Math.min(
+    MAX_CELL_SIZE,
+    (CANVAS_WIDTH - 2) / columns,
+    (fixedHeight ?? Infinity) / rowCount,
+  );
+  const height = fixedHeight ?? rowCount * cellSize;
+  const firstRowY = top + (height - rowCount * cellSize) / 2;
   const left = (CANVAS_WIDTH - cellSize * columns) / 2;
   return {
     count,
     cellSize,
     left,
+    height,
     getCellOrigin(value) {
       const index = value - 1 + blankCount;
       return {
         x: left + (index % columns) * cellSize,
-        y: top + Math.floor(index / columns) * cellSize,
+        y: firstRowY + Math.floor(index / columns) * cellSize,
       };
     },
     findValue({ x, y }) {
       const column = Math.floor((x - left) / cellSize);
       const value =
-        Math.floor((y - top) / cellSize) * columns + column + 1 - blankCount;
+        Math.floor((y - firstRowY) / cellSize) * columns +
+        column +
+        1 -
+        blankCount;
       return column >= 0 && column < columns && value >= 1 && value <= count
         ? value
         : null;

@@ -6,14 +6,14 @@ import {
   numberJumpsModel,
 } from '../../../../domain/widgets/numbers/numberJumps';
 import { createRange, listIntegers } from '../../../../domain/widgets/range';
+import { Block } from '../Block';
+import { ControlHandle } from '../ControlHandle';
+import { ControlSteppers } from '../ControlSteppers';
 import { useControlWidget } from '../useControlWidget';
 import type { WidgetProps } from '../useWidget';
 import { type CanvasPoint, WidgetCanvas } from '../WidgetCanvas';
 import { WidgetCard } from '../WidgetCard';
 import { AxisDot, JumpArc } from './AxisMarks';
-import { Block } from './Block';
-import { ControlHandle } from './ControlHandle';
-import { ControlSteppers } from './ControlSteppers';
 import { createLinearScale } from './linearScale';
 import { NumberAxis } from './NumberAxis';
 

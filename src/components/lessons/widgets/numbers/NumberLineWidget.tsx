@@ -8,14 +8,14 @@ import {
   roundToMultiple,
 } from '../../../../domain/widgets/numbers/numberLine';
 import { CanvasText } from '../CanvasText';
+import { ControlHandle } from '../ControlHandle';
+import { ControlSteppers } from '../ControlSteppers';
 import { useControlWidget } from '../useControlWidget';
 import type { WidgetProps } from '../useWidget';
 import { type CanvasPoint, WidgetCanvas } from '../WidgetCanvas';
 import { WidgetCard } from '../WidgetCard';
 import { WIDGET_TONES } from '../widgetTones';
 import { AxisDot, JumpArc } from './AxisMarks';
-import { ControlHandle } from './ControlHandle';
-import { ControlSteppers } from './ControlSteppers';
 import { createLinearScale } from './linearScale';
 import { NumberAxis } from './NumberAxis';
 

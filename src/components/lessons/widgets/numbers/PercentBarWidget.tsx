@@ -6,16 +6,16 @@ import {
   type PercentBarConfig,
   percentBarModel,
 } from '../../../../domain/widgets/numbers/percentBar';
+import { Block } from '../Block';
 import { CanvasText } from '../CanvasText';
+import { ControlHandle } from '../ControlHandle';
+import { ControlSteppers } from '../ControlSteppers';
+import { GridLines } from '../GridLines';
 import { useControlWidget } from '../useControlWidget';
 import type { WidgetProps } from '../useWidget';
 import { WidgetCanvas } from '../WidgetCanvas';
 import { WidgetCard } from '../WidgetCard';
 import { WIDGET_TONES } from '../widgetTones';
-import { Block } from './Block';
-import { ControlHandle } from './ControlHandle';
-import { ControlSteppers } from './ControlSteppers';
-import { GridLines } from './GridLines';
 import { createLinearScale } from './linearScale';
 
 const BAR = { x: 24, y: 26, width: 252, height: 44 };

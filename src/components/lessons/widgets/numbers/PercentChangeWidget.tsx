@@ -10,15 +10,15 @@ import {
   type PercentChangeConfig,
   percentChangeModel,
 } from '../../../../domain/widgets/numbers/percentChange';
+import { Block } from '../Block';
 import { CanvasText } from '../CanvasText';
+import { ControlHandle } from '../ControlHandle';
+import { ControlSteppers } from '../ControlSteppers';
 import { useControlWidget } from '../useControlWidget';
 import type { WidgetProps } from '../useWidget';
 import { WidgetCanvas } from '../WidgetCanvas';
 import { WidgetCard } from '../WidgetCard';
 import { WIDGET_TONES } from '../widgetTones';
-import { Block } from './Block';
-import { ControlHandle } from './ControlHandle';
-import { ControlSteppers } from './ControlSteppers';
 import { createLinearScale } from './linearScale';
 
 const BAR_LEFT = 4;

@@ -9,15 +9,15 @@ import {
   placeValueModel,
 } from '../../../../domain/widgets/numbers/placeValue';
 import { listIntegers } from '../../../../domain/widgets/range';
+import { Block } from '../Block';
 import { CanvasText } from '../CanvasText';
+import { ControlSteppers } from '../ControlSteppers';
+import { GridLines } from '../GridLines';
 import { useControlWidget } from '../useControlWidget';
 import type { WidgetProps } from '../useWidget';
 import { CANVAS_WIDTH, type CanvasPoint, WidgetCanvas } from '../WidgetCanvas';
 import { WidgetCard } from '../WidgetCard';
 import { WIDGET_TONES } from '../widgetTones';
-import { Block } from './Block';
-import { ControlSteppers } from './ControlSteppers';
-import { GridLines } from './GridLines';
 
 const HEIGHT = 166;
 const BLOCKS_TOP = 32;

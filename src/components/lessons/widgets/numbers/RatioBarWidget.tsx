@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { G } from 'react-native-svg';
-import { sumValues } from '../../../../domain/widgets/numbers/arithmetic';
+import { sumValues } from '../../../../domain/widgets/arithmetic';
 import {
   BAR_TONES,
   listBarSegments,
@@ -9,14 +9,14 @@ import {
   type RatioBarConfig,
   ratioBarModel,
 } from '../../../../domain/widgets/numbers/ratioBar';
+import { Block } from '../Block';
 import { CanvasText } from '../CanvasText';
+import { ControlSteppers } from '../ControlSteppers';
 import { useControlWidget } from '../useControlWidget';
 import type { WidgetProps } from '../useWidget';
 import { WidgetCanvas } from '../WidgetCanvas';
 import { WidgetCard } from '../WidgetCard';
 import { WIDGET_TONES } from '../widgetTones';
-import { Block } from './Block';
-import { ControlSteppers } from './ControlSteppers';
 
 const BAR_LEFT = 4;
 const MAX_BAR_WIDTH = 256;

@@ -17,13 +17,13 @@ import {
 } from '../../../../domain/widgets/numbers/remainderClock';
 import { listIntegers } from '../../../../domain/widgets/range';
 import { CanvasText } from '../CanvasText';
+import { ControlHandle } from '../ControlHandle';
+import { getDialDegrees, getDialPoint } from '../dial';
 import { Stepper } from '../Stepper';
 import { useControlWidget } from '../useControlWidget';
 import type { WidgetProps } from '../useWidget';
 import { CANVAS_WIDTH, type CanvasPoint, WidgetCanvas } from '../WidgetCanvas';
 import { WidgetCard } from '../WidgetCard';
-import { ControlHandle } from './ControlHandle';
-import { getDialDegrees, getDialPoint } from './dial';
 import { PatternGlyph } from './PatternGlyph';
 
 const SINGLE_DIAL = {

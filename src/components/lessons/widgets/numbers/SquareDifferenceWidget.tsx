@@ -6,15 +6,15 @@ import {
   type SquareDifferenceConfig,
   squareDifferenceModel,
 } from '../../../../domain/widgets/numbers/squareDifference';
+import { Block } from '../Block';
 import { CanvasText } from '../CanvasText';
+import { ControlSteppers } from '../ControlSteppers';
+import { GridLines } from '../GridLines';
+import { ToggleButton } from '../ToggleButton';
 import { useControlWidget } from '../useControlWidget';
 import type { WidgetProps } from '../useWidget';
 import { CANVAS_WIDTH, WidgetCanvas } from '../WidgetCanvas';
 import { WidgetCard } from '../WidgetCard';
-import { Block } from './Block';
-import { ControlSteppers } from './ControlSteppers';
-import { GridLines } from './GridLines';
-import { ToggleButton } from './ToggleButton';
 
 const TOP = 24;
 const MAX_SQUARE_SIZE = 150;

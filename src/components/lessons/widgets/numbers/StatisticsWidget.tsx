@@ -9,15 +9,15 @@ import {
   statisticsModel,
 } from '../../../../domain/widgets/numbers/statistics';
 import { listIntegers } from '../../../../domain/widgets/range';
+import { Block } from '../Block';
 import { CanvasText } from '../CanvasText';
 import { DragHandle } from '../DragHandle';
+import { GridLines } from '../GridLines';
 import { Stepper } from '../Stepper';
 import type { Control } from '../useControlWidget';
 import { useWidget, type WidgetProps } from '../useWidget';
 import { CANVAS_WIDTH, WidgetCanvas } from '../WidgetCanvas';
 import { WidgetCard } from '../WidgetCard';
-import { Block } from './Block';
-import { GridLines } from './GridLines';
 import { createLinearScale } from './linearScale';
 
 const BAR_PITCH = 58;

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { G, Path, Rect } from 'react-native-svg';
 import { colors } from '../../../../config/theme';
+import { sumValues } from '../../../../domain/widgets/arithmetic';
 import type { WidgetTone } from '../../../../domain/widgets/equation';
-import { sumValues } from '../../../../domain/widgets/numbers/arithmetic';
 import {
   calculateNetRate,
   type TankConfig,

@@ -4,14 +4,14 @@ import { Line } from 'react-native-svg';
 import { colors } from '../../../../config/theme';
 import type { MotionConfig } from '../../../../domain/widgets/numbers/motion';
 import { CanvasText } from '../CanvasText';
+import { ControlHandle } from '../ControlHandle';
 import type { Control } from '../useControlWidget';
 import { WidgetAccentContext } from '../WidgetAccentContext';
 import { CANVAS_WIDTH, WidgetCanvas } from '../WidgetCanvas';
-import { ControlHandle } from './ControlHandle';
 import { createLinearScale } from './linearScale';
 
-const TRACK_LEFT = 24;
-const TRACK_RIGHT = 276;
+export const TRACK_LEFT = 24;
+export const TRACK_RIGHT = 276;
 const TRACK_Y = 38;
 
 interface TimeScrubberProps {

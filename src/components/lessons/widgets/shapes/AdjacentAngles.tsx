@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { sumValues } from '../../../../domain/widgets/numbers/arithmetic';
+import { sumValues } from '../../../../domain/widgets/arithmetic';
 import { ANGLE_TONES } from '../../../../domain/widgets/shapes/angles';
 import type { CanvasPoint } from '../WidgetCanvas';
 import { AngleSector } from './AngleSector';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Path } from 'react-native-svg';
 import type { WidgetTone } from '../../../../domain/widgets/equation';
 import { CanvasText } from '../CanvasText';
-import { createArcPath } from '../numbers/dial';
+import { createArcPath } from '../dial';
 import type { CanvasPoint } from '../WidgetCanvas';
 import { WIDGET_SHADES, WIDGET_TONES } from '../widgetTones';
 import { getPolarPoint } from './canvasGeometry';

@@ -5,7 +5,7 @@ import {
   anglesModel,
   listAngleParts,
 } from '../../../../domain/widgets/shapes/angles';
-import { ControlSteppers } from '../numbers/ControlSteppers';
+import { ControlSteppers } from '../ControlSteppers';
 import { useControlWidget } from '../useControlWidget';
 import type { WidgetProps } from '../useWidget';
 import { WidgetCard } from '../WidgetCard';

@@ -10,9 +10,9 @@ import {
 } from '../../../../domain/widgets/shapes/arrangement';
 import { OutcomeIcon } from '../../../common/OutcomeIcon';
 import { Typography } from '../../../common/Typography';
+import { Block } from '../Block';
 import { CanvasButton } from '../CanvasButton';
 import { CanvasText } from '../CanvasText';
-import { Block } from '../numbers/Block';
 import type { WidgetProps } from '../useWidget';
 import { CANVAS_WIDTH, WidgetCanvas } from '../WidgetCanvas';
 import { WidgetCard } from '../WidgetCard';

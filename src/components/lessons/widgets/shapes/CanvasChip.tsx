@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { Rect } from 'react-native-svg';
 import type { WidgetTone } from '../../../../domain/widgets/equation';
-import { CanvasText } from '../CanvasText';
-import { DIGIT_WIDTH } from '../numbers/Block';
+import { CanvasText, DIGIT_WIDTH } from '../CanvasText';
 import { CANVAS_WIDTH, type CanvasPoint } from '../WidgetCanvas';
 import { WIDGET_TONES } from '../widgetTones';
 

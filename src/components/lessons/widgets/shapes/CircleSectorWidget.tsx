@@ -8,17 +8,17 @@ import {
   FULL_ANGLE,
 } from '../../../../domain/widgets/shapes/circleSector';
 import { CanvasText } from '../CanvasText';
-import { ControlHandle } from '../numbers/ControlHandle';
-import { ControlSteppers } from '../numbers/ControlSteppers';
-import { createArcPath } from '../numbers/dial';
-import { GridLines } from '../numbers/GridLines';
+import { ControlHandle } from '../ControlHandle';
+import { ControlSteppers } from '../ControlSteppers';
+import { createArcPath } from '../dial';
+import { GridLines } from '../GridLines';
+import { Segment } from '../Segment';
 import { useControlWidget } from '../useControlWidget';
 import type { WidgetProps } from '../useWidget';
 import { CANVAS_WIDTH, type CanvasPoint, WidgetCanvas } from '../WidgetCanvas';
 import { WidgetCard } from '../WidgetCard';
 import { WIDGET_TONES } from '../widgetTones';
 import { getPolarDegrees, getPolarPoint } from './canvasGeometry';
-import { Segment } from './Segment';
 
 const MAX_RADIUS = 108;
 const CENTER = { x: CANVAS_WIDTH / 2, y: MAX_RADIUS + 12 };

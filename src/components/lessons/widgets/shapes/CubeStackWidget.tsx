@@ -12,22 +12,20 @@ import {
   type CubeStackConfig,
   cubeStackModel,
 } from '../../../../domain/widgets/shapes/cubeStack';
+import { Block } from '../Block';
 import { CanvasText } from '../CanvasText';
-import { Block } from '../numbers/Block';
 import { useWidget, type WidgetProps } from '../useWidget';
 import { CANVAS_WIDTH, WidgetCanvas } from '../WidgetCanvas';
 import { WidgetCard } from '../WidgetCard';
 import { getRowItemX } from './canvasGeometry';
-import { ElevationView } from './ElevationView';
+import { ElevationView, measureElevationHeight } from './ElevationView';
 import { IsometricCubes } from './IsometricCubes';
 import { PointButton } from './PointButton';
 
 const SOLID_HEIGHT = 172;
-const PLAN_TOP = SOLID_HEIGHT + 8;
+const SECTION_GAP = 8;
 const PLAN_CELL_SIZE = 54;
 const PLAN_CELL_INSET = 2;
-const VIEW_MARGIN = 32;
-const VIEW_BASELINE_Y = SOLID_HEIGHT - 24;
 
 function getStackTone(height: number, hasHiddenCube: boolean): WidgetTone {
   if (height === 0) {
@@ -44,6 +42,12 @@ export function CubeStackWidget({
   const heights = widget.state;
   const columnCount = heights[0].length;
   const hiddenCubes = config.show === 'hidden' ? listHiddenCubes(heights) : [];
+  const viewsHeight =
+    config.show === 'views'
+      ? SECTION_GAP + measureElevationHeight(config.maxHeight)
+      : 0;
+  const viewsBottom = SOLID_HEIGHT + viewsHeight;
+  const planTop = viewsBottom + SECTION_GAP;
   const stacks = heights.flat().map((height, index) => {
     const { row, column } = getCell(index, columnCount);
     return {
@@ -58,14 +62,14 @@ export function CubeStackWidget({
         count: height,
       }),
       x: getRowItemX(column, columnCount, PLAN_CELL_SIZE),
-      y: PLAN_TOP + (row + 0.5) * PLAN_CELL_SIZE,
+      y: planTop + (row + 0.5) * PLAN_CELL_SIZE,
     };
   });
   const blockSize = PLAN_CELL_SIZE - 2 * PLAN_CELL_INSET;
   return (
     <WidgetCard widget={widget} instruction={t('cubeStack.instruction')}>
       <WidgetCanvas
-        height={PLAN_TOP + heights.length * PLAN_CELL_SIZE}
+        height={planTop + heights.length * PLAN_CELL_SIZE}
         label={t('cubeStack.drawing')}
         overlay={stacks.map(({ x, y, label }, index) => (
           <PointButton
@@ -86,16 +90,16 @@ export function CubeStackWidget({
         {config.show === 'views' && (
           <>
             <ElevationView
-              x={VIEW_MARGIN}
-              y={VIEW_BASELINE_Y}
+              centerX={CANVAS_WIDTH / 4}
+              bottom={viewsBottom}
               heights={getFrontView(heights)}
               goalHeights={config.challenge.front}
               tone="purple"
               caption={t('cubeStack.front')}
             />
             <ElevationView
-              x={CANVAS_WIDTH - VIEW_MARGIN}
-              y={VIEW_BASELINE_Y}
+              centerX={(3 * CANVAS_WIDTH) / 4}
+              bottom={viewsBottom}
               heights={getSideView(heights)}
               goalHeights={config.challenge.side}
               tone="blue"

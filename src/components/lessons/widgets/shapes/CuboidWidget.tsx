@@ -8,7 +8,7 @@ import {
   DIMENSION_NAMES,
   PAINTED_TONES,
 } from '../../../../domain/widgets/shapes/cuboid';
-import { ControlSteppers } from '../numbers/ControlSteppers';
+import { ControlSteppers } from '../ControlSteppers';
 import { useControlWidget } from '../useControlWidget';
 import type { WidgetProps } from '../useWidget';
 import { WidgetCanvas } from '../WidgetCanvas';

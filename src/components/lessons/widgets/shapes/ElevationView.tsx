@@ -6,13 +6,18 @@ import { listCubes } from '../../../../domain/widgets/shapes/cubes';
 import { CanvasText } from '../CanvasText';
 import { WIDGET_SHADES, WIDGET_TONES } from '../widgetTones';
 
-const CELL_SIZE = 14;
-const CAPTION_OFFSET = 10;
+const CELL_SIZE = 26;
+const CAPTION_HEIGHT = 26;
+
+/** Returns the height of a view of `levelCount` levels, with its caption. */
+export function measureElevationHeight(levelCount: number): number {
+  return levelCount * CELL_SIZE + CAPTION_HEIGHT;
+}
 
 interface ElevationViewProps {
-  /** The center of the baseline. */
-  x: number;
-  y: number;
+  centerX: number;
+  /** The lower edge of the caption. */
+  bottom: number;
   heights: number[];
   /** Drawn as a dashed outline. */
   goalHeights?: number[];
@@ -22,16 +27,17 @@ interface ElevationViewProps {
 
 /** The outline of a cube stack as seen from one side. */
 export function ElevationView({
-  x,
-  y,
+  centerX,
+  bottom,
   heights,
   goalHeights,
   tone,
   caption,
 }: ElevationViewProps): ReactNode {
-  const left = x - (heights.length * CELL_SIZE) / 2;
+  const baselineY = bottom - CAPTION_HEIGHT;
+  const left = centerX - (heights.length * CELL_SIZE) / 2;
   const goalSteps = goalHeights?.map(
-    height => `V${y - height * CELL_SIZE}h${CELL_SIZE}`,
+    height => `V${baselineY - height * CELL_SIZE}h${CELL_SIZE}`,
   );
   return (
     <>
@@ -39,7 +45,7 @@ export function ElevationView({
         <Rect
           key={index}
           x={left + column * CELL_SIZE}
-          y={y - (level + 1) * CELL_SIZE}
+          y={baselineY - (level + 1) * CELL_SIZE}
           width={CELL_SIZE}
           height={CELL_SIZE}
           {...WIDGET_SHADES[tone]}
@@ -48,17 +54,16 @@ export function ElevationView({
       ))}
       {goalSteps && (
         <Path
-          d={`M${left} ${y}${goalSteps.join('')}V${y}Z`}
+          d={`M${left} ${baselineY}${goalSteps.join('')}V${baselineY}Z`}
           fill="none"
           stroke={colors.text}
-          strokeWidth={1.5}
-          strokeDasharray="3 2"
+          strokeWidth={2}
+          strokeDasharray="5 3"
         />
       )}
       <CanvasText
-        x={x}
-        y={y + CAPTION_OFFSET}
-        size={13}
+        x={centerX}
+        y={baselineY + CAPTION_HEIGHT / 2}
         color={WIDGET_TONES[tone].text}
       >
         {caption}

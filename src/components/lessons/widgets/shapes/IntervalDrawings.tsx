@@ -2,16 +2,16 @@ import type { ReactNode } from 'react';
 import { Circle, G } from 'react-native-svg';
 import { colors } from '../../../../config/theme';
 import { listIntegers } from '../../../../domain/widgets/range';
+import { Block } from '../Block';
 import { CanvasText } from '../CanvasText';
-import { Block } from '../numbers/Block';
-import { getDialPoint } from '../numbers/dial';
+import { getDialPoint } from '../dial';
+import { Segment } from '../Segment';
 import { CANVAS_WIDTH } from '../WidgetCanvas';
 import { WIDGET_TONES } from '../widgetTones';
 import { CanvasChip } from './CanvasChip';
 import { getRowItemX } from './canvasGeometry';
 import { Disc } from './Disc';
 import { PAIR_DRAWING_HEIGHT } from './PairDrawing';
-import { Segment } from './Segment';
 
 export const INTERVAL_ROW_HEIGHT = 100;
 

@@ -10,6 +10,7 @@ import {
   listLatticeNodes,
 } from '../../../../domain/widgets/shapes/latticePaths';
 import { CanvasText } from '../CanvasText';
+import { Segment } from '../Segment';
 import { useWidget, type WidgetProps } from '../useWidget';
 import { WidgetCanvas } from '../WidgetCanvas';
 import { WidgetCard } from '../WidgetCard';
@@ -22,7 +23,6 @@ import {
 } from './canvasGeometry';
 import { Disc } from './Disc';
 import { PointButton } from './PointButton';
-import { Segment } from './Segment';
 
 const NODE_RADIUS = 19;
 const MAX_PITCH = 80;

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { G } from 'react-native-svg';
 import { STRAIGHT_ANGLE } from '../../../../domain/widgets/shapes/angles';
-import { ControlHandle } from '../numbers/ControlHandle';
+import { ControlHandle } from '../ControlHandle';
+import { Segment } from '../Segment';
 import type { Control } from '../useControlWidget';
 import { CANVAS_WIDTH, WidgetCanvas } from '../WidgetCanvas';
 import { AdjacentAngles } from './AdjacentAngles';
 import { getPolarDegrees, getPolarPoint } from './canvasGeometry';
-import { Segment } from './Segment';
 
 const CENTER_X = CANVAS_WIDTH / 2;
 const LINE_MARGIN = 4;

@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { G } from 'react-native-svg';
 import { colors } from '../../../../config/theme';
+import { sumValues } from '../../../../domain/widgets/arithmetic';
 import type { WidgetTone } from '../../../../domain/widgets/equation';
-import { sumValues } from '../../../../domain/widgets/numbers/arithmetic';
 import {
   LINE_INDEXES,
   type LineLayout,
   listLines,
 } from '../../../../domain/widgets/shapes/numberGrid';
+import { Segment } from '../Segment';
 import { CanvasChip } from './CanvasChip';
 import { Disc } from './Disc';
 import { NUMBER_GRID_LAYOUTS } from './numberGridLayouts';
-import { Segment } from './Segment';
 
 const NUMBER_RADIUS = 25;
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Path } from 'react-native-svg';
 import { colors } from '../../../../config/theme';
 import type { MarbleColor } from '../../../../domain/widgets/shapes/marbles';
-import { Block } from '../numbers/Block';
+import { Block } from '../Block';
 import { CANVAS_WIDTH } from '../WidgetCanvas';
 import { listWrappedPoints } from './canvasGeometry';
 import { Marble } from './Marble';

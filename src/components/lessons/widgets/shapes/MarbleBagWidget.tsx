@@ -12,7 +12,8 @@ import {
   MARBLE_TONES,
 } from '../../../../domain/widgets/shapes/marbles';
 import { CanvasText } from '../CanvasText';
-import { ControlSteppers } from '../numbers/ControlSteppers';
+import { ControlSteppers } from '../ControlSteppers';
+import { Segment } from '../Segment';
 import { useControlWidget } from '../useControlWidget';
 import type { WidgetProps } from '../useWidget';
 import { CANVAS_WIDTH, WidgetCanvas } from '../WidgetCanvas';
@@ -20,7 +21,6 @@ import { WidgetCard } from '../WidgetCard';
 import { WIDGET_TONES } from '../widgetTones';
 import { interpolateCanvasPoint } from './canvasGeometry';
 import { BAG_HEIGHT, MarbleBag } from './MarbleBag';
-import { Segment } from './Segment';
 
 const SCALE_Y = BAG_HEIGHT + 30;
 const SCALE_START = { x: 12, y: SCALE_Y };

@@ -9,9 +9,9 @@ import {
   type MirrorConfig,
   mirrorModel,
 } from '../../../../domain/widgets/shapes/mirror';
+import { Block } from '../Block';
 import { CanvasText } from '../CanvasText';
-import { Block } from '../numbers/Block';
-import { GridLines } from '../numbers/GridLines';
+import { GridLines } from '../GridLines';
 import { useWidget, type WidgetProps } from '../useWidget';
 import { WidgetCanvas } from '../WidgetCanvas';
 import { WidgetCard } from '../WidgetCard';

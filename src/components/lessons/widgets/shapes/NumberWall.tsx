@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { WidgetTone } from '../../../../domain/widgets/equation';
 import { listWallRows } from '../../../../domain/widgets/shapes/numberGrid';
-import { Block } from '../numbers/Block';
+import { Block } from '../Block';
 import { CANVAS_WIDTH, type CanvasPoint } from '../WidgetCanvas';
 import { listWrappedPoints } from './canvasGeometry';
 

@@ -9,8 +9,9 @@ import {
   type OrganizedListConfig,
   organizedListModel,
 } from '../../../../domain/widgets/shapes/organizedList';
+import { Block } from '../Block';
 import { CanvasText } from '../CanvasText';
-import { Block } from '../numbers/Block';
+import { Segment } from '../Segment';
 import { useWidget, type WidgetProps } from '../useWidget';
 import { WidgetCanvas } from '../WidgetCanvas';
 import { WidgetCard } from '../WidgetCard';
@@ -22,7 +23,6 @@ import {
   OutcomeList,
 } from './OutcomeList';
 import { PointButton } from './PointButton';
-import { Segment } from './Segment';
 
 const CARD_PITCH = 59;
 const CARD_SIZE = 52;

@@ -12,9 +12,9 @@ import {
   outcomeTableModel,
   simulateTrials,
 } from '../../../../domain/widgets/shapes/outcomeTable';
+import { Block } from '../Block';
 import { CanvasText } from '../CanvasText';
-import { Block } from '../numbers/Block';
-import { ControlSteppers } from '../numbers/ControlSteppers';
+import { ControlSteppers } from '../ControlSteppers';
 import { useControlWidget } from '../useControlWidget';
 import type { WidgetProps } from '../useWidget';
 import { CANVAS_WIDTH, type CanvasPoint, WidgetCanvas } from '../WidgetCanvas';

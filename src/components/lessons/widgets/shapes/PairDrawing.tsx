@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { colors } from '../../../../config/theme';
-import { listIndexPairs } from '../../../../domain/widgets/shapes/lists';
+import { listIndexPairs } from '../../../../domain/widgets/lists';
 import { listDiagonals } from '../../../../domain/widgets/shapes/pairGraph';
+import { Segment } from '../Segment';
 import { CANVAS_WIDTH } from '../WidgetCanvas';
 import { listRegularVertices } from './canvasGeometry';
 import { Disc } from './Disc';
 import { OutlinedPolygon } from './OutlinedPolygon';
-import { Segment } from './Segment';
 
 export const PAIR_DRAWING_HEIGHT = 232;
 

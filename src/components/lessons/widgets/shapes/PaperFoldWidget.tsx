@@ -15,8 +15,8 @@ import {
   paperFoldModel,
   SHEET_SIZE,
 } from '../../../../domain/widgets/shapes/paperFold';
+import { Block } from '../Block';
 import { CanvasText } from '../CanvasText';
-import { Block } from '../numbers/Block';
 import { useWidget, type WidgetProps } from '../useWidget';
 import { CANVAS_WIDTH, type CanvasPoint, WidgetCanvas } from '../WidgetCanvas';
 import { WidgetCard } from '../WidgetCard';

@@ -13,8 +13,9 @@ import {
   probabilityTreeModel,
 } from '../../../../domain/widgets/shapes/probabilityTree';
 import { CanvasText } from '../CanvasText';
-import { ControlSteppers } from '../numbers/ControlSteppers';
-import { ToggleButton } from '../numbers/ToggleButton';
+import { ControlSteppers } from '../ControlSteppers';
+import { Segment } from '../Segment';
+import { ToggleButton } from '../ToggleButton';
 import { useControlWidget } from '../useControlWidget';
 import type { WidgetProps } from '../useWidget';
 import { CANVAS_WIDTH, type CanvasPoint, WidgetCanvas } from '../WidgetCanvas';
@@ -22,7 +23,6 @@ import { WidgetCard } from '../WidgetCard';
 import { CanvasChip } from './CanvasChip';
 import { getRowItemX, interpolateCanvasPoint } from './canvasGeometry';
 import { Marble } from './Marble';
-import { Segment } from './Segment';
 
 const TREE_TOP = 34;
 const PATH_PITCH = 48;

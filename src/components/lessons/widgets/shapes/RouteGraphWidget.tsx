@@ -11,6 +11,7 @@ import {
   UNDO_MOVE,
 } from '../../../../domain/widgets/shapes/routeGraph';
 import { Button } from '../../../common/Button';
+import { Segment } from '../Segment';
 import { useWidget, type WidgetProps } from '../useWidget';
 import { WidgetAccentContext } from '../WidgetAccentContext';
 import { type CanvasPoint, WidgetCanvas } from '../WidgetCanvas';
@@ -19,7 +20,6 @@ import { CanvasChip } from './CanvasChip';
 import { getRowItemX, interpolateCanvasPoint } from './canvasGeometry';
 import { Disc } from './Disc';
 import { PointButton } from './PointButton';
-import { Segment } from './Segment';
 
 const NODE_RADIUS = 18;
 const MAX_GRAPH_WIDTH = 240;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Circle, Path, Polygon } from 'react-native-svg';
 import type { MirrorConfig } from '../../../../domain/widgets/shapes/mirror';
-import { createArcPath, getDialPoint } from '../numbers/dial';
+import { createArcPath, getDialPoint } from '../dial';
 import { WIDGET_TONES } from '../widgetTones';
 import { formatPolygonPoints } from './canvasGeometry';
 import type { CellLayout } from './cellLayout';

@@ -9,13 +9,13 @@ import {
   tileGridModel,
 } from '../../../../domain/widgets/shapes/tileGrid';
 import { CanvasText } from '../CanvasText';
+import { Segment } from '../Segment';
 import { useWidget, type WidgetProps } from '../useWidget';
 import { WidgetCanvas } from '../WidgetCanvas';
 import { WidgetCard } from '../WidgetCard';
 import { WIDGET_TONES } from '../widgetTones';
 import { CellButtons } from './CellButtons';
 import { createCellLayout } from './cellLayout';
-import { Segment } from './Segment';
 
 /** Separates successive unit edges, so that they can be counted. */
 const EDGE_INSET = 5;

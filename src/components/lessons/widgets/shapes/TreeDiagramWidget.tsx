@@ -10,14 +10,14 @@ import {
   treeDiagramModel,
 } from '../../../../domain/widgets/shapes/treeDiagram';
 import { CanvasText } from '../CanvasText';
-import { ControlSteppers } from '../numbers/ControlSteppers';
+import { ControlSteppers } from '../ControlSteppers';
+import { Segment } from '../Segment';
 import { useControlWidget } from '../useControlWidget';
 import type { WidgetProps } from '../useWidget';
 import { type CanvasPoint, WidgetCanvas } from '../WidgetCanvas';
 import { WidgetCard } from '../WidgetCard';
 import { WIDGET_TONES } from '../widgetTones';
 import { Disc } from './Disc';
-import { Segment } from './Segment';
 
 const HEADER_HEIGHT = 24;
 const TREE_HEIGHT = 260;

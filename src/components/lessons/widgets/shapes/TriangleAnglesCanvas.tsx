@@ -4,12 +4,12 @@ import {
   ANGLE_TONES,
   STRAIGHT_ANGLE,
 } from '../../../../domain/widgets/shapes/angles';
+import { Segment } from '../Segment';
 import { CANVAS_WIDTH, type CanvasPoint, WidgetCanvas } from '../WidgetCanvas';
 import { AdjacentAngles } from './AdjacentAngles';
 import { AngleSector } from './AngleSector';
 import { getPolarPoint } from './canvasGeometry';
 import { OutlinedPolygon } from './OutlinedPolygon';
-import { Segment } from './Segment';
 
 const MAX_WIDTH = 210;
 const MAX_HEIGHT = 125;

@@ -9,7 +9,7 @@ import {
   vennModel,
 } from '../../../../domain/widgets/shapes/venn';
 import { CanvasText } from '../CanvasText';
-import { ControlSteppers } from '../numbers/ControlSteppers';
+import { ControlSteppers } from '../ControlSteppers';
 import { useControlWidget } from '../useControlWidget';
 import type { WidgetProps } from '../useWidget';
 import { CANVAS_WIDTH, type CanvasPoint, WidgetCanvas } from '../WidgetCanvas';

@@ -1,7 +1,7 @@
 import { listIntegers } from '../../../../domain/widgets/range';
 import { getCell } from '../../../../domain/widgets/shapes/cells';
 import { interpolatePoint } from '../../../../domain/widgets/shapes/plane';
-import { getDialDegrees, getDialPoint } from '../numbers/dial';
+import { getDialDegrees, getDialPoint } from '../dial';
 import { CANVAS_WIDTH, type CanvasPoint } from '../WidgetCanvas';
 
 /** Polar angles are in degrees, counterclockwise from the right. */

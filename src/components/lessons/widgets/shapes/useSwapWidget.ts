@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { IndexPair } from '../../../../domain/widgets/shapes/lists';
+import type { IndexPair } from '../../../../domain/widgets/lists';
 import type {
   ChallengeText,
   WidgetModel,
@@ -24,6 +24,7 @@ export function useSwapWidget<
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   return {
     ...widget,
+    isInitial: widget.isInitial && selectedIndex === null,
     selectedIndex,
     selectIndex(index) {
       if (selectedIndex === null) {

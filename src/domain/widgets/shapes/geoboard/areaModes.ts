@@ -1,6 +1,6 @@
+import { sumValues } from '../../arithmetic';
 import { createChip, createFraction, type EquationTerm } from '../../equation';
-import { sumValues } from '../../numbers/arithmetic';
-import { replaceItem } from '../lists';
+import { replaceItem } from '../../lists';
 import {
   calculateSignedArea,
   getOrientation,

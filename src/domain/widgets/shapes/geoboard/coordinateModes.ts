@@ -1,5 +1,10 @@
 import Fraction from 'fraction.js';
 import {
+  createRationalAtom,
+  formatOperand,
+  getEqualitySign,
+} from '../../arithmetic';
+import {
   createChip,
   createFraction,
   createPhrase,
@@ -7,11 +12,6 @@ import {
   type EquationTerm,
   formatNumber,
 } from '../../equation';
-import {
-  createRationalAtom,
-  formatOperand,
-  getEqualitySign,
-} from '../../numbers/arithmetic';
 import { getVector, interpolatePoint, isSamePoint, type Point } from '../plane';
 import type { GeoboardMode } from './geoboardSchema';
 

@@ -1,9 +1,9 @@
 import { matchesGoals } from '../../controls';
-import { listFailures } from '../../numbers/schemaParts';
+import { replaceItem } from '../../lists';
 import { createRange, listIntegers, snapToRange } from '../../range';
+import { listFailures } from '../../schemaParts';
 import type { WidgetModel } from '../../widgetModel';
 import { findUnmeasuredGoals } from '../goals';
-import { replaceItem } from '../lists';
 import { isSamePoint, type Point } from '../plane';
 import {
   boxMode,

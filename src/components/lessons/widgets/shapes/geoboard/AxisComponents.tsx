@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
+import { Segment } from '../../Segment';
 import type { CanvasPoint } from '../../WidgetCanvas';
 import { WIDGET_TONES } from '../../widgetTones';
-import { Segment } from '../Segment';
 
 interface AxisComponentsProps {
   start: CanvasPoint;

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { G } from 'react-native-svg';
 import { colors } from '../../../../../config/theme';
 import { completeParallelogram } from '../../../../../domain/widgets/shapes/geoboard/areaModes';
-import { GridLines } from '../../numbers/GridLines';
+import { GridLines } from '../../GridLines';
+import { Segment } from '../../Segment';
 import { WIDGET_TONES } from '../../widgetTones';
 import { CanvasChip } from '../CanvasChip';
 import { interpolateCanvasPoint } from '../canvasGeometry';
 import { OutlinedPolygon } from '../OutlinedPolygon';
-import { Segment } from '../Segment';
 import type { GeoboardDrawingProps } from './geoboardLayout';
 
 const LABEL_OFFSET = 14;

@@ -4,7 +4,7 @@ import { colors } from '../../../../../config/theme';
 import { listCornerTriangles } from '../../../../../domain/widgets/shapes/geoboard/areaModes';
 import { interpolatePoint } from '../../../../../domain/widgets/shapes/plane';
 import { CanvasText } from '../../CanvasText';
-import { GridLines } from '../../numbers/GridLines';
+import { GridLines } from '../../GridLines';
 import { WIDGET_TONES } from '../../widgetTones';
 import { OutlinedPolygon } from '../OutlinedPolygon';
 import type { GeoboardDrawingProps } from './geoboardLayout';

@@ -1,18 +1,56 @@
 import type { ReactNode } from 'react';
+import { Rect } from 'react-native-svg';
 import { colors } from '../../../../../config/theme';
+import { formatNumber } from '../../../../../domain/widgets/equation';
 import { listIntegers } from '../../../../../domain/widgets/range';
-import { CanvasText } from '../../CanvasText';
-import { GridLines } from '../../numbers/GridLines';
-import { Segment } from '../Segment';
+import { CanvasText, DIGIT_WIDTH } from '../../CanvasText';
+import { GridLines } from '../../GridLines';
+import { Segment } from '../../Segment';
+import type { CanvasPoint } from '../../WidgetCanvas';
 import type { GeoboardDrawingProps } from './geoboardLayout';
 
-const LABEL_OFFSET = 10;
+/** The distance from an axis to its labels, which clears a dot on the axis. */
+const LABEL_GAP = 9;
 const LABEL_SIZE = 12;
+
+function measureLabelWidth(value: number): number {
+  return formatNumber(value).length * DIGIT_WIDTH * LABEL_SIZE + 2;
+}
+
+interface TickLabelProps extends CanvasPoint {
+  value: number;
+}
+
+/** A number on a background that hides the lines behind it. */
+function TickLabel({ x, y, value }: TickLabelProps): ReactNode {
+  const width = measureLabelWidth(value);
+  return (
+    <>
+      <Rect
+        x={x - width / 2}
+        y={y - LABEL_SIZE / 2}
+        width={width}
+        height={LABEL_SIZE}
+        rx={3}
+        fill={colors.surface}
+      />
+      <CanvasText x={x} y={y} size={LABEL_SIZE} color={colors.textSecondary}>
+        {value}
+      </CanvasText>
+    </>
+  );
+}
+
+interface CoordinateAxesProps extends Omit<GeoboardDrawingProps, 'points'> {
+  /** Lines, drawn over the axes and under their numbers. */
+  children: ReactNode;
+}
 
 export function CoordinateAxes({
   config,
   layout,
-}: Omit<GeoboardDrawingProps, 'points'>): ReactNode {
+  children,
+}: CoordinateAxesProps): ReactNode {
   const { getCanvasPoint } = layout;
   const [left, bottom] = config.bottomLeft;
   const right = left + config.columns;
@@ -24,11 +62,11 @@ export function CoordinateAxes({
     ...listIntegers(left, right).map(value => ({
       value,
       x: getCanvasPoint([value, 0]).x,
-      y: origin.y + LABEL_OFFSET,
+      y: origin.y + LABEL_GAP + LABEL_SIZE / 2,
     })),
     ...listIntegers(bottom, top).map(value => ({
       value,
-      x: origin.x - LABEL_OFFSET,
+      x: origin.x - LABEL_GAP - measureLabelWidth(value) / 2,
       y: getCanvasPoint([0, value]).y,
     })),
   ].filter(({ value }) => value !== 0);
@@ -43,15 +81,9 @@ export function CoordinateAxes({
       <CanvasText x={origin.x} y={yAxisEnd.y - 15}>
         y
       </CanvasText>
-      {labels.map(({ value, ...position }, index) => (
-        <CanvasText
-          key={index}
-          {...position}
-          size={LABEL_SIZE}
-          color={colors.textSecondary}
-        >
-          {value}
-        </CanvasText>
+      {children}
+      {labels.map((label, index) => (
+        <TickLabel key={index} {...label} />
       ))}
     </>
   );

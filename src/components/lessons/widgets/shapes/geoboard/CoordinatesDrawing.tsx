@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { Circle, G } from 'react-native-svg';
 import { colors } from '../../../../../config/theme';
 import { formatPoint } from '../../../../../domain/widgets/shapes/geoboard/coordinateModes';
+import { Segment } from '../../Segment';
 import { CanvasChip } from '../CanvasChip';
 import { interpolateCanvasPoint } from '../canvasGeometry';
 import { Disc } from '../Disc';
-import { Segment } from '../Segment';
 import { AxisComponents } from './AxisComponents';
 import { CoordinateAxes } from './CoordinateAxes';
 import type { GeoboardDrawingProps } from './geoboardLayout';
@@ -34,15 +34,14 @@ export function CoordinatesDrawing({
 
   return (
     <>
-      <CoordinateAxes config={config} layout={layout} />
-      {points.length === 1 ? (
-        <AxisComponents start={getCanvasPoint([0, 0])} end={start} />
-      ) : (
-        <>
+      <CoordinateAxes config={config} layout={layout}>
+        {points.length === 1 ? (
+          <AxisComponents start={getCanvasPoint([0, 0])} end={start} />
+        ) : (
           <Segment start={start} end={end} color={colors.primary} width={3} />
-          <Disc {...midpoint} radius={7} tone="amber" />
-        </>
-      )}
+        )}
+      </CoordinateAxes>
+      {points.length === 2 && <Disc {...midpoint} radius={7} tone="amber" />}
       {canvasPoints.map(({ x, y }, index) => (
         <G key={index}>
           <Circle cx={x} cy={y} r={5} fill={colors.text} />

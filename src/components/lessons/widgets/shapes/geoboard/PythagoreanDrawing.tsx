@@ -7,7 +7,7 @@ import {
   type Point,
 } from '../../../../../domain/widgets/shapes/plane';
 import { CanvasText } from '../../CanvasText';
-import { GridLines } from '../../numbers/GridLines';
+import { GridLines } from '../../GridLines';
 import { WIDGET_SHADES } from '../../widgetTones';
 import { interpolateCanvasPoint } from '../canvasGeometry';
 import { OutlinedPolygon } from '../OutlinedPolygon';

@@ -7,9 +7,9 @@ import {
   interpolatePoint,
   type Point,
 } from '../../../../../domain/widgets/shapes/plane';
-import { GridLines } from '../../numbers/GridLines';
+import { GridLines } from '../../GridLines';
+import { Segment } from '../../Segment';
 import { OutlinedPolygon } from '../OutlinedPolygon';
-import { Segment } from '../Segment';
 import type { GeoboardDrawingProps } from './geoboardLayout';
 
 /** Lists the segments that divide a triangle or parallelogram into `factor` squared similar copies. */

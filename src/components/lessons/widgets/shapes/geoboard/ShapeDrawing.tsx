@@ -9,6 +9,7 @@ import {
   listSquaredLengths,
 } from '../../../../../domain/widgets/shapes/geoboard/polygonProperties';
 import { listEdges } from '../../../../../domain/widgets/shapes/plane';
+import { Segment } from '../../Segment';
 import type { CanvasPoint } from '../../WidgetCanvas';
 import {
   getPolarDegrees,
@@ -17,7 +18,6 @@ import {
   interpolateCanvasPoint,
 } from '../canvasGeometry';
 import { OutlinedPolygon } from '../OutlinedPolygon';
-import { Segment } from '../Segment';
 import type { GeoboardDrawingProps } from './geoboardLayout';
 
 const RIGHT_ANGLE_SIZE = 17;

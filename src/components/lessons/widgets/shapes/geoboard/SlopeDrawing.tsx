@@ -11,9 +11,9 @@ import {
   interpolatePoint,
   type Point,
 } from '../../../../../domain/widgets/shapes/plane';
+import { Segment } from '../../Segment';
 import { CanvasChip } from '../CanvasChip';
 import { Disc } from '../Disc';
-import { Segment } from '../Segment';
 import { AxisComponents } from './AxisComponents';
 import { CoordinateAxes } from './CoordinateAxes';
 import type { GeoboardDrawingProps } from './geoboardLayout';
@@ -58,14 +58,15 @@ export function SlopeDrawing({
   const bottom = config.bottomLeft[1];
   return (
     <>
-      <CoordinateAxes config={config} layout={layout} />
-      <Segment
-        start={lineStart}
-        end={lineEnd}
-        color={colors.primary}
-        width={3}
-      />
-      <AxisComponents start={start} end={end} />
+      <CoordinateAxes config={config} layout={layout}>
+        <Segment
+          start={lineStart}
+          end={lineEnd}
+          color={colors.primary}
+          width={3}
+        />
+        <AxisComponents start={start} end={end} />
+      </CoordinateAxes>
       {[start, end].map(({ x, y }, index) => (
         <Circle key={index} cx={x} cy={y} r={5} fill={colors.text} />
       ))}

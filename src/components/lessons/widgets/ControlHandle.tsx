@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import {
   formatNumber,
   type WidgetTone,
-} from '../../../../domain/widgets/equation';
-import { DragHandle } from '../DragHandle';
-import type { Control } from '../useControlWidget';
-import type { CanvasPoint } from '../WidgetCanvas';
-import { WIDGET_TONES } from '../widgetTones';
+} from '../../../domain/widgets/equation';
+import { DragHandle } from './DragHandle';
+import type { Control } from './useControlWidget';
+import type { CanvasPoint } from './WidgetCanvas';
+import { WIDGET_TONES } from './widgetTones';
 
 interface ControlHandleProps extends CanvasPoint {
   control: Control;

@@ -1,4 +1,4 @@
-import { listIntegers } from '../range';
+import { listIntegers } from './range';
 
 export type IndexPair = [first: number, second: number];
 

@@ -1,4 +1,4 @@
-import type { CanvasPoint } from '../WidgetCanvas';
+import type { CanvasPoint } from './WidgetCanvas';
 
 /** Dial angles are in degrees, clockwise from the top. */
 export function getDialPoint(

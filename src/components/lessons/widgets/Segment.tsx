@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Line } from 'react-native-svg';
-import { colors } from '../../../../config/theme';
-import type { CanvasPoint } from '../WidgetCanvas';
+import { colors } from '../../../config/theme';
+import type { CanvasPoint } from './WidgetCanvas';
 
 interface SegmentProps {
   start: CanvasPoint;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Path } from 'react-native-svg';
-import { colors } from '../../../../config/theme';
-import { listIntegers } from '../../../../domain/widgets/range';
+import { colors } from '../../../config/theme';
+import { listIntegers } from '../../../domain/widgets/range';
 
 interface GridLinesProps {
   x: number;

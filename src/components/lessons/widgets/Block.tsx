@@ -1,18 +1,15 @@
 import type { ReactNode } from 'react';
 import { Rect } from 'react-native-svg';
-import { colors } from '../../../../config/theme';
+import { colors } from '../../../config/theme';
 import {
   formatNumber,
   type WidgetTone,
-} from '../../../../domain/widgets/equation';
-import { CanvasText } from '../CanvasText';
-import { WIDGET_SHADES } from '../widgetTones';
+} from '../../../domain/widgets/equation';
+import { CanvasText, DIGIT_WIDTH } from './CanvasText';
+import { WIDGET_SHADES } from './widgetTones';
 
 const MAX_LABEL_SIZE = 16;
 const MIN_LABEL_SIZE = 10;
-
-/** The width of a Nunito digit, in em. */
-export const DIGIT_WIDTH = 0.6;
 
 interface BlockProps {
   x: number;

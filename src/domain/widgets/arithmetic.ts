@@ -1,6 +1,6 @@
 import Fraction from 'fraction.js';
-import { createFraction, type EquationAtom, formatNumber } from '../equation';
-import { listIntegers, roundFloat } from '../range';
+import { createFraction, type EquationAtom, formatNumber } from './equation';
+import { listIntegers, roundFloat } from './range';
 
 export function sumValues(values: readonly number[]): number {
   return values.reduce((total, value) => total + value, 0);

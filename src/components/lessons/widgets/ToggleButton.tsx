@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../../common/Button';
-import { MAX_CONTROL_WIDTH, MIN_CONTROL_WIDTH } from '../Stepper';
-import type { Control } from '../useControlWidget';
+import { Button } from '../../common/Button';
+import { MAX_CONTROL_WIDTH, MIN_CONTROL_WIDTH } from './Stepper';
+import type { Control } from './useControlWidget';
 
 interface ToggleButtonProps {
   /** A control whose values are 0 and 1. */

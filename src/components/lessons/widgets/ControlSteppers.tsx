@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import type { WidgetTone } from '../../../../domain/widgets/equation';
-import { Stepper } from '../Stepper';
-import type { ControlWidget } from '../useControlWidget';
+import type { WidgetTone } from '../../../domain/widgets/equation';
+import { Stepper } from './Stepper';
+import type { ControlWidget } from './useControlWidget';
 
 interface ControlSteppersProps<Name extends string> {
   widget: ControlWidget<Name>;
