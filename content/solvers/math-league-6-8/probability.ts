@@ -1,5 +1,6 @@
 import {
   calculateMean,
+  calculateSum,
   getOnlyElement,
   listRange,
 } from '../support/collections';
@@ -13,7 +14,7 @@ import {
 import { getPanels } from '../support/figureData';
 import { requireFigure } from '../support/figures';
 import { calculatePolygonArea, intersectLines } from '../support/geometry';
-import { calculateLcm, isCloseTo } from '../support/numbers';
+import { isCloseTo } from '../support/numbers';
 import { countOccurrences, getCommonValue } from '../support/values';
 import type { Solvers } from '../support/solver';
 
@@ -27,13 +28,19 @@ export const solvers: Solvers = {
   },
 
   'math-league-6-8-0104': () => {
-    const numbers = listRange(1, 15);
-    const originalLcm = numbers.reduce(calculateLcm);
+    const terms = listRange(1, 10);
+    const divisor = 5;
+    const signIndexes = listRange(0, terms.length - 2);
+    const expressionValues = signIndexes.map(signIndex =>
+      calculateSum([
+        ...terms.slice(0, signIndex),
+        terms[signIndex] * terms[signIndex + 1],
+        ...terms.slice(signIndex + 2),
+      ]),
+    );
     return calculateProbability(
-      numbers,
-      removed =>
-        numbers.filter(number => number !== removed).reduce(calculateLcm) ===
-        originalLcm,
+      expressionValues,
+      value => value % divisor === 0,
     );
   },
 
