@@ -1,14 +1,14 @@
 import { expect } from '@playwright/test';
-import { checkChoice } from '../scripts/screenshots/practiceActions';
+import {
+  checkChoice,
+  waitForDoubleTapGuard,
+} from '../scripts/screenshots/practiceActions';
 import { tapControl } from '../scripts/screenshots/shot';
 import { test } from './fixtures';
 
-/** A button ignores a tap that follows its appearance as closely as a double tap. */
-const DOUBLE_TAP_DELAY_MS = 450;
-
 async function tapGuardedButton(page, name) {
   await page.getByRole('button', { name }).waitFor();
-  await page.waitForTimeout(DOUBLE_TAP_DELAY_MS);
+  await waitForDoubleTapGuard(page);
   await tapControl(page, name);
 }
 

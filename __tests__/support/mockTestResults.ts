@@ -31,6 +31,7 @@ export function buildSubmittedTest(questions, overrides = {}) {
   return {
     problemIds: questions.map((_, index) => `problem-${index}`),
     answers: questions.map(({ outcome }) => (outcome === 'blank' ? null : 'A')),
+    previousAnswers: questions.map(() => []),
     flags: questions.map(({ isFlagged = false }) => isFlagged),
     questionElapsedMs: questions.map(
       ({ elapsedSeconds = SECONDS_PER_QUESTION }) => elapsedSeconds * 1000,

@@ -10,6 +10,7 @@ import {
   gradeMockAttempt,
   type GradedMockAttempt,
 } from '../../src/domain/mockTest/scoring';
+import { MS_PER_SECOND } from '../../src/domain/mockTest/timing';
 import { calculateTargetSeconds } from '../../src/domain/mockTestReview/targets';
 import type { UserRecords } from '../../src/storage/userRecords';
 import {
@@ -20,7 +21,6 @@ import {
 import type { Attempt, QuestionResult } from '../../src/types/records';
 import { deriveMissedItems } from './practiceHistory';
 
-const MS_PER_SECOND = 1000;
 const MS_PER_DAY = 24 * 60 * 60 * MS_PER_SECOND;
 const RETRY_DELAY_MS = 10 * 60 * MS_PER_SECOND;
 const MAX_TEST_INTERVAL_DAYS = 7;
@@ -142,7 +142,7 @@ export function changeStoredKey(
 }
 
 /** Retries the first `fixedCount` misses correctly, soon after the test. */
-function fixMisses(
+export function fixMisses(
   graded: GradedMockAttempt,
   fixedCount: number,
 ): GradedMockAttempt {

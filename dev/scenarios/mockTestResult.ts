@@ -4,6 +4,7 @@ import {
   buildMockTestHistory,
   buildSampleMockTest,
   changeStoredKey,
+  fixMisses,
   type SampleResponse,
 } from '../sampleData/mockTestHistory';
 import { createOnboardedRecords } from '../sampleData/practiceHistory';
@@ -113,6 +114,9 @@ export const scenarios: Record<string, Scenario> = {
   }),
   'result-corrected': createResultScenario('amc8-1-5', {
     editTest: mockTest => changeStoredKey(mockTest, 3),
+  }),
+  'result-all-fixed': createResultScenario('amc8-1-5', {
+    editTest: mockTest => fixMisses(mockTest, Infinity),
   }),
   'mock-history': createHistoryScenario(7),
   'mock-history-long': createHistoryScenario(500),

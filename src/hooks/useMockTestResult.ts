@@ -1,5 +1,8 @@
 import { useState } from 'react';
-import type { ReviewQuestion } from '../domain/mockTestReview/questions';
+import type {
+  QuestionFilter,
+  ReviewQuestion,
+} from '../domain/mockTestReview/questions';
 import type { MockTestReview } from '../domain/mockTestReview/review';
 import { selectMockTestReview } from '../store/mockTestHistorySelectors';
 import { useRootNavigation } from './useRootNavigation';
@@ -13,6 +16,8 @@ export type QuestionOpener = (
 
 export interface MockTestResult {
   review: MockTestReview;
+  filter: QuestionFilter;
+  setFilter(filter: QuestionFilter): void;
   /** The "Show answers" switch. It is not stored, so a parent's look does not use up the student's retries. */
   showsAllKeys: boolean;
   setShowsAllKeys(showsAllKeys: boolean): void;
@@ -27,9 +32,12 @@ export function useMockTestReview(mockAttemptId: string): MockTestReview {
 
 export function useMockTestResult(mockAttemptId: string): MockTestResult {
   const navigation = useRootNavigation();
+  const [filter, setFilter] = useState<QuestionFilter>('all');
   const [showsAllKeys, setShowsAllKeys] = useState(false);
   return {
     review: useMockTestReview(mockAttemptId),
+    filter,
+    setFilter,
     showsAllKeys,
     setShowsAllKeys,
     openQuestion: ({ questionIndex }, siblings) =>

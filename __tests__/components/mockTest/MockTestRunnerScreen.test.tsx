@@ -82,8 +82,11 @@ describe('the question grid', () => {
     expect(screen.getByLabelText('Question 2, not answered')).toBeOnTheScreen();
   });
 
-  test('needs no sheet on a landscape tablet', async () => {
-    Dimensions.set({ window: { ...initialWindow, width: 1180, height: 820 } });
+  test.each([
+    [1180, 820],
+    [820, 1180],
+  ])('needs no sheet on a tablet of %i by %i points', async (width, height) => {
+    Dimensions.set({ window: { ...initialWindow, width, height } });
     await renderRunner(TRACK_ID);
 
     await tapControl('Question 9, not answered');

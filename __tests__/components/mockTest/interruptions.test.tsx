@@ -102,6 +102,18 @@ describe('a failed write of an answer', () => {
   });
 });
 
+test('a failed write at a pause is repaired by Retry', async () => {
+  const { storage } = await renderRunner(TRACK_ID);
+  storage.failWrites = true;
+  await enterAnswer('B');
+  await tapControl('Pause');
+  storage.failWrites = false;
+
+  await tapControl('Retry');
+
+  expect((await readUnfinishedTest(storage)).answers[0]).toBe('B');
+});
+
 test('a failed Submit shows the save error, and repeating it records one test', async () => {
   const { storage } = await renderRunner(TRACK_ID, { answeredCount: 3 });
   storage.failWrites = true;

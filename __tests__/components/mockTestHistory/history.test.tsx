@@ -30,6 +30,14 @@ test('an empty history leads to a test', async () => {
   expect(screen.getByText('Start test')).toBeOnTheScreen();
 });
 
+test('a history of one test leads to another', async () => {
+  await renderHistory(mockTests[0]);
+
+  await tapControl(/^Take another test/);
+
+  expect(screen.getByText('Start test')).toBeOnTheScreen();
+});
+
 test('the history starts with the tests of the active track', async () => {
   await renderHistory(...mockTests);
 
@@ -83,6 +91,15 @@ test('a graph of mixed formats plots percent and claims no change', async () => 
 
   expect(screen.getByText('Percent of possible points')).toBeOnTheScreen();
   expect(screen.queryByText(/ since /)).toBeNull();
+});
+
+test('mixed formats each have their own best score', async () => {
+  await renderHistory(...mockTests);
+
+  await tapControl('All', 'radio');
+
+  expect(screen.getByText('Best: 24 of 25')).toBeOnTheScreen();
+  expect(screen.getByText('Best: 3 of 5')).toBeOnTheScreen();
 });
 
 test('the skills view of mixed formats follows only the latest one', async () => {

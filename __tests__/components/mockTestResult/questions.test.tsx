@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import { screen } from '@testing-library/react-native';
 import { changeStoredKey } from '../../../dev/sampleData/mockTestHistory';
 import { getProblemSummary } from '../../../src/catalog/problems';
@@ -15,7 +16,7 @@ import { tapControl } from '../../support/renderApp';
 const mockTest = buildMockTest({
   4: INCORRECT,
   7: { outcome: 'correct', isFlagged: true },
-  9: INCORRECT,
+  9: { ...INCORRECT, changedFromCorrect: true },
   25: BLANK,
 });
 const problem = getTestProblem(mockTest, 4);
@@ -46,6 +47,17 @@ test.each([
     expect(listRowPositions()).toEqual(expectedPositions);
   },
 );
+
+test('the filter is kept across a change of tab', async () => {
+  await renderResult(mockTest);
+  await tapControl('Questions', 'tab');
+  await tapControl('Missed 2', 'radio');
+
+  await tapControl('Pace', 'tab');
+  await tapControl('Questions', 'tab');
+
+  expect(listRowPositions()).toEqual([4, 9]);
+});
 
 test('the table hides the keys of incorrect and blank questions', async () => {
   await renderResult(mockTest);
@@ -118,6 +130,36 @@ test('a question retried from its review returns there as fixed', async () => {
   await tapControl('Finish');
 
   expect(screen.getByText('Fixed since the test')).toBeOnTheScreen();
+});
+
+test('a question names the answer that was replaced', async () => {
+  await renderResult(mockTest);
+  await showAnswers();
+
+  await tapControl(/^9 · /);
+
+  expect(
+    screen.getByText(`Changed from ${getTestProblem(mockTest, 9).answer}`),
+  ).toBeOnTheScreen();
+});
+
+test('a replaced answer is hidden with the key', async () => {
+  await renderResult(mockTest);
+
+  await openQuestionReview(9);
+
+  expect(screen.queryByText(/^Changed from/)).toBeNull();
+});
+
+test('Next announces the question that it opens', async () => {
+  await renderResult(mockTest);
+  await openQuestionReview(4);
+
+  await tapControl('Next');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Question 5 of 25',
+  );
 });
 
 test('Next stays within the filter', async () => {

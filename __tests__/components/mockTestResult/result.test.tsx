@@ -51,12 +51,50 @@ test('a past result is not compared with later tests', async () => {
   expect(screen.getByText('Your first score')).toBeOnTheScreen();
 });
 
+test('a previous score that is also the best is compared once', async () => {
+  await renderResult(
+    buildMockTest({ 1: INCORRECT }, EARLIER),
+    buildMockTest({}),
+  );
+
+  expect(screen.getAllByText('24 of 25 · Jan 2')).toHaveLength(1);
+});
+
+test('a best score above the previous one is compared too', async () => {
+  await renderResult(
+    buildMockTest({}, EARLIER),
+    buildMockTest({ 1: INCORRECT }, { date: '2027-01-03' }),
+    buildMockTest({}),
+  );
+
+  expect(
+    screen.getByLabelText(/^From your earlier best, 25 of 25/),
+  ).toBeOnTheScreen();
+});
+
+test('leaving Overview keeps the tabs mounted for screen reader focus', async () => {
+  await renderResult(buildUniformTest(INCORRECT));
+  const paceTab = screen.getByRole('tab', { name: 'Pace' });
+
+  await tapControl('Pace', 'tab');
+
+  expect(paceTab).toBeSelected();
+});
+
 test('the result says how many questions had been seen before', async () => {
   await renderResult(buildMockTest({}, EARLIER), buildMockTest({}));
 
   expect(
     screen.getByText('You had seen 25 of these 25 questions before.'),
   ).toBeOnTheScreen();
+});
+
+test('the weak concepts state all lost points if they account for fewer', async () => {
+  await renderResult(
+    buildMockTest({ 4: INCORRECT, 25: { ...BLANK, timeRatio: 0 } }),
+  );
+
+  expect(screen.getByText('Out of 2 points missed')).toBeOnTheScreen();
 });
 
 test('a concept that also cost points earlier is marked', async () => {

@@ -58,6 +58,17 @@ test('a miss that was retried incorrectly is offered again', async () => {
   expect(screen.getByText('Retry my last miss')).toBeOnTheScreen();
 });
 
+test('a weak concept is marked once its misses are fixed', async () => {
+  await renderRetry();
+  await checkAnswer(missedProblem.answer);
+
+  await tapControl('Close');
+
+  expect(
+    screen.getByLabelText(/Question 4, 1 point, Fixed since the test$/),
+  ).toBeOnTheScreen();
+});
+
 test('a repeated mistake is pointed out', async () => {
   await renderRetry();
 

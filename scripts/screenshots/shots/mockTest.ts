@@ -1,8 +1,6 @@
 import type { Page } from '@playwright/test';
+import { waitForDoubleTapGuard } from '../practiceActions';
 import { tapControl, type Shot } from '../shot';
-
-/** The sheet's buttons ignore a tap that follows its opening as closely as a double tap. */
-const DOUBLE_TAP_DELAY_MS = 450;
 
 function openIntro(page: Page): Promise<void> {
   return tapControl(page, /^Mock test/);
@@ -12,15 +10,10 @@ function resumeTest(page: Page): Promise<void> {
   return tapControl(page, /Resume mock test/);
 }
 
-/** A landscape tablet shows the grid without a sheet. */
 async function openGrid(page: Page): Promise<void> {
   await resumeTest(page);
-  await page.getByRole('button', { name: 'Pause' }).waitFor();
-  const sheetButton = page.getByRole('button', { name: /^All questions/ });
-  if (await sheetButton.isVisible()) {
-    await sheetButton.click();
-    await page.waitForTimeout(DOUBLE_TAP_DELAY_MS);
-  }
+  await tapControl(page, /^All questions/);
+  await waitForDoubleTapGuard(page);
 }
 
 export const shots: Shot[] = [
@@ -109,6 +102,16 @@ export const shots: Shot[] = [
       await resumeTest(page);
       await tapControl(page, /hide timer$/);
       await tapControl(page, /^A, /, 'radio');
+    },
+  },
+  {
+    name: 'mock-runner-unsaved',
+    query: 'scenario=mock-failing-writes',
+    async prepare(page) {
+      await resumeTest(page);
+      await tapControl(page, 'Pause');
+      await page.getByRole('alert').waitFor();
+      await tapControl(page, 'Finish later');
     },
   },
   {

@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
-import { checkChoice, finishProblems } from '../practiceActions';
+import {
+  checkChoice,
+  finishProblems,
+  waitForDoubleTapGuard,
+} from '../practiceActions';
 import { tapControl, type Shot } from '../shot';
-
-/** The footer ignores a tap that follows its appearance as closely as a double tap. */
-const DOUBLE_TAP_DELAY_MS = 450;
 
 interface ShotOptions extends Pick<Shot, 'prepare' | 'isFullHeight'> {
   tab?: string;
@@ -59,7 +60,7 @@ async function revealFirstMiss(page: Page): Promise<void> {
 async function startRetry(page: Page): Promise<void> {
   const button = page.getByRole('button', { name: /^Go through my/ });
   await button.waitFor();
-  await page.waitForTimeout(DOUBLE_TAP_DELAY_MS);
+  await waitForDoubleTapGuard(page);
   await button.click();
 }
 
@@ -92,9 +93,15 @@ export const shots: Shot[] = [
   createResultShot('pace', 'result', { tab: 'Pace', isFullHeight: true }),
   createResultShot('pace-5', 'result-numeric', { tab: 'Pace' }),
   createResultShot('pace-35', 'result-time-expired', { tab: 'Pace' }),
-  ...['first', 'perfect', 'zero', 'all-blank', 'time-expired', 'numeric'].map(
-    state => createResultShot(`state-${state}`, `result-${state}`),
-  ),
+  ...[
+    'first',
+    'perfect',
+    'zero',
+    'all-blank',
+    'all-fixed',
+    'time-expired',
+    'numeric',
+  ].map(state => createResultShot(`state-${state}`, `result-${state}`)),
   createResultShot('question-offer', 'result', {
     tab: 'Questions',
     prepare: openFirstMiss,
@@ -103,6 +110,17 @@ export const shots: Shot[] = [
     tab: 'Questions',
     prepare: revealFirstMiss,
     isFullHeight: true,
+  }),
+  createResultShot('question-changed', 'result', {
+    tab: 'Questions',
+    async prepare(page) {
+      await tapControl(page, 'Show answers', 'switch');
+      await tapControl(page, /^18 · /);
+    },
+  }),
+  createResultShot('question-flagged', 'result', {
+    tab: 'Questions',
+    prepare: page => tapControl(page, /, Right, .*Flagged/),
   }),
   createResultShot('question-corrected', 'result-corrected', {
     tab: 'Questions',

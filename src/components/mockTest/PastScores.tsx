@@ -5,7 +5,7 @@ import ChartLineIcon from 'lucide-react-native/icons/chart-line';
 import TimerIcon from 'lucide-react-native/icons/timer';
 import TrophyIcon from 'lucide-react-native/icons/trophy';
 import { colors, spacing, tones } from '../../config/theme';
-import { formatLocalDate } from '../../domain/localDate';
+import { getSubmissionDate } from '../../domain/mockTestReview/history';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useScreenMetrics } from '../../hooks/useScreenMetrics';
 import { useAppSelector } from '../../hooks/useStore';
@@ -43,8 +43,8 @@ function ScoreCard({
 }: ScoreCardProps): ReactElement {
   const { t } = useTranslation('mockTest');
   const navigation = useRootNavigation();
-  const { id, score, maxScore, submittedAt } = mockAttempt;
-  const date = formatDate(formatLocalDate(new Date(submittedAt)), 'medium');
+  const { id, score, maxScore } = mockAttempt;
+  const date = formatDate(getSubmissionDate(mockAttempt), 'medium');
   return (
     <PressableCard
       label={t('scores.label', { title, score, maxScore, date })}

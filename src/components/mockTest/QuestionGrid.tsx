@@ -27,8 +27,6 @@ import { Typography } from '../common/Typography';
 
 const CELL_GAP = spacing.sm;
 const CELL_HEIGHT = 52;
-const WIDE_COLUMN_COUNTS = [10, 8, 7, 6];
-const DEFAULT_COLUMN_COUNT = 5;
 
 const NUMBER_COLORS: Record<AnswerStatus, string> = {
   answered: colors.textInverse,
@@ -55,14 +53,13 @@ interface QuestionGridProps {
   onOpenQuestion(questionIndex: number): void;
 }
 
-/** Returns the most columns that fit `width` and leave no partial row. */
+/** Returns the column count that spreads the questions evenly over the fewest rows that fit `width`. */
 function countColumns(questionCount: number, width: number): number {
-  const maxCount = (width + CELL_GAP) / (sizes.touchTarget + CELL_GAP);
-  return (
-    WIDE_COLUMN_COUNTS.find(
-      count => count <= maxCount && questionCount % count === 0,
-    ) ?? DEFAULT_COLUMN_COUNT
+  const maxColumnCount = Math.floor(
+    (width + CELL_GAP) / (sizes.touchTarget + CELL_GAP),
   );
+  const rowCount = Math.ceil(questionCount / maxColumnCount);
+  return Math.ceil(questionCount / rowCount);
 }
 
 function QuestionCell({

@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { getProblem } from '../../catalog/problems';
+import { borderWidths } from '../../config/theme';
 import { useScreenMetrics } from '../../hooks/useScreenMetrics';
 import type { AnswerSheet, MockTestSession } from '../../store/MockTestSession';
 import { Card } from '../common/Card';
-import { ScreenScrollView } from '../common/ScreenScrollView';
 import { ScrollPanes } from '../common/ScrollPanes';
 import { AnswerInput } from '../problem/AnswerInput';
 import type { ChoiceMarks } from '../problem/ChoiceList';
@@ -41,6 +42,7 @@ export function QuestionPanes({
       problem={problem}
       answer={answer ?? ''}
       marks={marks}
+      hasStackedChoices={metrics.isTwoPane}
       onChange={hasChoices ? handleChoice : session.typeEntry}
     />
   );
@@ -54,32 +56,39 @@ export function QuestionPanes({
     />
   );
 
-  if (!metrics.isTwoPane) {
-    return (
-      <ScreenScrollView>
-        <ProblemCard problem={problem} />
-        {input}
-        {tools}
-      </ScreenScrollView>
-    );
-  }
+  const gridCard = metrics.isTablet && (
+    <Card style={styles.gridCard}>
+      <QuestionGridHeading answerSheet={answerSheet} />
+      <QuestionGrid
+        answerSheet={answerSheet}
+        width={
+          metrics.paneWidth - 2 * (metrics.cardPadding + borderWidths.regular)
+        }
+        onOpenQuestion={session.openQuestion}
+      />
+    </Card>
+  );
+
   return (
     <ScrollPanes
-      primary={<ProblemCard problem={problem} />}
+      primary={
+        <>
+          <ProblemCard problem={problem} />
+          {metrics.isTwoPane && gridCard}
+        </>
+      }
       secondary={
         <>
           {input}
           {tools}
-          <Card>
-            <QuestionGridHeading answerSheet={answerSheet} />
-            <QuestionGrid
-              answerSheet={answerSheet}
-              width={metrics.paneWidth - 2 * metrics.cardPadding}
-              onOpenQuestion={session.openQuestion}
-            />
-          </Card>
+          {/* Under a keypad, the grid would look like more digit keys. */}
+          {!metrics.isTwoPane && hasChoices && gridCard}
         </>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  gridCard: { marginTop: 'auto' },
+});

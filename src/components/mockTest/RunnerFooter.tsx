@@ -13,9 +13,9 @@ import type { AnswerSheet, MockTestSession } from '../../store/MockTestSession';
 import { Button } from '../common/Button';
 import { PressableCard } from '../common/Card';
 import { Icon } from '../common/Icon';
-import { SaveErrorNotice } from '../common/Notice';
 import { ScreenFooter } from '../common/ScreenFooter';
 import { Typography } from '../common/Typography';
+import { SaveErrorRow } from './SaveErrorRow';
 
 /** The window width, in units of unscaled text, that the answered count needs. */
 const ANSWERED_COUNT_MIN_WIDTH = 355;
@@ -29,7 +29,6 @@ interface RunnerFooterProps {
   answerSheet: AnswerSheet;
   hasSaveFailed: boolean;
   onOpenSheet(): void;
-  onSubmit(): void;
 }
 
 /** Replaces Next on the last question. */
@@ -50,11 +49,10 @@ export function RunnerFooter({
   answerSheet,
   hasSaveFailed,
   onOpenSheet,
-  onSubmit,
 }: RunnerFooterProps): ReactElement {
   const { t } = useTranslation(['mockTest', 'common']);
   const haptics = useHaptics();
-  const { isTablet, isTwoPane, windowWidth, textScale } = useScreenMetrics();
+  const { isTablet, windowWidth, textScale } = useScreenMetrics();
   const { answers, flags, currentQuestionIndex } = answerSheet;
   const answeredCount = countAnswered(answers);
   const total = answers.length;
@@ -66,19 +64,7 @@ export function RunnerFooter({
 
   return (
     <ScreenFooter>
-      {hasSaveFailed && (
-        <View style={styles.errorRow}>
-          <View style={styles.fill}>
-            <SaveErrorNotice />
-          </View>
-          <Button
-            variant="plain"
-            size="small"
-            label={t('common:retry')}
-            onPress={session.saveDraft}
-          />
-        </View>
-      )}
+      {hasSaveFailed && <SaveErrorRow onRetry={session.saveDraft} />}
       <View style={styles.row}>
         <PressableCard
           label={t('runner.previous')}
@@ -104,33 +90,24 @@ export function RunnerFooter({
             fill={isFlagged ? colors.text : undefined}
           />
         </PressableCard>
-        {isTwoPane ? (
-          <Button
-            variant="secondary"
-            label={t('submit')}
-            onPress={onSubmit}
-            style={styles.fill}
-          />
-        ) : (
-          <PressableCard
-            label={t('grid.open', { answeredCount, total })}
-            onPress={onOpenSheet}
-            style={buttonStyle}
-          >
-            <Icon glyph={LayoutGridIcon} size={20} color={colors.primary} />
-            {isCountVisible && (
-              <Typography
-                variant="bodyBold"
-                color={colors.primary}
-                maxFontScale={1.2}
-              >
-                {t('common:ratio', { value: answeredCount, total })}
-              </Typography>
-            )}
-          </PressableCard>
-        )}
+        <PressableCard
+          label={t('grid.open', { answeredCount, total })}
+          onPress={onOpenSheet}
+          style={buttonStyle}
+        >
+          <Icon glyph={LayoutGridIcon} size={20} color={colors.primary} />
+          {isCountVisible && (
+            <Typography
+              variant="bodyBold"
+              color={colors.primary}
+              maxFontScale={1.2}
+            >
+              {t('common:ratio', { value: answeredCount, total })}
+            </Typography>
+          )}
+        </PressableCard>
         {isLast ? (
-          <FinishButton onPress={isTwoPane ? onSubmit : onOpenSheet} />
+          <FinishButton onPress={onOpenSheet} />
         ) : (
           <Button
             label={t('runner.next')}
@@ -145,7 +122,6 @@ export function RunnerFooter({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
-  errorRow: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
   compactButton: {
     flexDirection: 'row',

@@ -32,7 +32,6 @@ export function RunningTestView({
   const { answerSheet, hasSaveFailed, submitStatus } = snapshot;
   const isSheetOpen = overlay === 'questionSheet';
   const closeOverlay = (): void => onChangeOverlay('none');
-  const openSubmitDialog = (): void => onChangeOverlay('submitDialog');
 
   return (
     <View style={styles.fill}>
@@ -51,7 +50,6 @@ export function RunningTestView({
               answerSheet={answerSheet}
               hasSaveFailed={hasSaveFailed}
               onOpenSheet={() => onChangeOverlay('questionSheet')}
-              onSubmit={openSubmitDialog}
             />
           }
         >
@@ -70,7 +68,7 @@ export function RunningTestView({
             session.openQuestion(questionIndex);
             closeOverlay();
           }}
-          onSubmit={openSubmitDialog}
+          onSubmit={() => onChangeOverlay('submitDialog')}
           onClose={closeOverlay}
         />
       )}

@@ -25,6 +25,7 @@ import { ScreenScrollView } from '../common/ScreenScrollView';
 import { StatsCard } from '../common/StatsCard';
 import { Typography } from '../common/Typography';
 import { DiscardDialog } from './DiscardDialog';
+import { SaveErrorRow } from './SaveErrorRow';
 
 const MAX_MASCOT_SIZE = 210;
 const MASCOT_TO_WINDOW_RATIO = 0.24;
@@ -86,7 +87,11 @@ export function StoppedTestView({
   );
   const footer = (
     <ScreenFooter isTransparent>
-      {(hasSaveFailed || hasDiscardFailed) && <SaveErrorNotice />}
+      {isPaused && hasSaveFailed ? (
+        <SaveErrorRow isInverse onRetry={session.saveDraft} />
+      ) : (
+        (hasSaveFailed || hasDiscardFailed) && <SaveErrorNotice />
+      )}
       {(isPaused || hasSaveFailed) && (
         <ButtonRow>
           <Button

@@ -51,20 +51,20 @@ export function HistoryPanes({ history }: HistoryPanesProps): ReactElement {
       <View style={[frameStyle, styles.fill, { gap }]}>
         {filters}
         <View style={styles.panes}>
-          <ScrollView
-            style={styles.fill}
-            contentContainerStyle={{ gap, paddingBottom }}
-          >
-            {trendCard}
-            {skillCard}
-          </ScrollView>
           <View style={styles.fill}>
             <HistoryList
               key={labelFilter}
               mockAttempts={mockAttempts}
+              header={<View style={styles.listHeader}>{trendCard}</View>}
               contentStyle={{ paddingBottom }}
             />
           </View>
+          <ScrollView
+            style={styles.fill}
+            contentContainerStyle={{ paddingBottom }}
+          >
+            {skillCard}
+          </ScrollView>
         </View>
       </View>
     );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import ChevronLeftIcon from 'lucide-react-native/icons/chevron-left';
 import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
+import TimerIcon from 'lucide-react-native/icons/timer';
 import TrophyIcon from 'lucide-react-native/icons/trophy';
 import { getTrack } from '../../catalog/tracks';
 import { colors, spacing, tones } from '../../config/theme';
@@ -17,12 +18,16 @@ import {
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { formatAccuracy, formatDate } from '../../i18n/formatters';
 import {
-  filterByLatestFormat,
+  filterByMockLabel,
   listMockLabels,
 } from '../../store/mockTestHistorySelectors';
 import type { SubmittedMockAttempt } from '../../types/records';
 import { countTrendColumns, TrendChart } from '../charts/TrendChart';
-import { useChartScale, useChartWidth } from '../charts/useChartMetrics';
+import {
+  MAX_CHART_FONT_SCALE,
+  useChartScale,
+  useChartWidth,
+} from '../charts/useChartMetrics';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
 import { IconTile } from '../common/IconTile';
@@ -51,8 +56,12 @@ export function ScoreTrendCard({
   const { startIndex, endIndex } = getPageRange(testCount, pageSize, pageIndex);
   const first = mockAttempts[startIndex];
   const last = mockAttempts[endIndex - 1];
-  const best = findBestAttempt(filterByLatestFormat(mockAttempts));
-  const isMixed = listMockLabels(mockAttempts).length > 1;
+  const mockLabels = listMockLabels(mockAttempts);
+  const isMixed = mockLabels.length > 1;
+  const bestAttempts = mockLabels.flatMap(
+    mockLabel =>
+      findBestAttempt(filterByMockLabel(mockAttempts, mockLabel)) ?? [],
+  );
   const openResult = (mockAttemptId: string): void =>
     navigation.navigate('MockTestResult', { mockAttemptId });
 
@@ -67,7 +76,7 @@ export function ScoreTrendCard({
       valueLabel: isMixed ? formatAccuracy(ratio) : String(score),
       axisLabel: date,
       spokenLabel: t('trend.point', { mockLabel, date, score, maxScore }),
-      isHighlighted: mockAttempt === best,
+      isHighlighted: !isMixed && bestAttempts.includes(mockAttempt),
     };
   });
 
@@ -106,6 +115,7 @@ export function ScoreTrendCard({
               variant="caption"
               color={colors.textSecondary}
               align="center"
+              maxFontScale={MAX_CHART_FONT_SCALE}
               style={styles.pageLabel}
             >
               {t('trend.page', {
@@ -125,27 +135,33 @@ export function ScoreTrendCard({
         )}
       </View>
       <Divider />
-      {best && testCount > 1 ? (
-        <ListRow
-          title={t('trend.best', {
-            score: best.score,
-            maxScore: best.maxScore,
-          })}
-          subtitle={t('testLabel', {
-            mockLabel: getTrack(best.trackId).mockLabel,
-            date: formatDate(getSubmissionDate(best), 'shortWithYear'),
-          })}
-          leading={<IconTile icon={TrophyIcon} tone={tones.accent} size={40} />}
-          onPress={() => openResult(best.id)}
-        />
+      {testCount > 1 ? (
+        bestAttempts.map(best => (
+          <ListRow
+            key={best.id}
+            title={t('trend.best', {
+              score: best.score,
+              maxScore: best.maxScore,
+            })}
+            subtitle={t('testLabel', {
+              mockLabel: getTrack(best.trackId).mockLabel,
+              date: formatDate(getSubmissionDate(best), 'shortWithYear'),
+            })}
+            leading={
+              <IconTile icon={TrophyIcon} tone={tones.accent} size={40} />
+            }
+            onPress={() => openResult(best.id)}
+          />
+        ))
       ) : (
-        <Typography
-          variant="caption"
-          color={colors.textSecondary}
-          align="center"
-        >
-          {t('trend.single')}
-        </Typography>
+        <ListRow
+          title={t('trend.nextTest')}
+          subtitle={t('trend.nextTestNote')}
+          leading={<IconTile icon={TimerIcon} tone={tones.primary} size={40} />}
+          onPress={() =>
+            navigation.navigate('MockTestIntro', undefined, { pop: true })
+          }
+        />
       )}
     </Card>
   );

@@ -25,6 +25,7 @@ import { filterByLatestFormat } from '../../store/mockTestHistorySelectors';
 import type { SubmittedMockAttempt } from '../../types/records';
 import { MAX_CHART_FONT_SCALE } from '../charts/useChartMetrics';
 import { Card } from '../common/Card';
+import { CardHeading } from '../common/CardHeading';
 import { Divider } from '../common/RowList';
 import { Typography } from '../common/Typography';
 import { SkillTrendSummary } from './SkillTrendSummary';
@@ -132,13 +133,9 @@ export function SkillHistoryCard({
   );
   return (
     <Card>
-      <Typography
-        variant="overline"
-        role="heading"
-        color={colors.textSecondary}
-      >
+      <CardHeading>
         {t('skills.scope', { mockLabel, count: dates.length })}
-      </Typography>
+      </CardHeading>
       <SkillTrendSummary histories={histories} testCount={dates.length} />
       <Divider />
       <Typography variant="subheading" role="heading">

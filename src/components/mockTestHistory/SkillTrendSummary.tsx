@@ -8,8 +8,8 @@ import {
   type SkillHistory,
 } from '../../domain/mockTestReview/skillTrends';
 import { IconTile } from '../common/IconTile';
-import { Typography } from '../common/Typography';
 import { SummaryRow } from '../common/SummaryRow';
+import { Typography } from '../common/Typography';
 
 const TREND_APPEARANCES = [
   { trend: 'improving', icon: TrendingUpIcon, tone: tones.correct },

@@ -52,11 +52,7 @@ export function ComparisonCard({
   const { score, previouslySeenCount, problemIds } = mockAttempt;
   return (
     <Card>
-      <Typography
-        variant="overline"
-        role="heading"
-        color={colors.textSecondary}
-      >
+      <Typography variant="subheading" role="heading">
         {t('comparison.title')}
       </Typography>
       {earlierScores === null ? (
@@ -70,11 +66,13 @@ export function ComparisonCard({
             earlierAttempt={earlierScores.previous}
             currentScore={score}
           />
-          <EarlierScoreRow
-            title={t('comparison.best')}
-            earlierAttempt={earlierScores.best}
-            currentScore={score}
-          />
+          {earlierScores.best.score > earlierScores.previous.score && (
+            <EarlierScoreRow
+              title={t('comparison.best')}
+              earlierAttempt={earlierScores.best}
+              currentScore={score}
+            />
+          )}
         </RowList>
       )}
       <Typography variant="caption" color={colors.textSecondary}>

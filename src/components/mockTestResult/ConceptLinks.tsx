@@ -6,15 +6,15 @@ import PencilIcon from 'lucide-react-native/icons/pencil';
 import { CONCEPT_SUMMARIES, getConceptSummary } from '../../catalog/concepts';
 import { getProblem } from '../../catalog/problems';
 import { getTrack } from '../../catalog/tracks';
-import { colors, spacing } from '../../config/theme';
+import { spacing } from '../../config/theme';
 import type { ReviewQuestion } from '../../domain/mockTestReview/questions';
 import { listRelatedConceptIds } from '../../domain/mockTestReview/weakConcepts';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
+import { CardHeading } from '../common/CardHeading';
 import { ListRow } from '../common/ListRow';
 import { SkillTile } from '../common/SkillTile';
-import { Typography } from '../common/Typography';
 
 const MAX_RELATED_COUNT = 2;
 
@@ -38,13 +38,7 @@ function LessonGroup({
   }
   return (
     <View style={styles.group}>
-      <Typography
-        variant="overline"
-        role="heading"
-        color={colors.textSecondary}
-      >
-        {title}
-      </Typography>
+      <CardHeading>{title}</CardHeading>
       {conceptIds.map(getConceptSummary).map(concept => (
         <ListRow
           key={concept.id}

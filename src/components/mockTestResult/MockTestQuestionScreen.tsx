@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isKeyVisible } from '../../domain/mockTestReview/questions';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useMockTestReview } from '../../hooks/useMockTestResult';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../common/Button';
@@ -24,6 +25,11 @@ export function MockTestQuestionScreen({
   const isLast = sequenceIndex === sequence.length - 1;
   const moveQuestion = (offset: number): void =>
     navigation.setParams({ questionIndex: sequence[sequenceIndex + offset] });
+  const title = t('question.title', {
+    position: question.position,
+    total: questions.length,
+  });
+  useAnnouncement(title);
 
   const footer = (
     <ScreenFooter>
@@ -42,17 +48,7 @@ export function MockTestQuestionScreen({
     </ScreenFooter>
   );
   return (
-    <Screen
-      header={
-        <ScreenHeader
-          title={t('question.title', {
-            position: question.position,
-            total: questions.length,
-          })}
-        />
-      }
-      footer={footer}
-    >
+    <Screen header={<ScreenHeader title={title} />} footer={footer}>
       <QuestionReviewPanes
         key={questionIndex}
         mockAttemptId={mockAttemptId}

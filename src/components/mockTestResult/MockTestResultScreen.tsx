@@ -8,7 +8,6 @@ import { formatDate } from '../../i18n/formatters';
 import type { ScreenProps } from '../../navigation/routes';
 import { HeroScreen } from '../common/HeroScreen';
 import { Screen } from '../common/Screen';
-import { ScreenScrollView } from '../common/ScreenScrollView';
 import { ScrollPanes } from '../common/ScrollPanes';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { OverviewTab } from './OverviewTab';
@@ -32,8 +31,8 @@ const TAB_COMPONENTS = {
 export function MockTestResultScreen({
   route,
 }: ScreenProps<'MockTestResult'>): ReactElement {
-  const { t } = useTranslation(['mockTestResult', 'common']);
-  const { isTwoPane, paneWidth, gap } = useScreenMetrics();
+  const { t } = useTranslation('mockTestResult');
+  const { isTwoPane, paneWidth } = useScreenMetrics();
   const result = useMockTestResult(route.params.mockAttemptId);
   const [tab, setTab] = useState<Tab>('overview');
   const scrollRef = useRef<ScrollView>(null);
@@ -77,44 +76,36 @@ export function MockTestResultScreen({
       </Screen>
     );
   }
-  if (tab === 'overview') {
-    return (
-      <HeroScreen
-        competitionId={track.competitionId}
-        header={
-          <ResultHeader isInverse title={track.mockLabel} subtitle={subtitle} />
-        }
-        hero={<ResultHero review={review} />}
-        footer={footer}
-      >
-        <ResultStatistics review={review} />
-        {tabs}
-        <TabContent result={result} />
-      </HeroScreen>
-    );
-  }
-  // The table and the chart need the hero's space, so the score moves into the header.
-  const compactHeader = (
-    <View style={{ paddingBottom: gap }}>
-      <ResultHeader
-        title={t('common:valueOfTotal', {
-          value: mockAttempt.score,
-          total: mockAttempt.maxScore,
-        })}
-        subtitle={t('testLabel', {
-          mockLabel: track.mockLabel,
-          date: formatDate(date, 'short'),
-        })}
-      />
-      {tabs}
-    </View>
+  // The table and the chart need the hero's space, so the score moves into the
+  // header. The tabs stay mounted, which keeps a screen reader's focus on them.
+  const isOverview = tab === 'overview';
+  const header = isOverview ? (
+    <ResultHeader isInverse title={track.mockLabel} subtitle={subtitle} />
+  ) : (
+    <ResultHeader
+      isInverse
+      title={t('hero.score', {
+        score: mockAttempt.score,
+        maxScore: mockAttempt.maxScore,
+      })}
+      subtitle={t('testLabel', {
+        mockLabel: track.mockLabel,
+        date: formatDate(date, 'short'),
+      })}
+    />
   );
   return (
-    <Screen header={compactHeader} footer={footer}>
-      <ScreenScrollView ref={scrollRef}>
-        <TabContent result={result} />
-      </ScreenScrollView>
-    </Screen>
+    <HeroScreen
+      competitionId={track.competitionId}
+      header={header}
+      hero={isOverview && <ResultHero review={review} />}
+      footer={footer}
+      scrollRef={scrollRef}
+    >
+      {isOverview && <ResultStatistics review={review} />}
+      {tabs}
+      <TabContent result={result} />
+    </HeroScreen>
   );
 }
 

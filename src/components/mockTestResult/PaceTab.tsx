@@ -1,14 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { colors, tones, type ColorPair } from '../../config/theme';
+import { StyleSheet, View } from 'react-native';
+import { spacing, tones, type ColorPair } from '../../config/theme';
 import {
   findQuestionNote,
   type QuestionNote,
 } from '../../domain/mockTestReview/observations';
 import type { ReviewQuestion } from '../../domain/mockTestReview/questions';
 import type { MockTestResult } from '../../hooks/useMockTestResult';
+import { useScreenMetrics } from '../../hooks/useScreenMetrics';
 import { formatDuration } from '../../i18n/formatters';
 import { Card } from '../common/Card';
+import { CardHeading } from '../common/CardHeading';
 import { ListRow } from '../common/ListRow';
 import { OutcomeIcon } from '../common/OutcomeIcon';
 import { Pill } from '../common/Pill';
@@ -18,6 +21,9 @@ import { Typography } from '../common/Typography';
 import { ObservationCard } from './ObservationCard';
 import { PaceChartCard } from './PaceChartCard';
 import { formatQuestionTitle } from './questionText';
+
+/** The pane width, in units of unscaled text, that a note needs beside the title. */
+const MIN_INLINE_PANE_WIDTH = 340;
 
 const NOTE_TONES: Record<QuestionNote, ColorPair> = {
   slow: tones.warning,
@@ -42,9 +48,12 @@ function NotedQuestionRow({
   onPress,
 }: NotedQuestionRowProps): ReactElement {
   const { t } = useTranslation('mockTestResult');
+  const { paneWidth, textScale } = useScreenMetrics();
   const { answer, outcome } = question;
   const time = formatDuration(question.elapsedSeconds);
   const noteLabel = t(`pace.notes.${note}`);
+  const notePill = <Pill tone={NOTE_TONES[note]} label={noteLabel} />;
+  const isInline = paneWidth / textScale >= MIN_INLINE_PANE_WIDTH;
   return (
     <ListRow
       title={formatQuestionTitle(question)}
@@ -54,7 +63,8 @@ function NotedQuestionRow({
           : t('pace.answered', { answer, time })
       }
       leading={<OutcomeIcon outcome={outcome} />}
-      trailing={<Pill tone={NOTE_TONES[note]} label={noteLabel} />}
+      trailing={isInline && notePill}
+      detail={!isInline && <View style={styles.stackedNote}>{notePill}</View>}
       statusLabel={[t(`outcomes.${outcome}`), noteLabel].join(', ')}
       onPress={onPress}
     />
@@ -88,13 +98,7 @@ export function PaceTab({
       )}
       {rows.length > 0 && (
         <Card>
-          <Typography
-            variant="overline"
-            role="heading"
-            color={colors.textSecondary}
-          >
-            {t('pace.notableTitle')}
-          </Typography>
+          <CardHeading>{t('pace.notableTitle')}</CardHeading>
           <RowList>
             {rows.map(({ question, note }) => (
               <NotedQuestionRow
@@ -110,3 +114,7 @@ export function PaceTab({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  stackedNote: { alignItems: 'flex-start', paddingTop: spacing.xs },
+});

@@ -84,6 +84,18 @@ export function QuestionReviewPanes(
       />
     </>
   );
+  // The solution fills the second pane.
+  const isConceptUnderProblem = isTwoPane && isKeyVisible;
+  const conceptCard = (
+    <Card>
+      <SummaryRow
+        title={concept.title}
+        subtitle={t('question.concept')}
+        leading={<SkillTile skill={concept.skill} />}
+      />
+      <ConceptLinks questions={[question]} />
+    </Card>
+  );
 
   return (
     <ScrollPanes
@@ -93,6 +105,7 @@ export function QuestionReviewPanes(
           {!isTwoPane && <QuestionSummaryCard {...props} />}
           <ProblemCard problem={problem} />
           <AnswerInput problem={problem} answer={answer} marks={marks} />
+          {isConceptUnderProblem && conceptCard}
         </>
       }
       secondary={
@@ -106,14 +119,7 @@ export function QuestionReviewPanes(
             ) : (
               explanation
             ))}
-          <Card>
-            <SummaryRow
-              title={concept.title}
-              subtitle={t('question.concept')}
-              leading={<SkillTile skill={concept.skill} />}
-            />
-            <ConceptLinks questions={[question]} />
-          </Card>
+          {!isConceptUnderProblem && conceptCard}
         </>
       }
     />

@@ -19,6 +19,7 @@ import { formatQuestionTitle } from './questionText';
 
 /** Aligns the cells from row to row, in units of unscaled text. */
 const COLUMN_WIDTHS = { given: 46, key: 72, points: 34, time: 30 };
+const TABLET_COLUMN_WIDTHS = { given: 70, key: 96, points: 48, time: 30 };
 
 interface CellProps {
   column: keyof typeof COLUMN_WIDTHS;
@@ -33,11 +34,10 @@ interface QuestionRowProps {
 }
 
 function Cell({ column, label, children }: CellProps): ReactElement {
-  const { textScale } = useScreenMetrics();
+  const { isTablet, textScale } = useScreenMetrics();
+  const columnWidths = isTablet ? TABLET_COLUMN_WIDTHS : COLUMN_WIDTHS;
   return (
-    <View
-      style={[styles.cell, { minWidth: COLUMN_WIDTHS[column] * textScale }]}
-    >
+    <View style={[styles.cell, { minWidth: columnWidths[column] * textScale }]}>
       <Typography variant="caption" color={colors.textSecondary}>
         {label}
       </Typography>

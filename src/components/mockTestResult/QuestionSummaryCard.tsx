@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import CheckIcon from 'lucide-react-native/icons/check';
+import EraserIcon from 'lucide-react-native/icons/eraser';
+import FlagIcon from 'lucide-react-native/icons/flag';
 import { getProblem } from '../../catalog/problems';
-import { colors, spacing } from '../../config/theme';
+import { spacing, tones } from '../../config/theme';
 import {
   findProblemChange,
   type ReviewQuestion,
@@ -16,8 +19,9 @@ import { ButtonRow } from '../common/ButtonRow';
 import { Card } from '../common/Card';
 import { Notice, SaveErrorNotice } from '../common/Notice';
 import { OutcomeIcon } from '../common/OutcomeIcon';
-import { Typography } from '../common/Typography';
+import { Pill } from '../common/Pill';
 import { SummaryRow } from '../common/SummaryRow';
+import { Typography } from '../common/Typography';
 
 interface RetryOfferProps {
   mockAttemptId: string;
@@ -67,7 +71,11 @@ export function QuestionSummaryCard({
   isKeyVisible,
 }: QuestionSummaryCardProps): ReactElement {
   const { t } = useTranslation('mockTestResult');
-  const { answer, outcome, questionIndex } = question;
+  const { answer, outcome, questionIndex, isFlagged, replacedAnswers } =
+    question;
+  const isFixed = question.missStatus === 'fixed';
+  // Pace names a correct answer that was changed, so a replaced answer can reveal the key.
+  const showsReplacedAnswers = isKeyVisible && replacedAnswers.length > 0;
   const change = findProblemChange(question, getProblem(question.problemId));
   return (
     <Card style={styles.card}>
@@ -81,10 +89,31 @@ export function QuestionSummaryCard({
         })}
         leading={<OutcomeIcon outcome={outcome} />}
       />
-      {question.missStatus === 'fixed' && (
-        <Typography variant="captionBold" color={colors.correctText}>
-          {t('table.fixed')}
-        </Typography>
+      {(isFixed || isFlagged || showsReplacedAnswers) && (
+        <View style={styles.pills}>
+          {isFixed && (
+            <Pill
+              icon={CheckIcon}
+              tone={tones.correct}
+              label={t('table.fixed')}
+            />
+          )}
+          {isFlagged && (
+            <Pill
+              icon={FlagIcon}
+              tone={tones.warning}
+              label={t('pace.notes.flagged')}
+            />
+          )}
+          {showsReplacedAnswers && (
+            <Pill
+              icon={EraserIcon}
+              label={t('question.replacedAnswers', {
+                answers: replacedAnswers.join(', '),
+              })}
+            />
+          )}
+        </View>
       )}
       {change && <Notice message={t(`question.changes.${change}`)} />}
       {!isKeyVisible && (
@@ -99,5 +128,6 @@ export function QuestionSummaryCard({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingVertical: spacing.md },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   offer: { gap: spacing.sm, paddingBottom: spacing.xs },
 });

@@ -1,19 +1,17 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../config/theme';
 import {
   filterQuestions,
   isKeyVisible,
-  QUESTION_FILTERS,
-  type QuestionFilter,
 } from '../../domain/mockTestReview/questions';
 import type { MockTestResult } from '../../hooks/useMockTestResult';
 import { Card } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
-import { FilterChips } from '../common/FilterChips';
 import { RowList } from '../common/RowList';
 import { SwitchRow } from '../common/SwitchRow';
+import { QuestionFilterTiles } from './QuestionFilterTiles';
 import { QuestionRow } from './QuestionRow';
 
 interface QuestionsTabProps {
@@ -21,22 +19,21 @@ interface QuestionsTabProps {
 }
 
 export function QuestionsTab({ result }: QuestionsTabProps): ReactElement {
-  const { review, showsAllKeys, setShowsAllKeys, openQuestion } = result;
+  const {
+    review,
+    filter,
+    setFilter,
+    showsAllKeys,
+    setShowsAllKeys,
+    openQuestion,
+  } = result;
   const { t } = useTranslation('mockTestResult');
-  const [filter, setFilter] = useState<QuestionFilter>('all');
   const questions = filterQuestions(review.questions, filter);
-  const filterOptions = QUESTION_FILTERS.map(value => ({
-    value,
-    label: t(`table.filters.${value}`, {
-      count: filterQuestions(review.questions, value).length,
-    }),
-  }));
   return (
     <>
-      <FilterChips
-        wrapsOnTablet
-        options={filterOptions}
-        selectedValue={filter}
+      <QuestionFilterTiles
+        questions={review.questions}
+        selectedFilter={filter}
         onSelect={setFilter}
       />
       {review.misses.untriedCount > 0 && questions.length > 0 && (

@@ -13,8 +13,8 @@ import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
 import { RowList } from '../common/RowList';
 import { SkillTile } from '../common/SkillTile';
-import { Typography } from '../common/Typography';
 import { SummaryRow } from '../common/SummaryRow';
+import { Typography } from '../common/Typography';
 
 const MAX_SKILL_COUNT = 2;
 

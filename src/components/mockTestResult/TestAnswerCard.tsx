@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getProblem } from '../../catalog/problems';
-import { colors, spacing } from '../../config/theme';
+import { spacing } from '../../config/theme';
 import { formatAnswer } from '../../domain/answerText';
 import { findMistakeFeedback } from '../../domain/grading';
 import {
@@ -10,7 +10,7 @@ import {
   type ReviewQuestion,
 } from '../../domain/mockTestReview/questions';
 import { Card } from '../common/Card';
-import { Typography } from '../common/Typography';
+import { CardHeading } from '../common/CardHeading';
 import { RichText } from '../richText/RichText';
 
 interface TestAnswerCardProps {
@@ -47,13 +47,7 @@ export function TestAnswerCard({
 
   return (
     <Card style={styles.card}>
-      <Typography
-        variant="overline"
-        role="heading"
-        color={colors.textSecondary}
-      >
-        {t('retry.position', { position })}
-      </Typography>
+      <CardHeading>{t('retry.position', { position })}</CardHeading>
       <RichText source={buildMessage()} />
     </Card>
   );

@@ -68,7 +68,14 @@ export function WeakConceptRow({
   const { conceptId, missedQuestions, lostPoints, recurrenceCount } =
     weakConcept;
   const { title, skill } = getConceptSummary(conceptId);
-  const recurrenceLabel = recurrenceCount > 0 && t('weakConcepts.recurring');
+  const isFixed = missedQuestions.every(
+    ({ missStatus }) => missStatus === 'fixed',
+  );
+  const spokenParts = [
+    t('points', { count: lostPoints }),
+    recurrenceCount > 0 && t('weakConcepts.recurring'),
+    isFixed && t('table.fixed'),
+  ];
   return (
     <View>
       <ListRow
@@ -87,15 +94,20 @@ export function WeakConceptRow({
             )}
           </View>
         }
+        detail={
+          isFixed && (
+            <Typography variant="captionBold" color={colors.correctText}>
+              {t('table.fixed')}
+            </Typography>
+          )
+        }
         trailing={
           <Pill
             tone={tones.correct}
             label={t('weakConcepts.gain', { points: lostPoints })}
           />
         }
-        statusLabel={[t('points', { count: lostPoints }), recurrenceLabel]
-          .filter(Boolean)
-          .join(', ')}
+        statusLabel={spokenParts.filter(Boolean).join(', ')}
         isExpanded={isExpanded}
         onPress={() => setExpanded(!isExpanded)}
       />

@@ -22,7 +22,7 @@ export function WeakConceptsCard({
 }: WeakConceptsCardProps): ReactElement {
   const { t } = useTranslation('mockTestResult');
   const [showsAll, setShowsAll] = useState(false);
-  const { weakConcepts, questions } = review;
+  const { weakConcepts, questions, mockAttempt } = review;
   const visibleConcepts = showsAll
     ? weakConcepts
     : weakConcepts.slice(0, INITIAL_CONCEPT_COUNT);
@@ -30,13 +30,21 @@ export function WeakConceptsCard({
     (total, { lostPoints }) => total + lostPoints,
     0,
   );
+  const lostPoints = mockAttempt.maxScore - mockAttempt.score;
   const extraCount = weakConcepts.length - INITIAL_CONCEPT_COUNT;
   const unattemptedCount = questions.filter(isUnattempted).length;
   return (
     <Card style={styles.card}>
-      <Typography variant="heading" role="heading">
-        {t('weakConcepts.title', { count: visiblePoints })}
-      </Typography>
+      <View>
+        <Typography variant="heading" role="heading">
+          {t('weakConcepts.title', { count: visiblePoints })}
+        </Typography>
+        {visiblePoints < lostPoints && (
+          <Typography variant="caption" color={colors.textSecondary}>
+            {t('weakConcepts.subtitle', { lostPoints })}
+          </Typography>
+        )}
+      </View>
       <RowList>
         {visibleConcepts.map(weakConcept => (
           <WeakConceptRow

@@ -1,7 +1,7 @@
 import type { UnfinishedMockAttempt } from '../../types/records';
 import { replaceItem } from './replaceItem';
 
-const MS_PER_SECOND = 1000;
+export const MS_PER_SECOND = 1000;
 export const SECONDS_PER_MINUTE = 60;
 
 /** The minutes left at which a warning appears, earliest first. */

@@ -1,9 +1,9 @@
 import type { Problem } from '../../types/content';
 import type { QuestionResult, SubmittedMockAttempt } from '../../types/records';
+import { MS_PER_SECOND } from '../mockTest/timing';
 import { getMissStatus, type MissContext, type MissStatus } from './misses';
 import { calculateTargetSeconds } from './targets';
 
-const MS_PER_SECOND = 1000;
 /** A blank question that was open for less time than this was not worked on. */
 const MIN_WORKING_SECONDS = 20;
 
@@ -22,6 +22,8 @@ export interface ReviewQuestion extends QuestionResult {
   position: number;
   problemId: string;
   answer: string | null;
+  /** The other answers that the student entered and then replaced, earliest first. */
+  replacedAnswers: string[];
   isFlagged: boolean;
   elapsedSeconds: number;
   targetSeconds: number;
@@ -40,6 +42,9 @@ export function listReviewQuestions(
     position: index + 1,
     problemId: mockAttempt.problemIds[index],
     answer: mockAttempt.answers[index],
+    replacedAnswers: [...new Set(mockAttempt.previousAnswers[index])].filter(
+      answer => answer !== mockAttempt.answers[index],
+    ),
     isFlagged: mockAttempt.flags[index],
     elapsedSeconds: Math.round(questionElapsedMs[index] / MS_PER_SECOND),
     targetSeconds: targets[index],
