@@ -31,6 +31,19 @@ test('a locked badge says how to earn it', async () => {
   ).toBeOnTheScreen();
 });
 
+test('a locked current badge leads to the mission', async () => {
+  await openBadges(0);
+  await tapControl(/^Today, /);
+  await tapControl('Go to today’s mission');
+  expect(screen.getByRole('button', { name: 'Check' })).toBeOnTheScreen();
+});
+
+test('a locked past badge offers no mission', async () => {
+  await openBadges(0);
+  await tapControl(/^Dec 28 – Jan 3/);
+  expect(screen.queryByText('Go to today’s mission')).toBeNull();
+});
+
 test('an earned badge shows its date', async () => {
   await openBadges(5);
   await tapControl(/^Jan 4 – Jan 10/);

@@ -74,4 +74,9 @@ export const shots: Shot[] = [
     /^This week.*Weekly badge$/,
   ),
   createDetailShot('badges-detail-locked', 'first-day', /Daily badge$/),
+  createDetailShot(
+    'badges-detail-weekly',
+    'first-day',
+    /^This week.*Weekly badge$/,
+  ),
 ];

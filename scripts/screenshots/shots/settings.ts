@@ -11,6 +11,11 @@ async function enableReminder(page: Page): Promise<void> {
   await tapControl(page, 'Daily reminder', 'switch');
 }
 
+async function showReminderNotice(page: Page): Promise<void> {
+  await enableReminder(page);
+  await page.getByRole('alert').waitFor();
+}
+
 export const shots: Shot[] = [
   {
     name: 'settings-reminder-on',
@@ -21,12 +26,12 @@ export const shots: Shot[] = [
   {
     name: 'settings-denied',
     query: 'scenario=notifications-denied',
-    prepare: enableReminder,
+    prepare: showReminderNotice,
   },
   {
     name: 'settings-save-error',
     query: 'scenario=failing-notifier',
-    prepare: enableReminder,
+    prepare: showReminderNotice,
   },
   {
     name: 'settings-time',

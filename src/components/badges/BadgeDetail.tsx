@@ -22,7 +22,7 @@ import { BadgeMeter } from './BadgeMeter';
 import { formatBadgePeriod, formatBadgeProgress } from './badgeText';
 import { DailyBadgeStrip } from './DailyBadgeStrip';
 
-const MAX_WINDOW_HEIGHT_RATIO = 0.78;
+const MAX_WINDOW_HEIGHT_RATIO = 0.83;
 const MAX_ARTWORK_SIZE = 132;
 const ARTWORK_TO_WINDOW_RATIO = 0.16;
 
@@ -32,6 +32,7 @@ interface WeekDaysProps {
 }
 
 interface BadgeDetailProps extends WeekDaysProps {
+  onOpenMission(): void;
   onClose(): void;
 }
 
@@ -56,12 +57,17 @@ function WeekDays({ collection, status }: WeekDaysProps): ReactElement {
 export function BadgeDetail({
   collection,
   status,
+  onOpenMission,
   onClose,
 }: BadgeDetailProps): ReactElement {
   const { t } = useTranslation(['progress', 'common']);
   const { windowHeight } = useScreenMetrics();
   const { period, earnedAt, timing, requiredDayCount } = status;
   const isEarned = earnedAt !== undefined;
+  const canAdvanceToday =
+    !isEarned &&
+    timing === 'current' &&
+    !hasDailyBadge(collection, collection.today);
   const artworkSize = Math.min(
     MAX_ARTWORK_SIZE,
     windowHeight * ARTWORK_TO_WINDOW_RATIO,
@@ -130,7 +136,14 @@ export function BadgeDetail({
           </View>
         )}
       </ScrollView>
-      <Button label={t('common:close')} onPress={onClose} />
+      {canAdvanceToday && (
+        <Button label={t('goToMission')} onPress={onOpenMission} />
+      )}
+      <Button
+        variant={canAdvanceToday ? 'secondary' : 'primary'}
+        label={t('common:close')}
+        onPress={onClose}
+      />
     </View>
   );
 }

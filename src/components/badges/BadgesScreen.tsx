@@ -2,6 +2,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BadgeStatus } from '../../domain/badgeCollection';
 import { useFocusedSelector } from '../../hooks/useStore';
+import type { ScreenProps } from '../../navigation/routes';
 import { useAdapters } from '../../platform/AdaptersContext';
 import { selectBadgeCollection } from '../../store/progressSelectors';
 import { Screen } from '../common/Screen';
@@ -9,7 +10,9 @@ import { ScreenHeader } from '../common/ScreenHeader';
 import { BadgeDetail } from './BadgeDetail';
 import { BadgePanes } from './BadgePanes';
 
-export function BadgesScreen(): ReactElement {
+export function BadgesScreen({
+  navigation,
+}: ScreenProps<'Badges'>): ReactElement {
   const { t } = useTranslation('progress');
   const { DialogContainer } = useAdapters();
   const collection = useFocusedSelector(selectBadgeCollection);
@@ -32,6 +35,10 @@ export function BadgesScreen(): ReactElement {
           <BadgeDetail
             collection={collection}
             status={selectedStatus}
+            onOpenMission={() => {
+              closeDetail();
+              navigation.navigate('Mission');
+            }}
             onClose={closeDetail}
           />
         </DialogContainer>

@@ -70,7 +70,7 @@ export function AccuracyCard(): ReactElement {
       {view === 'competition' && <CompetitionAccuracyRows />}
       {view === 'track' && <TrackAccuracyRows />}
       {view === 'concept' && <SkillAccuracyRows />}
-      <Typography variant="caption" color={colors.textSecondary} align="center">
+      <Typography variant="caption" color={colors.textSecondary}>
         {t('accuracy.note', { count: MIN_ACCURACY_ATTEMPTS })}
       </Typography>
     </Card>

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import ChartLineIcon from 'lucide-react-native/icons/chart-line';
-import TimerIcon from 'lucide-react-native/icons/timer';
 import { tones } from '../../config/theme';
 import { useMockTestHistory } from '../../hooks/useMockTestHistory';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
@@ -41,7 +40,7 @@ export function MockScoreCards(): ReactElement {
       <ListRowCard
         title={t('mockTests.history')}
         subtitle={t('mockTests.testCount', { count: testCount })}
-        leading={<IconTile icon={TimerIcon} tone={tones.primary} />}
+        leading={<IconTile icon={ChartLineIcon} tone={tones.primary} />}
         onPress={() => navigation.navigate('MockTestHistory')}
       />
     </CardGroup>

@@ -68,7 +68,7 @@ function Total({ value, label }: TotalProps): ReactElement {
       </Typography>
       <Typography
         variant="caption"
-        color={colors.textInverseSecondary}
+        color={colors.textInverse}
         align="center"
         maxFontScale={MAX_TOTAL_FONT_SCALE}
       >
@@ -134,10 +134,10 @@ const styles = StyleSheet.create({
   titles: { flex: 1, paddingLeft: spacing.xs },
   totals: {
     flexDirection: 'row',
-    gap: spacing.xs,
+    gap: spacing.md,
     padding: spacing.sm,
     borderRadius: radii.md,
     backgroundColor: colors.surfaceInverse,
   },
-  total: { flex: 1, alignItems: 'center' },
+  total: { flexGrow: 1, flexShrink: 1, alignItems: 'center' },
 });
