@@ -34,3 +34,14 @@ test.each([
     ),
   ).toBe(expectedId);
 });
+
+test('a first lesson reaches the top grade of the track', () => {
+  const lessons = [
+    { id: 'adding', minGrade: 1, maxGrade: 4 },
+    { id: 'factors', minGrade: 4, maxGrade: 8 },
+  ];
+
+  expect(
+    suggestFirstLessonId(lessons, { minGrade: 4, maxGrade: 6 }, new Set()),
+  ).toBe('factors');
+});

@@ -22,13 +22,22 @@ export function suggestNextTrack(
   );
 }
 
-/** Returns the first lesson for `grades` that is not completed, or the first one if all are. */
+/**
+ * Returns the first lesson for `grades` that is not completed, or the first one
+ * if all are. Lessons that stop below `grades.maxGrade` come last.
+ */
 export function suggestFirstLessonId(
   concepts: readonly ConceptSummary[],
   grades: GradeRange,
   completedLessonIds: ReadonlySet<string>,
 ): string {
-  const lessons = concepts.filter(concept => hasCommonGrade(concept, grades));
+  const candidates = concepts.filter(concept =>
+    hasCommonGrade(concept, grades),
+  );
+  const lessons = [
+    ...candidates.filter(({ maxGrade }) => maxGrade >= grades.maxGrade),
+    ...candidates.filter(({ maxGrade }) => maxGrade < grades.maxGrade),
+  ];
   const lesson =
     lessons.find(({ id }) => !completedLessonIds.has(id)) ?? lessons.at(0);
   if (lesson === undefined) {

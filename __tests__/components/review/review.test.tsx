@@ -59,8 +59,8 @@ test('the concept filter narrows the list', async () => {
 
   await tapControl(logicFilterLabel, 'radio');
 
-  expect(screen.getByLabelText(/ · Jan 7$/)).toBeOnTheScreen();
-  expect(screen.queryByLabelText(/ · Jan 8$/)).toBeNull();
+  expect(screen.getByLabelText(/, Jan 7 · /)).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/, Jan 8 · /)).toBeNull();
 });
 
 test('the filter returns to All once its concept is cleared', async () => {

@@ -48,10 +48,12 @@ export function ProblemPanes({
   onRequestSolution,
 }: ProblemPanesProps): ReactElement {
   const { t } = useTranslation('practice');
-  const { isTablet } = useScreenMetrics();
+  const { isTablet, isTwoPane } = useScreenMetrics();
   const { scrollRef, scrollViewProps } = paging;
   const { answer, outcome, visibleStepCount } = attempt;
   const isAnswering = outcome === null;
+  const hasSpareHeight =
+    isTwoPane || (isTablet && problem.figure === undefined);
 
   const showHint = (): void => {
     AccessibilityInfo.announceForAccessibility(getSpokenText(problem.hint));
@@ -63,7 +65,7 @@ export function ProblemPanes({
       problem={problem}
       answer={answer}
       marks={buildMarks(problem, attempt)}
-      hasStackedChoices={isTablet && isAnswering}
+      hasStackedChoices={hasSpareHeight && isAnswering}
       onChange={isAnswering ? attempt.changeAnswer : undefined}
     />
   );
