@@ -25,7 +25,7 @@
   conceptApplication: Placing the heaviest melons first tells the bags apart, and then each branch of the list is short.
   incorrectAnswerFeedback:
     A: That counts only the packings in which the 3 joins the 4. It also fits with the 5.
-    B: One packing is missing. Did you count the one in which no bag is full?
+    B: That many packings have a full bag. Milo does not have to fill any bag to its limit.
     D: That checks each light melon alone. Two or three of them together can overload a bag.
     E: The bags are identical, so trading the contents of two bags does not make a new packing.
 
@@ -253,10 +253,15 @@
     - The other three digits have 6 orders, so $4 \times 6 \times 6 = 144$ rows show an odd product.
     - The other $480 - 144 = 336$ rows show an even product.
   solutionFigure:
-    type: grid
+    type: geometry
     altText: Six cards in a row, with the times sign third. The card just before the sign and the last card are marked odd.
-    rows: ['.ox..o']
-    legend: {o: {text: odd, fill: cream, color: orange}, x: {text: ×}}
+    shapes:
+      - {rect: [0, 0, 9, 12], round: 1, fill: white}
+      - {rect: [10, 0, 9, 12], round: 1, fill: cream, color: orange, label: odd}
+      - {rect: [20, 0, 9, 12], round: 1, fill: white, label: ×}
+      - {rect: [30, 0, 9, 12], round: 1, fill: white}
+      - {rect: [40, 0, 9, 12], round: 1, fill: white}
+      - {rect: [50, 0, 9, 12], round: 1, fill: cream, color: orange, label: odd}
   conceptApplication: Filling the two restricted positions first leaves the other cards free to be lined up in any order.
   incorrectAnswerFeedback:
     A: Those are the rows with an odd product.

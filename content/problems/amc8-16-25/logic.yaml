@@ -348,6 +348,6 @@
     - Swaps can put the line in any order, so all $1 + 7 = 8$ sets are possible.
   conceptApplication: Her tokens plus the payments waiting behind her make a total that no swap changes, so only the final line matters and not how it came about.
   incorrectAnswerFeedback:
-    A: She need not be back in her old place. What two children pay to pass her can cover more than two cheaper swaps.
+    A: She need not be back in her old place. If children 11 and 12 pass her, she can spend their tokens on passing children with smaller numbers.
     B: Children 11 and 12 could also still be the only ones behind her.
     D: The numbers 1, 2 and 10 have the right sum, but child 10 cannot be behind herself.

@@ -387,7 +387,7 @@
   incorrectAnswerFeedback:
     A: That is the chance that no two cuts form a diameter.
     B: That counts only the choices with a diameter. Two slices that are not neighbors can also make half of the tart.
-    E: Picking a diameter and then any two more notches counts the 10 choices with two diameters twice.
+    E: That finds the alternate slices but uses 140 choices with a diameter. Picking a diameter and then any two more notches counts the 10 choices with two diameters twice.
 
 - id: amc8-16-25-0216
   difficulty: 5

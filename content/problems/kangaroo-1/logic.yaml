@@ -614,7 +614,7 @@
     - Try adding 1. Then 4 goes to 5, and 1 goes to 2. But 3 has no partner.
     - Try adding 2. Then 3 goes to 5. But 1 needs the 3 too.
     - Try adding 3. Then 2 goes to 5, 1 goes to 4, and 3 goes to 6. But 7 and 8 are too close.
-    - Adding 4 works for all four pairs. Since $1 + 4 = 5$, the circle gets 1.
+    - Try adding 4. Then 1, 2, 3 and 4 go to 5, 6, 7 and 8. That works! Since $1 + 4 = 5$, the circle gets 1.
   solutionFigure:
     type: graph
     altText: A try where each arrow adds 1. The pairs are 1 and 2, 4 and 5, and 6 and 7. The last pair, 3 and 8, does not fit.

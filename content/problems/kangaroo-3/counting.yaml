@@ -404,4 +404,4 @@
   incorrectAnswerFeedback:
     A: The frog can reach stone 7 from three stones, but there are several ways to get to some of those.
     B: That many routes have one leap or none. The frog may also leap twice.
-    C: One route is missing. The frog can also leap straight from the first star to the last.
+    C: Check the longest leaps. The frog may leap over a stone with the same shape, too.

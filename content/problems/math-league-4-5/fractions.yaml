@@ -19,7 +19,7 @@
   incorrectAnswerFeedback:
     A: That counts the platefuls with just one size of piece. Pablo may also mix sizes.
     B: Four platefuls mix different sizes. Pablo may also take pieces that are all alike.
-    D: One plateful is missing. Did you try one piece of each size?
+    D: That many platefuls use just one or two sizes. Could Pablo use all three sizes?
 
 - id: math-league-4-5-0122
   difficulty: 3

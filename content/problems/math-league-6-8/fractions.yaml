@@ -645,7 +645,7 @@
   conceptApplication: The same lead, measured once as a distance and once as a time, gives the speed of the slower racer.
   incorrectAnswerFeedback:
     B: That is how far the duck has gone when the goose finishes. It still has 6 meters to go.
-    C: That has the duck finish in 32 seconds, but it loses 4 seconds on every third of the race.
+    C: That is how far the duck goes in $28 + 4 = 32$ seconds. It needs longer, because it loses 4 seconds on every third of the race.
     D: That treats the 6-meter lead as one third of the race. The one-third mark is only where the birds were timed.
 
 - id: math-league-6-8-0153

@@ -146,7 +146,7 @@
     - Pretend that every block is lying down. Then stand 12 blocks up so that the towers come out even.
     - With all blocks lying, the tower of 10 is $4 \times 3 = 12$ cm shorter than the other.
     - Standing one block up adds $5 - 3 = 2$ cm, so that tower needs $12 \div 2 = 6$ standing blocks to catch up.
-    - The other 6 standing blocks must be shared equally. The tower of 10 has $6 + 3 = 9$ standing blocks.
+    - The other 6 standing blocks must be shared equally to keep the towers even. The tower of 10 has $6 + 3 = 9$ standing blocks.
   conceptApplication: Assuming that all the blocks were lying left a gap between the towers, and every block stood up changed that gap by the same amount.
   incorrectAnswerFeedback:
     '6': That many would make the towers even if no other block were standing, but 12 are standing in all.

@@ -231,7 +231,7 @@
     shaded: [AB]
   conceptApplication: The saved tickets measured the overlap of the two groups, and the overlap led to the number outside both.
   incorrectAnswerFeedback:
-    '3': Subtracting both 28 and 19 removes the children who do both twice.
+    '3': That subtracts 28 and 19 from 50, so each child who does both is subtracted twice.
     '11': That is how many children do both.
     '25': That puts 22 children in the overlap, but each child there saves 2 tickets, not 1.
     '36': That is how many children do at least one of the two.
