@@ -114,6 +114,19 @@ test('a failed write at a pause is repaired by Retry', async () => {
   expect((await readUnfinishedTest(storage)).answers[0]).toBe('B');
 });
 
+test('discarding a test after a failed write leaves without a second question', async () => {
+  const { storage } = await renderRunner(TRACK_ID);
+  storage.failWrites = true;
+  await enterAnswer('B');
+  await tapControl('Pause');
+  storage.failWrites = false;
+
+  await tapControl('Discard test');
+  await tapControl('Discard');
+
+  expect(screen.getByLabelText('Start mission')).toBeOnTheScreen();
+});
+
 test('a failed Submit shows the save error, and repeating it records one test', async () => {
   const { storage } = await renderRunner(TRACK_ID, { answeredCount: 3 });
   storage.failWrites = true;

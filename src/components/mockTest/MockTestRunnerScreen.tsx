@@ -26,15 +26,17 @@ function Runner({ mockAttempt }: RunnerProps): ReactElement {
   const { session, snapshot } = useMockTestSession(mockAttempt);
   const [overlay, setOverlay] = useState<RunnerOverlay>('none');
   const [isCountdownHidden, setCountdownHidden] = useState(false);
+  const [isDiscarded, setDiscarded] = useState(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
   );
   const { timerStatus, submitStatus, hasSaveFailed, answerSheet } = snapshot;
   const isSubmitted = submitStatus === 'succeeded';
+  const isInProgress = !isSubmitted && !isDiscarded;
   const isSheetOpen = timerStatus === 'running' && overlay === 'questionSheet';
 
   // Back closes the sheet first, and asks before it drops unsaved answers.
-  usePreventRemove(!isSubmitted && (isSheetOpen || hasSaveFailed), event => {
+  usePreventRemove(isInProgress && (isSheetOpen || hasSaveFailed), event => {
     if (isSheetOpen) {
       setOverlay('none');
     } else {
@@ -45,8 +47,10 @@ function Runner({ mockAttempt }: RunnerProps): ReactElement {
   useEffect(() => {
     if (isSubmitted) {
       navigation.replace('MockTestResult', { mockAttemptId: mockAttempt.id });
+    } else if (isDiscarded) {
+      navigation.goBack();
     }
-  }, [isSubmitted, mockAttempt.id, navigation]);
+  }, [isDiscarded, isSubmitted, mockAttempt.id, navigation]);
 
   return (
     <>
@@ -70,6 +74,7 @@ function Runner({ mockAttempt }: RunnerProps): ReactElement {
           session={session}
           answerSheet={answerSheet}
           reason={timerStatus}
+          onDiscarded={() => setDiscarded(true)}
           hasSaveFailed={
             timerStatus === 'expired'
               ? submitStatus === 'failed'

@@ -36,6 +36,7 @@ interface StoppedTestViewProps {
   /** An expired test stays on screen only until its submission is saved. */
   reason: 'paused' | 'expired';
   hasSaveFailed: boolean;
+  onDiscarded(): void;
 }
 
 /** Replaces the question whenever the timer is stopped. */
@@ -44,6 +45,7 @@ export function StoppedTestView({
   answerSheet,
   reason,
   hasSaveFailed,
+  onDiscarded,
 }: StoppedTestViewProps): ReactElement {
   const { t } = useTranslation(['mockTest', 'common']);
   const navigation = useRootNavigation();
@@ -60,8 +62,8 @@ export function StoppedTestView({
   async function discardTest(): Promise<void> {
     setDialogVisible(false);
     const { saved } = await save(discardMockTest(id));
-    if (saved && navigation.isFocused()) {
-      navigation.goBack();
+    if (saved) {
+      onDiscarded();
     }
   }
 
