@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getSpokenText } from '../../src/domain/richText/spokenText';
-import { tapControl } from './renderApp';
+import { tapControl, tapElement } from './renderApp';
 
 /** Opens the lesson of `concept` from Home, through the search. */
 export async function openLesson(concept) {
@@ -14,14 +14,7 @@ export async function openLesson(concept) {
 }
 
 export function selectCheckpointOption(option) {
-  fireEvent.press(
-    screen
-      .getAllByRole('radio', {
-        name: getSpokenText(option.text),
-        disabled: false,
-      })
-      .at(-1),
-  );
+  fireEvent.press(screen.getAllByLabelText(getSpokenText(option.text)).at(-1));
 }
 
 /** Answers every checkpoint of `examples` correctly, up to and including "Finish lesson". */
@@ -30,6 +23,9 @@ export async function walkExamples(examples) {
     if (checkpoint) {
       selectCheckpointOption(checkpoint.options.find(option => option.correct));
     }
-    await tapControl(/^(Next step|Next example|Finish lesson)$/);
+    // A query by label is several times faster than one by role and name.
+    await tapElement(
+      screen.getByLabelText(/^(Next step|Next example|Finish lesson)$/),
+    );
   }
 }

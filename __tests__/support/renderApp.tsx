@@ -71,10 +71,14 @@ export function restartApp(adapters) {
   return renderApp({ ...adapters, storage });
 }
 
-export async function tapControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
+export async function tapElement(element) {
+  fireEvent.press(element);
   await advanceTime(0);
   await advanceTime(TAP_INTERVAL_MS);
+}
+
+export function tapControl(name, role = 'button') {
+  return tapElement(screen.getByRole(role, { name }));
 }
 
 /** Notifies the listeners that are still subscribed to the preset's AppState mock. */

@@ -23,3 +23,9 @@ test.each(['5.', '- 3', '1)', '(c)', '[a]: 5'])(
     expect(getPlainText(source)).toBe(source);
   },
 );
+
+test('quotes are curled, and no other characters are replaced', () => {
+  expect(getPlainText(`Ana's "choice" is (c) -- not (r)`)).toBe(
+    'Ana’s “choice” is (c) -- not (r)',
+  );
+});

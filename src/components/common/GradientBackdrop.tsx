@@ -57,7 +57,7 @@ export function GradientBackdrop({
           />
           <Path
             d={SPARKLE_PATH}
-            transform="translate(150 34) scale(0.5)"
+            transform="translate(256 26) scale(0.5)"
             fill={colors.textInverse}
             opacity={0.4}
           />

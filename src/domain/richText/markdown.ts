@@ -7,9 +7,10 @@ const LIST_MARKER = /\d+[.)]|[-+*]/;
 
 /** Unsupported syntax stays enabled, so that validation can name it. */
 function createParser(): MarkdownIt {
-  return new MarkdownIt({ html: true, typographer: false })
+  // The typographer curls quotes. Its `replacements` rule would turn "(c)" into "©".
+  return new MarkdownIt({ html: true, typographer: true })
     .use(addMathRules)
-    .disable('reference');
+    .disable(['reference', 'replacements']);
 }
 
 const inlineParser = createParser();
