@@ -16,7 +16,7 @@
   conceptApplication: Simplest form only divides a numerator, which shrinks a list of more than a thousand fractions to a search among unit fractions.
   incorrectAnswerFeedback:
     A: That counts only the run at the start of the list. Matches happen later too, as with $\frac{9}{1260}$ and $\frac{10}{1260}$.
-    C: One pair is missing. Check for consecutive factors of 1260 all the way up to its square root.
+    C: Your list is not complete. Check for consecutive factors of 1260 all the way up to its square root.
 
 - id: amc8-16-25-0223
   difficulty: 4
@@ -263,7 +263,7 @@
   conceptApplication: A concentration is juice divided by a growing total, so the way the gains slow down reveals both the starting volume and the blend's strength.
   incorrectAnswerFeedback:
     A: That supposes every further bottle adds 8 points. Each one adds less than the one before.
-    B: That is the number of bottles after the first two. The question asks for all of them.
+    B: That starts counting when the punch is already 30% juice. The question asks for all of the bottles.
     D: That is the final volume, measured in bottles. It includes the punch that was there at the start.
 
 - id: amc8-16-25-0234
@@ -391,7 +391,7 @@
   conceptApplication: Adding the two travelers' distances dates the head-on meetings, and the stretch before the overtaking compares their speeds.
   incorrectAnswerFeedback:
     D: That is how long she would need to walk as far as the tram goes before they first meet. The tram has already turned around by then.
-    E: By the first meeting the two have covered the boardwalk twice in total, not once.
+    E: That takes the distance that the two cover before their first meeting as the length of the boardwalk. Sketch where the tram has been by then.
 
 - id: amc8-16-25-0238
   difficulty: 4
@@ -438,7 +438,7 @@
   incorrectAnswerFeedback:
     A: That is the time for the second slowest stagehand.
     C: Doubling 40 minutes assumes that the two slowest work equally fast. Then some of the pairs would tie.
-    D: Subtracting $b + c$ leaves twice the slowest rate, so that rate still has to be halved.
+    D: That adds the rates of the two slowest pairs and subtracts a third pair. Write this with letters to see whether only one person's rate is left.
 
 - id: amc8-16-25-0240
   difficulty: 5

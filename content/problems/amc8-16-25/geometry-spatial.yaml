@@ -149,7 +149,7 @@
     - The panes can be chosen in $240 - 8 = 232$ ways.
   conceptApplication: A reflection keeps some panes in place and swaps the rest in pairs, so a symmetric design is built from single panes and whole pairs.
   incorrectAnswerFeedback:
-    A: That counts only two of the mirror lines. The other two give just as many designs.
+    A: That counts the designs for only some of the dashed lines. Any of them may be the line of symmetry.
     C: That removes the designs with two mirror lines completely. Each of them should still count once.
     E: Some designs, such as the middle three panes of the middle row, have two mirror lines and were counted twice.
 
@@ -196,7 +196,7 @@
       - {text: P, at: [2.6, 0.4]}
   conceptApplication: One turn symmetry assembles the tiles around a point, and a half-turn symmetry trades every bulge of their outline for a matching dent.
   incorrectAnswerFeedback:
-    A: That shares the hexagon among twelve tiles. With a $60^\circ$ turn, only six fit around $P$.
+    A: That shares the hexagon among twelve tiles. Use the angle of the turn to check how many fit around $P$.
     E: That is a $60^\circ$ sector of radius 12, but six tiles around $P$ cover less area than the circle through $Q$.
 
 - id: amc8-16-25-0186
@@ -236,7 +236,7 @@
       - {length: o c, label: 4, side: sw, color: orange}
   conceptApplication: Unfolding reflects the triangle across each crease, which both counts the copies and reveals an equilateral triangle.
   incorrectAnswerFeedback:
-    A: That counts 6 layers. The last fold in half doubles them again.
+    A: That counts only 6 layers. Follow the number of layers through every fold.
     E: That uses 4 as the height of each triangle, but the edges of length 4 and 9 are not perpendicular.
 
 - id: amc8-16-25-0187
@@ -413,7 +413,7 @@
   incorrectAnswerFeedback:
     B: That is half the difference of the two counts. The top faces cancel out of the difference, so use the sum.
     C: That uses 6 dice, but 6 dice cannot show one person 100 dots.
-    D: Both people see the top faces, so that counts each of them twice.
+    D: That removes the side faces from the sum of the two counts and stops there. Who sees the top faces?
 
 - id: amc8-16-25-0193
   difficulty: 5
@@ -440,7 +440,7 @@
   conceptApplication: The eight vertices are all the ways to pick one face from each opposite pair, so the gaps within those pairs control every sum.
   incorrectAnswerFeedback:
     A: That is the least possible total.
-    C: That total is possible, with one blank 2 less than its opposite face. A blank can be lower by less than that.
+    C: That total is possible, but another way to fill the blanks gives a greater one.
     E: Adding 1, 2 and 4 to the given numbers, in any order, repeats a number. All six must be different.
 
 - id: amc8-16-25-0194

@@ -213,7 +213,7 @@
     right: [1, 2, 3, 4, 5, 6, 7, 8, 9]
   conceptApplication: The pigeonholes have to be invented here. They are piles of mats that already cover one another, so three in one pile is a success.
   incorrectAnswerFeedback:
-    B: That takes two mats from each of five piles, but the innermost pile holds only the 5-by-5 mat.
+    B: That takes two mats from every pile in which the mats cover one another. Does each pile hold that many?
     D: The 17 mats of width 1 or 2 are not an unlucky grab. Equal widths are allowed, so 1-by-3 covers 1-by-2, which covers 1-by-1.
 
 - id: amc8-16-25-0162
@@ -232,7 +232,7 @@
     - The scores 47, 49, 51, …, 99 give the means 47, 48, 49, …, 73. So he could have played 27 rounds.
   conceptApplication: The slowest possible rise in the mean gives a bound on each score, and a list that rises that slowly shows the bound can be reached.
   incorrectAnswerFeedback:
-    A: That counts the rounds in which the mean rose. The first round counts too.
+    A: That counts only the rounds in which the mean rose. The question asks for all the rounds that he played.
     E: That lets the mean climb all the way to 100, but the scores must rise twice as fast as the mean.
 
 - id: amc8-16-25-0163
@@ -309,7 +309,7 @@
   conceptApplication: Drawing the shortest route as dots and lines sorts every possible connection into three kinds, each with its own limit.
   incorrectAnswerFeedback:
     B: That joins each extra island to just one island of the trip. More lines can be added without making a shortcut.
-    C: An extra island can be joined to three islands in a row, since going through it takes two rides, just as the row does.
+    C: That joins each extra island to just two islands of the trip. Check whether another line would really make a shortcut.
     E: Joining an extra island to four islands of the trip would shorten the trip.
 
 - id: amc8-16-25-0166
@@ -329,7 +329,7 @@
   conceptApplication: By copying moves, the second player keeps both prime counts even, and the positions with no move left are of that kind.
   incorrectAnswerFeedback:
     A: Those are the numbers on which Kofi cannot move at all. Oriana also wins from a number such as 4.
-    C: That stops at the multipliers 1, 4 and 9. She also wins from 16 and 36.
+    C: That allows only 1, 4 or 9 times a number with no factor 2 or 3. Are those the only starts from which Oriana can copy every move?
 
 - id: amc8-16-25-0167
   difficulty: 5
@@ -349,5 +349,5 @@
   conceptApplication: Her tokens plus the payments waiting behind her make a total that no swap changes, so only the final line matters and not how it came about.
   incorrectAnswerFeedback:
     A: She need not be back in her old place. If children 11 and 12 pass her, she can spend their tokens on passing children with smaller numbers.
-    B: Children 11 and 12 could also still be the only ones behind her.
-    D: The numbers 1, 2 and 10 have the right sum, but child 10 cannot be behind herself.
+    B: That counts only the sets of three children. Check the other sizes that the group behind her could have.
+    D: Check each set on your list. Could every child in it really be behind child 10?

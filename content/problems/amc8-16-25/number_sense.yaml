@@ -143,8 +143,8 @@
   conceptApplication: The landings are multiples of the hop length, so the task is to find the numbers with exactly two multiples in a range.
   incorrectAnswerFeedback:
     A: That counts only the lengths whose second and third landings are the wet ones. Other pairs of landings work too.
-    C: Check the length 100. Both ends of the painted stretch are wet.
-    E: The lengths 40 and 50 each land exactly on 200, which gives them three wet landings.
+    C: Check the hop lengths that land exactly on an end of the painted stretch. Both ends are wet.
+    E: Some of the lengths that you counted land in the paint three times. A landing exactly on 200 is wet too.
 
 - id: amc8-16-25-0007
   difficulty: 5
@@ -188,7 +188,7 @@
     - So the length is at most $8 \times 6 + 7 = 55$. Tickets 9 through 63 have seven multiples of 9 and six multiples of 8, so 55 tickets are possible.
   conceptApplication: The even spacing of multiples limits how long a range can be for a given count of them, and how short.
   incorrectAnswerFeedback:
-    A: Tickets 9 through 54 work, but that strip can be extended to reach one more multiple of 9.
+    A: Tickets 9 through 54 work, but a longer strip does too.
     D: Tickets 9 through 72 hold eight multiples of each number, which is a tie.
     E: Any 71 consecutive numbers hold at least eight multiples of 8 and at most eight multiples of 9.
 
@@ -300,7 +300,7 @@
     - There are $45 \times 9 = 405$ such numbers.
   conceptApplication: The test for 9 controls the total of two groups of digits and the test for 11 controls their difference, which leaves one possible split.
   incorrectAnswerFeedback:
-    A: There are 9 ways for two digits to add to 8, not 8 ways. Either digit may be 0.
+    A: That misses some choices for the second and fourth digits. Either of them may be 0.
     D: That is about half of all the five-digit multiples, but odd and even digit sums do not take turns.
     E: That counts every five-digit multiple of 99, including those with a digit sum of 18 or 36.
 
@@ -379,7 +379,7 @@
   incorrectAnswerFeedback:
     A: That counts a row and its reverse as one way.
     B: There are 12 rows whose middle bricks are 2 and 3. The middle bricks may also be equal.
-    E: That includes 8 rows whose end bricks are 1 and 5, but every number must be greater than 1.
+    E: That lets an end brick hold 1, but every number must be greater than 1.
 
 - id: amc8-16-25-0017
   difficulty: 4
@@ -475,8 +475,8 @@
     - That leaves $29 - 4 - 2 = 23$ integers.
   conceptApplication: Comparing the prime exponents of two factorials shows exactly what a new divisor must contain.
   incorrectAnswerFeedback:
-    B: That includes $343 \times 23$ and $343 \times 29$, but $21!$ has no prime factor above 19.
-    C: That includes four multiples of $7^4$, but $21!$ has only three factors of 7.
+    B: Some of the numbers that you counted have a prime factor that does not appear in $21!$.
+    C: Some of the numbers that you counted have more factors of 7 than $21!$ does.
     D: That counts every multiple of 343 below 10,000. Some of them do not divide $21!$.
 
 - id: amc8-16-25-0021
@@ -499,7 +499,7 @@
     - The lesser one is 9216, which has $11 \times 3 = 33$ divisors.
   conceptApplication: Square and cube divisors are counted prime by prime, so the two counts limit the exponents of the number.
   incorrectAnswerFeedback:
-    B: The number $2^{11} \times 3^2$ fits both clues, but it still fits with one 2 removed.
+    B: A number with 36 divisors can fit both clues, but it is not the least one that does. Make each exponent as small as you can.
     C: Multiplying the number of squares by the number of cubes does not count the divisors.
     D: The number 10,800 fits both clues, but a number with only two different primes is smaller.
 
@@ -525,7 +525,7 @@
   incorrectAnswerFeedback:
     A: The numbers need not be equal. For example, $2^7 \times 3^5$ and $2^3 \times 3^{11}$ both have 48 divisors.
     C: That counts the pairs of numbers. When the two numbers differ, Helga could hold either one.
-    D: Helga and Uri may also choose the same number.
+    D: That assumes their numbers are different. Read the first sentence again.
 
 - id: amc8-16-25-0023
   difficulty: 4
@@ -547,7 +547,7 @@
   conceptApplication: The greatest common factor of the two piece counts tells how many marks coincide.
   incorrectAnswerFeedback:
     A: That is the value of $n$ when no marks coincide. Larger values can work when some do.
-    D: That includes $n = 18$, but then all the marks coincide and there are only 18 pieces.
+    D: Test each of your values of $n$ by counting the pieces that it really gives. Marks that coincide make only one cut.
     E: That uses $n = 12 + g$ for every factor $g$ of 18. Check that $g$ really is the greatest common factor each time.
 
 - id: amc8-16-25-0024
@@ -617,7 +617,7 @@
     - The difference is $54 - 2 = 52$.
   conceptApplication: Every number divides the LCM, which gives a lower bound on the LCM and leaves only a few values to test.
   incorrectAnswerFeedback:
-    B: That is the least common multiple itself. It is also the difference for 6, 15, 20 and 60, whose least common multiple is larger.
+    B: The integers 6, 15, 20 and 60 differ by that much, but their least common multiple can be beaten. Also check that you are giving a difference.
     C: The integers 5, 6, 30 and 60 add to 101, but a least common multiple below 60 is possible.
     E: The integers 1, 4, 32 and 64 add to 101, but 64 is not the smallest least common multiple.
 
@@ -642,7 +642,7 @@
   conceptApplication: Taking the GCF out of both numbers gives a formula for the LCM, and the increase becomes a product.
   incorrectAnswerFeedback:
     A: That counts only the pairs whose greatest common factor is 1. Try 6 and 8.
-    E: That includes 9 with 9, 8 with 16, and 24 with 24. When one number divides the other, the sum does not change.
+    E: That includes pairs in which one number divides the other. What happens to the sum for such a pair?
 
 - id: amc8-16-25-0028
   difficulty: 4
@@ -663,7 +663,7 @@
     - The sizes 4, 9, 12, 24 and 72 leave 1, 2, 5, 5 and 29 on Monday, and 2, 4, 10, 10 and 58 on Tuesday. So 5 sizes are possible.
   conceptApplication: Doubling a number doubles its remainder, as long as the doubled remainder stays below the divisor.
   incorrectAnswerFeedback:
-    D: A tray that holds just 1 egg would leave no leftovers, and Quincy has at least one.
+    D: Check that every tray size on your list leaves at least one egg over on Monday.
     E: That counts every factor of 72 above 1. With trays of 6, for example, the leftovers are 5 and 4.
 
 - id: amc8-16-25-0029
@@ -782,8 +782,8 @@
   conceptApplication: Knowing how a remainder changes when 1 is added gives the difference of two totals without finding either one.
   incorrectAnswerFeedback:
     C: At a factor $d$ of 1000, Yves's remainder is $d - 1$, not $d$.
-    D: That is Yves's lead from the 11 factors of 1000. Honora gains 1 back on each of the other 89 divisors.
-    E: That is the sum of the factors of 1000 up to 100. It leaves out the rise of 1 for every divisor.
+    D: That is Yves's lead from the factors of 1000 alone. What happens to the remainders for the other divisors?
+    E: That is the sum of the factors of 1000 up to 100. It accounts for remainders that fall, but remainders can also rise.
 
 - id: amc8-16-25-0034
   difficulty: 5
@@ -826,7 +826,7 @@
     - From 9 through 18 there are $18 - 9 + 1 = 10$ integers.
   conceptApplication: The power-of-a-power rule shrinks each huge comparison to one about a cube or a square.
   incorrectAnswerFeedback:
-    B: Check the ends of your range. The cube of 8 is below 625, and the square of 19 is above 343.
+    B: Check the ends of your range. Does each of them really satisfy both comparisons?
     D: That starts at $n = 6$. Having a base above 5 is not enough, because $n$ has the smaller exponent.
     E: That uses only the comparison on the right.
 
@@ -876,7 +876,7 @@
   conceptApplication: Exponent rules show when a power can be regrouped as a square or a cube, without computing it.
   incorrectAnswerFeedback:
     A: That counts only the perfect squares.
-    C: The bases 8 and 64 are counted twice. The base 8 has exponent 93, and the base 64 is a square.
+    C: That adds the even bases that are cubes as if they were new. Check whether they were counted already.
     E: That adds 55 squares and 36 cubes, so the powers that are both are counted twice.
 
 - id: amc8-16-25-0038
@@ -919,7 +919,7 @@
     - The printout has $151 + 499 = 650$ different numbers.
   conceptApplication: The gaps between squares grow steadily, which splits the list into a part with no skips and a part with no repeats.
   incorrectAnswerFeedback:
-    C: The number 250 comes from $500^2$, where the two parts of the list meet. Count it only once.
+    C: Check where the two parts of your count meet. Do they overlap?
     D: That is the number of six-digit squares, but some begin alike, such as 101,124 and 101,761.
     E: Not every three-digit number appears. The last two lines are 996 and 998.
 

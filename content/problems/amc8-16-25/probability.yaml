@@ -173,7 +173,7 @@
   conceptApplication: Only the five independent tosses after her arrival matter, so their chances are multiplied and the successful orders are added.
   incorrectAnswerFeedback:
     D: That is the chance that the first dancer ends in the middle, with 4 of the 8 tosses going each way.
-    E: That doubles the result for her two ends, but she joins each end only half of the time.
+    E: That adds the chances for her two ends as if she were certain to join each one. Her own toss has a probability too.
 
 - id: amc8-16-25-0208
   difficulty: 4
@@ -296,7 +296,7 @@
     - All 720 orders are equally likely, so the probability is $\frac{25}{720} = \frac{5}{144}$.
   conceptApplication: The equally likely outcomes are orders, not moves, so two moves that give the same order must be counted once.
   incorrectAnswerFeedback:
-    B: That includes the shelf that is already in order.
+    B: That counts every order that needs at most one move. Read the first condition again.
     C: That counts 30 moves, but swapping two neighbors can be done by moving either one.
 
 - id: amc8-16-25-0213
@@ -387,7 +387,7 @@
   incorrectAnswerFeedback:
     A: That is the chance that no two cuts form a diameter.
     B: That counts only the choices with a diameter. Two slices that are not neighbors can also make half of the tart.
-    E: That finds the alternate slices but uses 140 choices with a diameter. Picking a diameter and then any two more notches counts the 10 choices with two diameters twice.
+    E: Picking a diameter and then any two more notches counts some choices more than once. What if the other two notches also form a diameter?
 
 - id: amc8-16-25-0216
   difficulty: 5
@@ -425,7 +425,7 @@
     - That makes $4 + 8 + 20 + 24 = 56$ of the $\binom{10}{3} = 120$ choices. The probability is $\frac{56}{120} = \frac{7}{15}$.
   conceptApplication: Every set of three doors is equally likely, and sorting the sets by their cross-wall doors counts the safe ones without overlap.
   incorrectAnswerFeedback:
-    A: That misses 8 choices. One door in each of the three cross walls can be locked safely.
+    A: That assumes at least one locked door is in the long middle wall. Must it be?
     C: That is the probability that some rooms are cut off.
     E: That rules out only locking both doors of a cross wall. Rooms can be cut off in other ways, such as both doors of a corner room.
 
