@@ -26,7 +26,7 @@
     bottom: [3, 2, 2, 3, 1]
   conceptApplication: Count only the strawberries, and count each one just once, even if it is in both lines.
   incorrectAnswerFeedback:
-    B: You added 4 and 3. One strawberry is in both lines, so it got counted twice.
+    B: You added 4 and 3. Look at the box where the two lines cross.
     C: Rafa takes 8 snacks, but some of them are cookies.
     E: That is every strawberry on the tray. He takes only two lines.
 

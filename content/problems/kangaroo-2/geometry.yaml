@@ -271,7 +271,7 @@
   conceptApplication: A square needs 4 equal sides and 4 square corners. Its sides do not have to follow the rows of holes.
   incorrectAnswerFeedback:
     A: Those are the squares that sit flat. A square can also stand on a corner.
-    B: You missed a square. Check for a big one, and for turned ones low and high on the board.
+    B: Did you try every kind of square? Look for big ones, and for turned ones low and high on the board.
 
 - id: kangaroo-2-0066
   difficulty: 1
@@ -397,7 +397,7 @@
   incorrectAnswerFeedback:
     A: Four stickers have 16 boxes, just like the card. But they can't all fit without lying on each other.
     B: The top row needs 2 stickers, and so does the bottom row. One more can't reach both the left and the right.
-    D: The card has 7 corner boxes, but the two on the far right share one sticker.
+    D: The card has 7 corner boxes. Does each one need its own sticker?
 
 - id: kangaroo-2-0070
   difficulty: 5

@@ -292,7 +292,7 @@
     legend: {b: {object: lady-beetle, fill: cream}, x: {text: ×, color: orange}}
   conceptApplication: One sure clue gets you started. Each leaf that you mark or cross out makes the next number easier.
   incorrectAnswerFeedback:
-    B: The 2 on the left edge and the 2 in the corner share no leaves. Each needs its own ladybugs.
+    B: Mark where your 3 ladybugs hide. Does every number have enough ladybugs next to it?
     E: You added all the numbers. One ladybug is counted by more than one number.
 
 - id: kangaroo-2-0112

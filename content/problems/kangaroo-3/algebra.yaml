@@ -123,7 +123,7 @@
     - The cat gets $48 \div 3 = 16$.
   conceptApplication: The other animals can never be found, but swapping equal amounts turns the last line into a sum of cats alone.
   incorrectAnswerFeedback:
-    B: A snail, a bee and two cats make 48, but these four are not equal. The snail and the bee together make just one cat.
+    B: A snail, a bee and two cats make 48, but these four need not be equal. Use the first line too.
     D: Two cats are not all of the 48. A snail and a bee are in it too.
 
 - id: kangaroo-3-0036
@@ -155,7 +155,7 @@
     - The order is circle, square, triangle, as in row E.
   conceptApplication: Taking matching pieces off both pans leaves just two shapes to compare on each scale.
   incorrectAnswerFeedback:
-    A: This row goes from heaviest to lightest. When fewer pieces are needed, each one is heavier.
+    A: When fewer pieces are needed to balance, each one is heavier, not lighter.
     B: Three circles are needed to balance only two squares. Which shape does that make lighter?
 
 - id: kangaroo-3-0037
@@ -386,7 +386,7 @@
     - So Tina is 5 years old.
   conceptApplication: The fixed age gap is both how fast Dev's lead grows and how many extra cakes he has had.
   incorrectAnswerFeedback:
-    A: That was Tina's age two years ago.
+    A: If Tina were 3 now, Dev would not be 30 candles ahead. Check which year each clue is about.
     D: Dev's lead grew by 8 candles in two years. That tells you about their age gap, not Tina's age.
     E: That is Dev's age now.
 

@@ -85,7 +85,7 @@
     regions: ['AAAAAA......', '...BBBBBB...', '......CCCCCC']
   conceptApplication: Splitting the shelf at the two special toys lets you count every bear once, even those in two photos.
   incorrectAnswerFeedback:
-    C: One bear is still counted twice. Check the bears on both sides of the rocket, and the one after the robot.
+    C: Line up the photos at the robot and the rocket. A bear that is in two photos counts only once.
     E: That adds the bears in all three photos, but some bears appear twice.
 
 - id: kangaroo-3-0090
@@ -255,7 +255,7 @@
   conceptApplication: Counting by the number of pieces finds the bigger triangles that hide in the sails.
   incorrectAnswerFeedback:
     B: Those are the one-piece triangles. Pieces can also join to make triangles.
-    D: One is missing. Check the flag, and the top two parts of the left sail together.
+    D: Look all over the boat for one-piece triangles. Then try joining two or three pieces in each sail.
 
 - id: kangaroo-3-0096
   difficulty: 4

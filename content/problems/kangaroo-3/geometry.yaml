@@ -318,7 +318,7 @@
   conceptApplication: Checkerboard coloring rules out many squares at once. Fitting the dominoes then tests the squares that are left.
   incorrectAnswerFeedback:
     C: That counts only the center and corners of the big square. Try the arms too.
-    E: Having the right checkerboard color is not enough. One of those squares cuts off the end of an arm.
+    E: Having the right checkerboard color is not enough. Check that the dominoes really fit each time.
 
 - id: kangaroo-3-0069
   difficulty: 1
@@ -418,7 +418,7 @@
     legend: {a: {text: 1, fill: yellow}, b: {text: 2, fill: yellow}, c: {text: 3, fill: yellow}}
   conceptApplication: Quarter turns carry each hole around a ring of spots, and holes on the same ring draw the same dots.
   incorrectAnswerFeedback:
-    C: You found one pair of holes that visit the same spots. There is another pair.
+    C: Follow every hole through its turns. Holes that visit the same spots draw the same dots.
     E: Omar draws $5 \times 4 = 20$ times, but some dots land right on top of earlier dots.
 
 - id: kangaroo-3-0072
@@ -481,7 +481,7 @@
           - {dots: [[2.5, 4.33], [5, 0], [4.33, -2.5], [0, -5], [-4.33, -2.5], [-5, 0], [-4.33, 2.5], [-2.5, 4.33]], open: true}
           - {dots: [[0, 5], [4.33, 2.5], [2.5, -4.33]]}
           - {circle: [-2.5, -4.33], r: 1, fill: orange}
-  conceptApplication: A mirror line runs halfway between partners, so each pair of black beads gives one line to try.
+  conceptApplication: A mirror line runs halfway between partners, so choosing the line first shows where the new black bead must go.
   incorrectAnswerFeedback:
     A: There is more than one way. Try making a different pair of black beads partners.
     B: A mirror line can be slanted. It can pass through beads or between them, so try every pair of black beads.

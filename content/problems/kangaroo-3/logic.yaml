@@ -69,7 +69,7 @@
     legend: {T: evergreen-tree, N: tent, o: owl, f: sunflower, m: mushroom, r: rock, h: hedgehog, a: {text: 1, fill: cream}, b: {text: 2, fill: cream}, c: {text: 3, fill: cream}}
   conceptApplication: Imagining yourself on each square, facing the tree, shows which one puts the tent on the correct side.
   incorrectAnswerFeedback:
-    B: From Kenya's square, the rock is across from the tent. It is on her right.
+    B: The square behind Kenya is across from the tree, not across from the tent.
     C: With the sunflower behind her and the tree in front, the tent would be on her right.
 
 - id: kangaroo-3-0106
@@ -113,7 +113,7 @@
       - {text: right, at: [1, 0], side: e}
   conceptApplication: Each turn is left or right for the walker, so you test a track by facing along it from its start.
   incorrectAnswerFeedback:
-    A: This is a mirror image of his track. From its U end, it begins with two right turns.
+    A: From its U end, this track begins with two right turns. Face the way Oskar walks.
     B: From the top left, this begins left, left, right, but its fourth turn is right again. From the other end, it begins with three lefts.
 
 - id: kangaroo-3-0107

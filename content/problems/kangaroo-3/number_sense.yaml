@@ -58,7 +58,7 @@
     bars:
       - parts: [{size: 7, text: short, fill: white}, {size: 7, text: short, fill: cream}, {size: 12, text: long, fill: cream}, {size: 12, text: long, fill: white}]
         braces: [{text: 27 to 46, from: 1, to: 3}, {text: frog to duck, above: true}]
-  conceptApplication: A halfway number has the same distance on both sides, so the stretch between the two halfway numbers is half of the whole way.
+  conceptApplication: A halfway number has the same distance on both sides, so the parts you can measure tell you about the parts you cannot.
   incorrectAnswerFeedback:
     A: That is the distance from 27 to 46. The frog and the duck are farther out.
     E: You added 27 and 46. They name spots on the line, not the lengths of the gaps.
@@ -373,7 +373,7 @@
     - The nap lasted $60 - 35 = 25$ minutes.
   conceptApplication: Each number on the clock stands for 5 minutes, so Teo's mistake changes the minutes but not the hours.
   incorrectAnswerFeedback:
-    B: That is how much shorter than an hour the nap was.
+    B: Write two readings that Teo could get, and change both to real times. How long is it from the first to the second?
     D: The long hand stopped 7 numbers short of a full turn, not 7 numbers past it.
     E: Multiplying by 5 stretches the hour too. Teo reads the hours correctly.
 
@@ -574,7 +574,7 @@
     - The hidden number is $30 + 2 = 32$.
   conceptApplication: Regrouping the same tens and ones does not change a sum, so matching the parts saves all the adding.
   incorrectAnswerFeedback:
-    A: You found the missing digits. Check which one counts tens in the top row.
+    A: The top row has no 20 in it. Match tens with tens, and ones with ones.
     E: The 7 ones are already in the bottom row, in 87.
 
 - id: kangaroo-3-0021
