@@ -15,9 +15,9 @@
     - That makes $4 + 3 + 2 = 9$ possible scores.
   conceptApplication: Fixing the Dolphins' goals first splits the halftime scores into three short lists with no repeats.
   incorrectAnswerFeedback:
-    A: Check whether you left out 4 to 2. The second half may have had no goals.
-    C: Check whether you included 4 to 3. The Dolphins scored only 2 goals in the whole game.
-    D: That includes the three tied scores, but the Ravens were ahead.
+    A: Check whether you assumed that someone scored after halftime. Either half may have had no goals.
+    C: Check whether your list gives the Dolphins more goals at halftime than they scored in the whole game.
+    D: That includes tied scores, but the Ravens were ahead.
     E: That counts every halftime score, whichever team was ahead.
 
 - id: amc8-1-5-0097
@@ -38,7 +38,7 @@
     - With the first blast, the signal has $8 + 1 = 9$ blasts.
   conceptApplication: The blasts are posts and the silences are gaps, so one blast is left over when they are paired.
   incorrectAnswerFeedback:
-    A: That is the number of silences. There is a blast at both ends of the signal.
+    A: That counts only the complete 5-second rounds of a blast and a silence. Check how the signal ends.
     D: That starts a blast every 3 seconds, but the blasts themselves take time too.
     E: That fills all 42 seconds with blasts and leaves no time for silence.
 
@@ -127,8 +127,8 @@
     - The menu needs $6 + 7 = 13$ more drinks.
   conceptApplication: Pairing each newcomer only with the fruits already there counts every new pair exactly once.
   incorrectAnswerFeedback:
-    B: The two new fruits also make a drink with each other.
-    D: That counts the guava and lychee drink twice, once for each fruit.
+    B: That pairs each new fruit with the old fruits only. Does that cover every new pair?
+    D: That gives each new fruit 7 partners. Check whether all of those drinks are different.
     E: That is the size of the whole new menu, including the old drinks.
 
 - id: amc8-1-5-0102

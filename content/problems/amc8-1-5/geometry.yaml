@@ -128,7 +128,7 @@
   incorrectAnswerFeedback:
     A: That seals both triangles, but the two outer rectangles also meet each other.
     D: That is the length of all nine edges of the box. The folded edges need no tape.
-    E: That is the whole outline of the pattern, but one strip seals two edges at once.
+    E: That gives every solid edge its own strip of tape. Think about what happens to those edges when the box closes.
 
 - id: amc8-1-5-0084
   difficulty: 1
@@ -169,7 +169,7 @@
   conceptApplication: The new perimeter is the old one plus the edges that the slide uncovers, wherever the cut was made.
   incorrectAnswerFeedback:
     C: Sliding keeps the area the same, but it brings parts of the cut to the outside.
-    D: You found one new edge. There is another under the part that sticks out.
+    D: That adds the labeled 3 centimeters to the square's perimeter. Trace the whole outline of the new shape.
 
 - id: amc8-1-5-0085
   difficulty: 1
@@ -209,7 +209,7 @@
   conceptApplication: Shared sides are not part of a perimeter, so counting only the outside segments gives the length of each.
   incorrectAnswerFeedback:
     A: That is the length of one side of the hexagon.
-    B: That counts only the three sides of the hexagon that are on the outside. Its perimeter has all six.
+    B: That counts only the sides of the hexagon that are on the outside of the propeller.
     D: That spreads the 60 centimeters over all 15 segments, but three of them are inside the propeller.
 
 - id: amc8-1-5-0086
@@ -338,8 +338,8 @@
       - {dimension: [[0, 0], [8, 0]], label: 8 in, side: s, color: orange}
   conceptApplication: Two triangles on the same base can be measured together, because only the sum of their heights matters.
   incorrectAnswerFeedback:
-    A: That halves twice. Taking half of base times height once already accounts for both sails.
-    E: That is the area of the whole rectangle around the sails. A triangle's area is half of base times height.
+    A: That is the area of one triangle with base 9 and height 4. The question asks about both sails.
+    E: That is the area of the whole rectangle around the sails, and they do not fill it.
 
 - id: amc8-1-5-0090
   difficulty: 1
@@ -408,7 +408,7 @@
     - Their area is $6 \times 7 = 42$ square feet.
   conceptApplication: The glass that leaves the opening reappears as overlap, so two equal strips are subtracted from the doorway.
   incorrectAnswerFeedback:
-    B: That is only one of the two shaded parts.
+    B: That is the area of a single strip 3 feet wide. Find the total width of the shaded parts.
     C: That is the area of the opening and the overlap, the parts that are not shaded.
     E: That removes the opening but still includes the strip with two layers of glass.
 
@@ -470,7 +470,7 @@
     - The perimeters are 15, 22, 23 and 26 inches, so there are 4.
   conceptApplication: The triangle inequality rules out every set in which the two shorter straws cannot meet above the longest.
   incorrectAnswerFeedback:
-    B: Check whether you counted 3, 3 and 6. Those straws lie flat and enclose no triangle.
+    B: Check whether you counted straws that lie flat. The two shorter ones together must be longer than the third, not equal to it.
     D: That counts every set of three straws, but some sets cannot close up into a triangle.
 
 - id: amc8-1-5-0094
@@ -499,7 +499,7 @@
     - Since $10 + 4 = 14$ and $10 - 6 = 4$, point $R$ is $(14, 4)$.
   conceptApplication: Differences between coordinates measure moves on the grid, so two known points can replace the missing axes.
   incorrectAnswerFeedback:
-    A: The coordinates are in the wrong order. The left-right coordinate comes first.
+    A: The first coordinate tells the left-right position, so that point lies directly above $P$.
     B: That counts each square from $P$ as 1 unit, which would put $Q$ at $(7, 10)$.
     C: That counts each square from $Q$ as 1 unit. Check the scale between $P$ and $Q$.
     E: Moving down makes the second coordinate smaller, not larger.
@@ -528,5 +528,5 @@
   conceptApplication: Surface area is a sum of faces, and a cut adds two copies of one face to that sum.
   incorrectAnswerFeedback:
     B: That cut is parallel to the smallest face, so it adds the least surface.
-    C: You chose the best cut, but each of the two pieces gets a new face.
+    C: That is the area of the top of the block. Picture the separated pieces, and find all the surface that is new.
     D: That cut is parallel to the front. Another face is larger.

@@ -22,7 +22,7 @@
   conceptApplication: Dividing by the round beads in one repeat gives the full groups, and the remainder shows where the last group stops.
   incorrectAnswerFeedback:
     A: Six full groups use only 18 of the round beads.
-    B: A star goes on the string before the last two round beads.
+    B: That puts the leftover round beads right after the last full group. Check how a group begins.
     D: Seven full groups would need 21 round beads.
 
 - id: amc8-1-5-0111
@@ -43,7 +43,7 @@
   conceptApplication: Sorting the coded letters uncovers the skip-counting rule, which then extends to any other letter.
   incorrectAnswerFeedback:
     A: The drop of 9 from B to E is spread over three steps of the alphabet, not one.
-    C: That number stands for I. Go one letter further.
+    C: That is the number 4 steps after E. Count the steps from E to J again.
     E: The numbers get smaller as the alphabet goes on, not larger.
 
 - id: amc8-1-5-0112
@@ -99,7 +99,6 @@
   conceptApplication: The three days without a visit fix the weekday of May 4, and jumps of a week carry it close to May 20.
   incorrectAnswerFeedback:
     A: That makes May 4 a Friday, but then the van would have come on Tuesday, May 1.
-    D: May 20 is 16 days after May 4, which is two weeks and two days, not two weeks and one day.
 
 - id: amc8-1-5-0114
   difficulty: 1
@@ -249,9 +248,9 @@
     - The sum is $4 \times 110 + 55 = 495$.
   conceptApplication: Pairing the ends of the evenly spaced list replaces a long addition with one product and the middle number.
   incorrectAnswerFeedback:
-    A: That adds the four pairs but leaves out 55.
-    D: That pairs 55 with itself, but it is on the list only once.
-    E: Nine sums of 110 count every number twice.
+    A: That adds four pairs. Check whether every number on the list has a partner.
+    D: That adds five full pairs, which would take ten numbers. Count the numbers on the list.
+    E: That counts 110 for every number on the list, but 110 is the sum of a pair.
 
 - id: amc8-1-5-0120
   difficulty: 1
