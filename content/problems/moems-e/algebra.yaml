@@ -61,9 +61,9 @@
     - Every number from 267 to 299 works. That is $299 - 267 + 1 = 33$ numbers.
   conceptApplication: Undoing a press meant putting a digit back and dividing by 3. Doing that to both ends of a range handled every possibility at once.
   incorrectAnswerFeedback:
-    '32': Subtracting the least start from the greatest leaves out one of the two ends.
+    '32': Subtracting the ends of a run counts the steps between them. Test your way of counting on a short run, such as 24 to 26.
     '27': Undoing a press does not always give 3 numbers. For example, 80, 81, 82 and 83 all turn into 24.
-    '34': Test the ends of your range. Three presses turn 266 into 6, and they turn 300 into 8.
+    '34': Your range may reach too far. Press the button three times on your least start and on your greatest.
 
 - id: moems-e-0111
   difficulty: 5
@@ -189,7 +189,7 @@
     - The fence has $13 + 1 = 14$ tall posts.
   conceptApplication: After assuming that every post was short, each change to a tall post added a fixed number of rails, whatever its neighbors were.
   incorrectAnswerFeedback:
-    '13': Thirteen tall posts inside the fence account for only 81 rails. Where can the last 2 come from?
+    '13': You may have divided the extra rails by 4 and dropped the remainder. Does every post have a gap on both sides?
     '27': A tall post adds 2 rails to each gap beside it, and most posts have a gap on both sides.
     '16': That is the number of short posts.
 
@@ -350,9 +350,9 @@
     - Each player has 11 opponents, so there are $11 + 1 = 12$ players.
   conceptApplication: One letter described both players' tokens after two turns, and the words "5 times as many" became the equation.
   incorrectAnswerFeedback:
-    '11': That is the number of players whom Tobias pays. He is a player too.
-    '13': The players whom Tobias pays already include Halima, so she should not be added again.
-    '10': That counts only the players other than Tobias and Halima.
+    '11': That is the number of players whom Tobias pays. Read again what the question asks.
+    '13': You may have counted someone twice. Who is among the players that Tobias pays?
+    '10': You may have left some players out of your count. With 10 players, Tobias would end with 19 tokens and Halima with 69.
 
 - id: moems-e-0121
   difficulty: 3
@@ -408,5 +408,5 @@
     - The club could have 22, 23, 24, 25, 26 or 27 members. That is 6 different numbers.
   conceptApplication: The words "not enough" gave a lower limit and "enough" gave an upper limit, leaving a short range to count.
   incorrectAnswerFeedback:
-    '7': A club of exactly 21 members would fit on the smaller rafts, so 21 does not count.
-    '5': A club of exactly 27 members fills the larger rafts, and that still counts as enough.
+    '7': Test the least number on your list. Would the smaller rafts really be too small for that club?
+    '5': Test the ends of your list. Do rafts need an empty seat to count as enough?

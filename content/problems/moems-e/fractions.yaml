@@ -215,8 +215,8 @@
     - The 20 parts hold $20 \times 3 = 60$ people. Add the person who is counting to get 61 people.
   conceptApplication: The two ratios shared one total, so scaling both to 20 parts made it possible to subtract them.
   incorrectAnswerFeedback:
-    '60': That is everyone ahead of Tara and behind her. Tara is in the line too.
-    '62': The people ahead of Tara and behind her already include Hugo, so he should not be added again.
+    '60': That adds the people ahead of Tara and the people behind her. Is that the whole line?
+    '62': You may have counted someone twice. Who is already among the people ahead of Tara and behind her?
 
 - id: moems-e-0104
   difficulty: 3

@@ -190,7 +190,7 @@
     - The perimeter is $4 \times 17 = 68$ meters.
   conceptApplication: The distance around the pool split into equal pieces, one around each corner, and the duck had measured one of them.
   incorrectAnswerFeedback:
-    '34': That is one long side plus one short side, which is only halfway around.
+    '34': That is the length plus the width. The perimeter goes all the way around the pool.
     '51': That is how far the duck still has to go. Include the part that it has already walked.
 
 - id: moems-e-0055
@@ -468,7 +468,7 @@
   conceptApplication: Half of base times height gave the area of one leaning triangle, and working backward gave the base of the other.
   incorrectAnswerFeedback:
     '4': Equal areas have equal bases only when the heights are equal too. These two heights are different.
-    '3.75': A triangle's area is only half of base times height, so double the area before you divide.
+    '3.75': Dividing the area by the height finds the base of a rectangle. This shape is a triangle.
     '30': That is the area of each triangle. Use it to find the missing base.
 
 - id: moems-e-0063

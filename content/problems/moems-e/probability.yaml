@@ -53,7 +53,7 @@
     shaded: [20, 21, 22, 23, 24, 25, 26, 27, 28, 29, 30]
   conceptApplication: A probability is a whole number of days over the length of the month, so the two fractions revealed the month's length and its first day.
   incorrectAnswerFeedback:
-    '2/5': That includes the third Thursday itself. Count only the days after it.
+    '2/5': Check where your count of days begins. The picnic must come **after** the third Thursday.
     '3/10': The third Thursday is the 21st only when a month starts on a Friday. Check that against the clue about Mondays and Tuesdays.
     '19/30': That is the probability that the picnic is on or before the third Thursday.
 
@@ -71,7 +71,7 @@
     - The two rolls make a table of 36 equally likely cells. Turn each probability into a number of cells to find out what is on the faces.
     - A sum of 3 fills 12 cells. Half of them are a 1 followed by a 2, so the number of 1s times the number of 2s is 6.
     - A sum of 5 fills 4 cells. Half of them are a 2 followed by a 3, so the number of 2s times the number of 3s is 2.
-    - A single 2 would need six 1s, which is too many faces. So the cube has two 2s, three 1s and one 3.
+    - So the number of 2s is one or two. A single 2 would need six 1s, which is too many faces. So the cube has two 2s, three 1s and one 3.
     - A sum of 4 is 1 then 3 in 3 cells, 3 then 1 in 3 cells, or 2 then 2 in 4 cells. The probability is $\frac{10}{36} = \frac{5}{18}$.
   solutionFigure:
     type: grid

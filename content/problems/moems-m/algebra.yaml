@@ -218,7 +218,7 @@
   conceptApplication: Simplifying the new operation first turned each substitution into one easy subtraction and one easy multiplication.
   incorrectAnswerFeedback:
     '47': That is the value inside the parentheses. Apply the rule once more, with 37.
-    '470': In the second step, the 10 groups that remain are groups of 37, not groups of 47.
+    '470': You may have mixed up $a$ and $b$ in the second step. Which of them is the size of each group?
 
 - id: moems-m-0120
   difficulty: 5
@@ -286,7 +286,7 @@
     - Write a card's old and new positions with letters, and set them equal. Let each pile have $m$ cards, and follow the card that lands on pile $r$ with $q$ cards under it.
     - It was dealt after $q$ full rounds, so it began in position $5q + r$. The bottom of its pile ends up in position $rm$, so the card ends up in position $rm - q$. These are equal when $6q = r(m - 1)$.
     - So pile $r$ has one returning card just when $r(m - 1)$ is a multiple of 6. Depending on $m$, that is true for no pile, for pile 3 alone, for piles 2 and 4, or for all five. Ezra's two cards are in piles 2 and 4.
-    - For the card in pile 2, $m - 1 = 3q$, and its position is $5q + 2$. The card in pile 4 has twice as many under it, so its position is $10q + 4$. These differ by 27, so $5q + 2 = 27$ and $q = 5$.
+    - For the card in pile 2, $m - 1 = 3q$, and its position is $5q + 2$. The card in pile 4 has twice as many under it, so its position is $10q + 4$. With 26 cards between them, these positions differ by 27, so $5q + 2 = 27$ and $q = 5$.
     - Each pile has $3 \times 5 + 1 = 16$ cards, so the deck has $5 \times 16 = 80$.
   conceptApplication: Saying that a card's new position equals its old one gave an equation for each pile, and the distance between the two cards left only one unknown to solve for.
   incorrectAnswerFeedback:
@@ -347,8 +347,8 @@
     - The three cases total $162 + 174 + 63 = 399$.
   conceptApplication: The words "exactly eight" gave an upper and a lower bound at each end of the range, and only the integers that met all of them survived.
   incorrectAnswerFeedback:
-    '336': One value is missing. The count drops by one whenever $N$ itself reaches a multiple of 7, so keep checking after it first rises to nine.
-    '455': That includes 56. Neither 56 nor 112 counts as lying between those two numbers, so only seven multiples do.
+    '336': Your search may have stopped too soon. The count drops whenever $N$ itself reaches a multiple of 7, so keep checking after it first rises to nine.
+    '455': You may have counted $N$ or $2N$ itself as one of the multiples. The multiples must lie strictly between them.
     '7': That is how many values of $N$ there are. The question asks for their sum.
 
 - id: moems-m-0125
@@ -389,7 +389,7 @@
       - {text: rise, at: [12, 6], side: e, color: orange}
   conceptApplication: Treating each slope as a rise over a run let you build coordinates for all four corners and read off the last slope.
   incorrectAnswerFeedback:
-    '11/3': That is run over rise. Slope is rise over run.
+    '11/3': A slope that large would make $BD$ steeper than $AC$. Check how you turn a run and a rise into a slope.
     '13/3': That subtracts one side's slope from the other's. Subtract the rises and the runs separately, after finding how long the sides are.
 
 - id: moems-m-0126

@@ -51,8 +51,8 @@
   conceptApplication: Each side was an evenly spaced range, and the two end seats were left out because they are not between the friends.
   incorrectAnswerFeedback:
     '6': The seats are not in counting order. Seats 23 and 30 are on opposite sides of the middle.
-    '27': That includes Maya's and Zane's own seats.
-    '24': From seat 1 to seat 21 there are 10 steps, but 11 seats.
+    '27': Check the ends of your count. Which seats are really **between** Maya and Zane?
+    '24': On the odd side, you may have counted steps of 2 instead of seats. Test your method on seats 1, 3 and 5.
 
 - id: moems-m-0075
   difficulty: 4
@@ -80,7 +80,7 @@
   conceptApplication: Splitting the line into groups around Dev, with Dev himself in none of them, showed how each count of people in between changes.
   incorrectAnswerFeedback:
     '23': That many were ahead of Dev before he let three people pass.
-    '27': That is Dev's position in the line. He is not ahead of himself.
+    '27': You may have found a position in the line. The question asks how many people are ahead of Dev.
     '13': That is the number of people behind Dev.
 
 - id: moems-m-0076
@@ -251,7 +251,7 @@
     - Zuri uses $38 \div 2 = 19$ straws.
   conceptApplication: Each straw belongs to a pair of balls, so the total taken ball by ball is exactly double.
   incorrectAnswerFeedback:
-    '38': That counts each straw twice, once at each of its two balls.
+    '38': That adds up the straws at each ball. Is any straw counted at more than one ball?
     '45': That would join every pair of balls, and each ball would hold 9 straws.
 
 - id: moems-m-0082
@@ -273,7 +273,7 @@
     - All three stand alone in just 1 way. The total is $27 + 1 = 28$.
   conceptApplication: An odd sum needs an odd number of odd terms, which left two separate cases to count and add.
   incorrectAnswerFeedback:
-    '27': Three odd terms also make an odd sum. Try a plus sign in every box.
+    '27': That counts the ways with exactly one odd term. Is that the only way for a sum to be odd?
     '32': Odd and even results are not equally common, because every product here is even.
     '37': That includes the ways with exactly two odd terms, whose sum is even.
 

@@ -113,7 +113,7 @@
     - Each singer has 35 others, so the choir has $35 + 1 = 36$ members.
   conceptApplication: Fractions with a common denominator add by their numerators, so the total could be split up by who was being counted.
   incorrectAnswerFeedback:
-    '35': That is the number of other members that one singer considers. Count that singer too.
+    '35': That is a denominator of the fractions before simplifying. Whom does that denominator count?
     '16': That is the number of left-handed members, not the size of the whole choir.
 
 - id: moems-m-0098
@@ -164,7 +164,7 @@
     - The numerators run from 5 through 22, one for each mixed number. Wendell multiplies $22 - 5 + 1 = 18$ of them.
   conceptApplication: Dividing each swapped number by the correct one canceled their matching numerators, and a second round of canceling shrank the long product to three factors.
   incorrectAnswerFeedback:
-    '19': That is the whole-number part of the last mixed number. The list starts at 2, not at 1.
+    '19': That is the whole-number part of one of the mixed numbers. Does that part match the number's position in the list?
     '22': That is the denominator of the last mixed number. The denominators start at 5.
 
 - id: moems-m-0100

@@ -45,12 +45,12 @@
     - Turn each sum into a list of the books that could make it. Start with the largest sum, because it leaves the fewest choices.
     - Without books 5 and 6, the rest total $1 + 2 + 3 + 4 + 7 = 17$. All five must lie between 5 and 6, so those two are at the ends.
     - From the remaining books, only 4 and 7 can make the 11 between books 1 and 2. Only 2 and 7 can make the 9 between books 3 and 4.
-    - So book 3 is beyond book 2, and book 7 is on that same side of book 4. The inner five stand in the order 1, 4, 7, 2, 3.
+    - Book 4 is to the left of book 2, and both 2 and 7 lie between 4 and 3. So book 7 is to the right of book 4, and book 3 is to the right of book 2. The inner five stand in the order 1, 4, 7, 2, 3.
     - The sum between 2 and 6 is $1 + 4 + 7 = 12$, so book 6 is at the left end. The row is 6, 1, 4, 7, 2, 3, 5, and the first four form 6147.
   conceptApplication: The most restrictive clue fixed the ends of the row, and each later clue left only one place for the next book.
   incorrectAnswerFeedback:
     '5147': With book 5 at the left end, only book 3 would stand between books 2 and 6.
-    '5327': That reads the row from the wrong end. Book 1 is to the left of book 2.
+    '5327': In a row that begins that way, book 2 is to the left of book 1.
     '6174': In that order, book 7 would not be between books 3 and 4.
 
 - id: moems-m-0129
@@ -157,7 +157,7 @@
     - The subtraction is $738 - 384 = 354$, so WE is 38.
   conceptApplication: The ones column revealed one letter, and copying that digit into the next column revealed the other.
   incorrectAnswerFeedback:
-    '83': Check which letter is which. The ones column gives E, the second digit of WE.
+    '83': With those digits the subtraction would be $783 - 834$, which is less than zero. Keep track of which letter each column gives.
     '48': The hundreds column suggests 4 only if nothing is borrowed. Check the tens column first.
 
 - id: moems-m-0133
@@ -184,7 +184,7 @@
   conceptApplication: A letter repeated above and below the line limited the carry to two cases, and the ones column decided between them.
   incorrectAnswerFeedback:
     '2584': That uses 8 for both E and L. Different letters need different digits.
-    '2794': Check the carry into the hundreds column. The tens column adds to 19.
+    '2794': You may have dropped a carry. Add your three numbers again, one column at a time.
 
 - id: moems-m-0134
   difficulty: 4
@@ -393,4 +393,4 @@
   conceptApplication: However the cuts are placed, the pieces always average four corners each, and that unchanging fact determined the missing piece.
   incorrectAnswerFeedback:
     '5': That counts only the corners made by the cuts. The rectangle had corners of its own.
-    '13': Ten pieces take one cut fewer than ten, because the rectangle was already one piece.
+    '13': That assumes ten cuts. How many cuts does it take to turn one piece into ten?

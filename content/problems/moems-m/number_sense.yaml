@@ -35,7 +35,7 @@
   incorrectAnswerFeedback:
     '0.5021': That is the closest number above one half. Try getting close from below too.
     '0.5012': The digits must stay in order, and the 1 comes after the 2.
-    '0.4986': The first three digits are well chosen. A greater digit is still available for the last place.
+    '0.4986': Gideon can make that number, but he can get closer. In each place, compare all the digits that are still available.
 
 - id: moems-m-0003
   difficulty: 3
@@ -55,7 +55,7 @@
   conceptApplication: Comparing the savings per lime found the best buy, and paying in multiples of 5 cents limited how much could be saved in all.
   incorrectAnswerFeedback:
     '980': That is the price of one purchase of 20 limes. Some smaller purchases round down.
-    '968': After six purchases of 3 limes, the last 2 limes cost 98 cents, which rounds up.
+    '968': That leaves a purchase unrounded. Every purchase is rounded, even when that costs Amara more.
     '975': Buying 4 limes at a time saves 1 cent a purchase. Another purchase size saves more.
 
 - id: moems-m-0004
@@ -182,7 +182,7 @@
     - The product grew, so 680 was multiplied by the 7 by mistake and should have been multiplied by the 3. The correct numbers are 313 and 687, and the greater is 687.
   conceptApplication: The distributive property showed which partial products changed, and a common factor turned the error into one gap times another.
   incorrectAnswerFeedback:
-    '683': That is the greater number after the mix-up. Give the ones digits back.
+    '683': With 683 and 317 as the correct numbers, the mix-up would make the product too small, not too large.
     '313': That is the lesser of the two correct numbers.
 
 - id: moems-m-0010
@@ -223,7 +223,7 @@
   conceptApplication: Adding one missing product let the distributive property pack nine products into one, whose factors could be found.
   incorrectAnswerFeedback:
     '40': That is the sum of the two factors of 391. Each of them still includes the center 7.
-    '33': The center 7 is part of both factors, so it must be taken away twice.
+    '33': That takes one 7 away from the sum of the two factors. Write out what each factor contains.
     '23': That uses $18 \times 19 = 342$, but the eight products alone do not fill a multiplication table. Add the missing product before you factor.
 
 - id: moems-m-0011
@@ -242,7 +242,7 @@
     - So 16 answers are even and 17 are odd.
   conceptApplication: Every product had an even factor, so the last number of each question alone decided whether its answer was odd.
   incorrectAnswerFeedback:
-    '16': The first and the last answers are both odd, so odd answers outnumber even ones.
+    '16': You may have halved the 33 questions and dropped the remainder. Test that method on the first three questions.
     '33': That counts every question, but $4 \times 5 + 6 = 26$ is even.
 
 - id: moems-m-0012
@@ -310,7 +310,7 @@
     - In all there are $1 + 11 + 12 = 24$ numbers.
   conceptApplication: Factor pairs turned a hunt for three-digit factors into a check of the factors 1 through 7, and then into counting multiples in each hundred.
   incorrectAnswerFeedback:
-    '23': Did you check the numbers that are not multiples of 3? The partners 1, 2, 4, 5 and 7 also work.
+    '23': You may have assumed that every such number is a multiple of 3. Check that for each hundreds digit.
     '19': That counts the numbers with exactly five such factors. Numbers with six count too.
     '18': Those are the multiples of 12 that work. A number such as 630 works without being a multiple of 4.
 
@@ -374,7 +374,7 @@
   incorrectAnswerFeedback:
     '7542': Those cards have three endings that are multiples of 4, so they form six multiples of 36.
     '6543': With the endings 36, 56 and 64, those cards form six multiples of 36.
-    '8415': That is a multiple of 55, but the same cards can form a greater number.
+    '8415': That is a multiple of 55, but the greatest number on the list does not have to be one.
 
 - id: moems-m-0018
   difficulty: 5
@@ -395,7 +395,7 @@
   conceptApplication: The test for 11 forced the digits to repeat, the test for 9 fixed one digit, and the test for 4 fixed the rest.
   incorrectAnswerFeedback:
     '264': Those are the last three digits. The pattern repeats every six places, so trace it back to the start.
-    '649': Those are digits 4, 5 and 6. Digits three places apart add up to 11, so they are never equal.
+    '649': You may have assumed that the digits repeat every three places. Check how long the repeating block is.
     '396': The whole number is a multiple of 36. Its first three digits do not have to be.
 
 - id: moems-m-0019
@@ -456,7 +456,7 @@
   incorrectAnswerFeedback:
     '18': Those numbers have two 2s and one 5. The two primes can also trade roles.
     '7': Those numbers have one 2 and two 5s. Two 2s and one 5 work as well.
-    '28': That includes 20, 50 and 60, which have only two digits.
+    '28': Some of the numbers that you counted may be too small. Odile starts with a three-digit number.
 
 - id: moems-m-0022
   difficulty: 5
@@ -477,7 +477,7 @@
   conceptApplication: Counting the 2s and 5s in the product showed that the five numbers must include a multiple of 125 and avoid every multiple of 8.
   incorrectAnswerFeedback:
     '7': There are seven three-digit multiples of 125, but some of them belong to two sets that work.
-    '11': Check the set from 621 to 625. It has four 5s, but 622 and 624 bring five 2s.
+    '11': An extra 5 helps only if the set has few enough 2s. Count both primes in each of your sets.
     '35': Not every set with a multiple of 125 works. Many have more 2s than 5s.
 
 - id: moems-m-0023
@@ -497,7 +497,7 @@
   conceptApplication: Only a common factor makes a least common multiple less than the product, which left just a few pairs to compare.
   incorrectAnswerFeedback:
     '72': That is the least common multiple of 8 and 9, but it is also their product.
-    '48': That is the product of 6 and 8. They have a smaller common multiple.
+    '48': That is a product of two of the numbers, but no two of them have it as their **least** common multiple.
     '18': The pair 6 and 9 fits, but a pair with a smaller product can have a greater least common multiple.
 
 - id: moems-m-0024
@@ -519,7 +519,7 @@
   conceptApplication: The least common multiple of the two intervals gave a short stretch of time that repeats all hour, even though the drips never line up.
   incorrectAnswerFeedback:
     '42': That covers the 21 full repeats. Check the 72 seconds that are left in the hour.
-    '44': The last repeat is cut short. Its second close pair would fall after 1:00.
+    '44': That counts 22 full repeats, but the last repeat is cut short at 1:00.
     '22': Those are the times when the kitchen drips just before the bathroom. It can also drip just after.
 
 - id: moems-m-0025
@@ -651,7 +651,7 @@
   incorrectAnswerFeedback:
     '-75': That makes the difference as large as possible, but it uses up the two strongest multipliers.
     '-77': A negative difference times a positive card is one way. Also try a positive difference times a negative card.
-    '96': That is the greatest possible value. The least is below zero.
+    '96': The expression can be negative, and every negative value is less than that.
 
 - id: moems-m-0031
   difficulty: 1
@@ -667,7 +667,7 @@
     - From 10 through 21 there are 12 numbers.
   conceptApplication: Cubes outgrow squares, so testing a couple of cubes just past $20^3$ found where the numbers stop working.
   incorrectAnswerFeedback:
-    '11': Subtracting 10 from 21 leaves out one end. Both of those numbers work.
+    '11': Subtracting the ends of a range counts the steps between them. Test your way of counting on a short range.
     '22': That many numbers have a three-digit square, but the larger ones have five-digit cubes.
 
 - id: moems-m-0032
@@ -710,5 +710,5 @@
   conceptApplication: Comparing doubling with tripling placed $3^{40}$ between two powers of 2, and the exponent rules put both sides of the comparison in base 2.
   incorrectAnswerFeedback:
     '103': That is the greatest exponent for base 2. The question uses base 4.
-    '52': That power equals $2^{104}$, which is just past $6^{40}$.
+    '52': You may have rounded in the wrong direction. Write $4^{52}$ as a power of 2 and compare it with $6^{40}$.
     '63': That is the number of powers of 2 in the list. Use it to estimate $6^{40}$.

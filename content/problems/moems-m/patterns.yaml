@@ -79,7 +79,7 @@
     - With the corners, $220 + 4 = 224$ tiles have exactly two neighbors.
   conceptApplication: Each kind of tile grows by its own rule. One rule identified the waffle, and another counted its tiles without a drawing.
   incorrectAnswerFeedback:
-    '220': The four corner tiles also have exactly two neighbors.
+    '220': That counts only the tiles that share a side with a hole. Test that method on Waffle 1.
     '184': Nine inner strips separate ten rows of holes, not nine. Check this on Waffle 3.
     '404': A tile between two holes borders both of them. Count it only once.
 
@@ -161,7 +161,7 @@
     - A fraction simplifies to a numerator of 1 when its numerator is a factor of 72. Up to 43, those are 1, 2, 3, 4, 6, 8, 9, 12, 18, 24 and 36. That is 11 numbers.
   conceptApplication: Two terms and the number of steps between them gave the step size, and stepping back to the first term showed how far the list reaches.
   incorrectAnswerFeedback:
-    '12': That counts every factor of 72, but the list starts below $\frac{72}{72}$.
+    '12': That counts every factor of 72. Which numerators really appear in the list?
     '10': Check the 19 numbers that come before $\frac{1}{3}$ too.
 
 - id: moems-m-0040
@@ -204,7 +204,7 @@
   incorrectAnswerFeedback:
     '610': That is the sum of Gil's numbers. Each of Ada's cards is 1 less than his.
     '2380': After 40 full rounds, Otis would be 40 ahead of Gil. Here Gil is the one ahead.
-    '1180': Twenty cards make only 10 pairs.
+    '1180': That counts the sum of a whole pair for every one of Ada's cards. How many pairs do her cards make?
 
 - id: moems-m-0042
   difficulty: 5
@@ -290,7 +290,7 @@
     - For width 24, add the counts for widths 1 through 12. The first six add up to 10 and the next six to 37, so there are $10 + 37 = 47$ lists.
   conceptApplication: Every tower is a smaller tower on a new bottom block, so each count was built from counts already found.
   incorrectAnswerFeedback:
-    '46': One list is missing. Did you count the tower with only two blocks, 24 and 1?
+    '46': You may have assumed that a tower needs a middle block. Read again how many blocks it may have.
     '37': A block may be exactly half as wide as the one under it, so the second block can have width 12.
     '12': That counts the choices for the second block. Most of them can be continued in several ways.
 

@@ -38,7 +38,7 @@
       - {text: 15, at: {polar: [5.8, 160]}}
   conceptApplication: Favorable diagonals over all diagonals was used backward to identify the polygon, and then forward to answer the question.
   incorrectAnswerFeedback:
-    '2/5': The diagonal through the center cuts off 9 sides, so it is parallel to a side too.
+    '2/5': You may have assumed that a diagonal through the center is never parallel to a side. Test that on a regular hexagon.
     '8/15': That is the probability that the diagonal is parallel to no side.
     '9/17': The segments to the two neighboring vertices are sides, not diagonals.
 
@@ -75,7 +75,7 @@
       - [11, 13, 15, 16, 18, t]
   conceptApplication: Each probability was a number of cells in the table of sums, and three such counts were enough to rebuild the whole table.
   incorrectAnswerFeedback:
-    '5/18': That includes the two cells with a sum of exactly 23.
+    '5/18': That is the probability of a sum of 23 or more. The question asks for a sum greater than 23.
     '5/12': That is the probability of a sum greater than 20. Remove the sums of 21, 22 and 23.
     '11/36': Besides the 22s, some cells hold 21 or 23. Find how the red numbers are spaced to count them.
 
@@ -99,7 +99,7 @@
   conceptApplication: At least one of seven selections of bags had to work. The opposite event had only two patterns, so it was counted and subtracted from 1.
   incorrectAnswerFeedback:
     '1/24': That is the probability that they cannot share.
-    '26/27': Three bags of 7 also fail, because 7, 14 and 21 are not multiples of 4.
+    '26/27': That counts only the failures in which every bag has remainder 1. Check the other patterns of remainders.
     '91/216': That is the chance that a single bag works. The friends may also combine two or three bags.
     '55/216': That is the chance that all three bags together work. The friends may also use fewer.
 
