@@ -342,4 +342,4 @@
   incorrectAnswerFeedback:
     A: The ball does not wait there. It keeps rolling.
     C: When the ball is at 14, the puppy has only reached 11.
-    D: The puppy runs 15 meters, but it did not start at 0.
+    D: You may have found how far the puppy runs. The question asks for a mark on the track.

@@ -161,7 +161,7 @@
   conceptApplication: Checking the squares that are hardest to fit shows which ones must be left over, whatever is done with the rest.
   incorrectAnswerFeedback:
     B: A careless cut can use up a bell that another tree needs. Pair the trees with only one choice first.
-    D: The corner tree is not the only one wasted. Its two neighbors both need the same bell.
+    D: That supposes every tree that touches a bell can be used. Check whether each can have a bell of its own.
     E: There are 8 of each picture, but some trees have no free bell beside them.
 
 - id: kangaroo-4-0065
@@ -207,7 +207,7 @@
   incorrectAnswerFeedback:
     A: The small square is already in two photos. Only the center patch can be in more.
     C: The black patch is already in another corner of the quilt, and all nine patches are different.
-    D: These are the right patches, but the two circles have swapped places. Turning cannot fix that.
+    D: No turn makes this photo fit. Sketch the quilt, and read the patches of the missing block clockwise.
 
 - id: kangaroo-4-0066
   difficulty: 5
@@ -537,7 +537,7 @@
     folds: [[[0, 4], [6, 4]], [[2, 0], [2, 6]]]
   conceptApplication: Two holes from one pin reveal where the creases are, and the creases then place all the holes of the other pin.
   incorrectAnswerFeedback:
-    B: That adds only the other three numbers. The 9 is one of the four.
+    B: That adds only three numbers. The pin goes through four.
     C: That uses 9, 10, 15 and 16. A fold between 9 and 10 would not bring the columns of 4 and 23 together.
     E: That folds the chart in half both ways. Then 4 would not land on 23.
 
@@ -788,7 +788,7 @@
       - [., ., {fill: dots}, .]
   conceptApplication: Finding the three pairs of opposite faces on the net replaces five rules about touching with one simple rule.
   incorrectAnswerFeedback:
-    A: That counts the ways to finish the long row. The top and bottom numbers can also swap.
+    A: That counts only the ways to finish the long row. The squares outside that row must be filled too.
     C: That keeps the top and bottom numbers apart, but it lets 3 land opposite 2.
     E: That is every way to fill the squares. Some put numbers that are 1 apart on opposite faces.
 
@@ -821,7 +821,7 @@
   incorrectAnswerFeedback:
     A: That reaches only the second spot.
     C: That uses $5 \times 3$ for one full roll. Add the four sides instead.
-    E: Three spots have only two stretches between them.
+    E: That counts one full roll for each spot. Draw the spots, and look at the stretches between them.
 
 - id: kangaroo-4-0081
   difficulty: 5
@@ -934,7 +934,7 @@
       - {rect: [10, 4.334, 3, 3.333], fill: cream, color: orange, label: 10}
   conceptApplication: Rectangles of the same width stack into one rectangle, so their areas can be added without knowing any height.
   incorrectAnswerFeedback:
-    A: That is the area of a strip 3 cm wide. The card is 6 cm wide.
+    A: That uses the width of the top layer. Check the width of the card.
     B: That is the area of the cake. The card has the same height but a different shape.
     D: That makes the card 8 cm tall. It is close to that, but its height is not a whole number.
 

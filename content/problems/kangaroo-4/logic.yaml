@@ -33,8 +33,8 @@
     - In the second loop it meets the square before the triangle. Star, circle, square, triangle is picture A.
   conceptApplication: Tracing the string through its crossings gives the true order, which differs from the left-to-right order on the page.
   incorrectAnswerFeedback:
-    B: That is how the beads look from left to right. The string visits the right side of each loop first.
-    C: The first loop is right. The second loop curls the same way, so trace it again.
+    B: That is how the beads look from left to right on the page. Follow the string itself instead.
+    C: You may have turned at a crossing. Trace the string again, going straight through every crossing.
 
 - id: kangaroo-4-0105
   difficulty: 3
@@ -112,7 +112,7 @@
   conceptApplication: Each turn changes which direction of the picture is down, so the four drops become one route to trace.
   incorrectAnswerFeedback:
     B: That is where the ball ends if the box turns the other way.
-    D: The ball is here after three turns. It drops once more after the fourth.
+    D: You may have stopped too soon. Check that the ball drops after each of the four turns.
 
 - id: kangaroo-4-0107
   difficulty: 5
@@ -292,7 +292,7 @@
   conceptApplication: The comparisons link into one chain from highest to lowest, which gives every child a place.
   incorrectAnswerFeedback:
     C: This is the lowest kite, but Will's kite is lower than Wen's.
-    D: This kite is second from the top. Three kites fly higher than Wen's.
+    D: You may have put the children in order upside down. Check whose kite must be the highest.
 
 - id: kangaroo-4-0111
   difficulty: 5
@@ -326,7 +326,7 @@
   conceptApplication: Chains of comparisons fix most singers above or below Gil, and only those with no chain to him can shift his rank.
   incorrectAnswerFeedback:
     A: The rules do not compare everyone. The front right singer could be shorter or taller than Gil.
-    B: Four singers could be shorter or taller than Gil. It is also possible that none of them is shorter.
+    B: That counts the singers who could be either shorter or taller than Gil. List his possible places instead.
     E: That compares Gil only with his own row and column. Someone taller than his taller neighbor is taller than he is too.
 
 - id: kangaroo-4-0112
@@ -393,7 +393,7 @@
   conceptApplication: Adding the whole grid by rows gives the hidden sum of each piece, which is enough to start an empty grid.
   incorrectAnswerFeedback:
     B: Two squares hold 5 on average, but the pieces force these two numbers. Begin with the top right corner.
-    D: The shaded squares are in different rows and columns, so they are allowed to hold the same number.
+    D: You may have ruled out a number that is allowed. Check that you used only the rules for rows, columns and sums.
 
 - id: kangaroo-4-0114
   difficulty: 3
@@ -544,7 +544,7 @@
   conceptApplication: Both ends put a limit on each tower, and one row reaches all those limits at the same time.
   incorrectAnswerFeedback:
     A: That stops growing at 4 blocks. The middle towers may be taller than the last one.
-    D: A fifth tower of 7 blocks would be 2 taller than the tower before it.
+    D: You may have built up from both ends without checking where they meet. All neighbors must follow the rule.
     E: That climbs to 8 blocks and then drops to 4, which is too big a step.
 
 - id: kangaroo-4-0119

@@ -31,7 +31,7 @@
   conceptApplication: Skipping whole groups of four leaves only two shapes to count one by one.
   incorrectAnswerFeedback:
     B: That is the end of a full group, but 22 shapes stop partway through a group.
-    D: Those are shapes 19, 20 and 21. Esi adds one more.
+    D: Your count may have slipped. Find where the last full group ends, and count on from there.
 
 - id: kangaroo-4-0049
   difficulty: 3
@@ -63,7 +63,7 @@
   conceptApplication: Every full repeat gains the same distance, so only the last, unfinished repeat has to be traced.
   incorrectAnswerFeedback:
     A: That is where six full repeats end, after only 54 cm of walking.
-    C: Trace the last 6 cm carefully. The very last centimeter goes to the left.
+    C: That supposes the ant gains 1 cm for every 3 cm it walks. This is true for full repeats, but an unfinished repeat must be traced.
     E: The last 6 cm follow the bends too. They do not all go to the right.
 
 - id: kangaroo-4-0050
@@ -240,7 +240,7 @@
     lines: [{through: [[7, 5], [7, 12], [12, 12], [12, 5], [7, 5]], color: orange}]
   conceptApplication: Seeing two smaller pictures of the pattern inside a bigger one turns the extra tiles into a rectangle with known sides.
   incorrectAnswerFeedback:
-    A: Those are the tiles in the two small staircases. Add the extra tiles.
+    A: That counts only the two small staircases. The question asks about the big one.
     C: The 35 extra tiles are not exactly half of the big staircase. No staircase has 70 tiles.
 
 - id: kangaroo-4-0055
@@ -268,7 +268,7 @@
   incorrectAnswerFeedback:
     A: The top left square need not be the 1st. That would give the dates 5 and 17, and 17 is not three times 5.
     B: That puts the birthday on the 4th and the game on the 16th, which is four times the date.
-    D: From the 6th back to the 1st is 5 days, not 6.
+    D: You may have counted back to day 0. A month begins on day 1.
 
 - id: kangaroo-4-0056
   difficulty: 4
@@ -316,7 +316,7 @@
     - Above the bottom pot there are $62 - 14 = 48$ cm, which is $48 \div 3 = 16$ steps. With the bottom pot, there are 17 pots.
   conceptApplication: Stack heights go up in equal steps, so once the step is known, the height tells the number of pots.
   incorrectAnswerFeedback:
-    A: That counts the pots that add a step. The bottom pot is in the stack too.
+    A: You may have counted the steps in height. The question asks for the pots.
     E: That is about $62 \div 3$, but the bottom pot adds a full 14 cm, not 3.
 
 - id: kangaroo-4-0058
@@ -354,7 +354,7 @@
   conceptApplication: Pairing from the ends gives equal totals, so one known pair is enough to add all ten bars.
   incorrectAnswerFeedback:
     D: That makes every bar 20 cm long, but most of the bars are shorter.
-    E: It takes two bars to make 30 cm, and ten bars are only five pairs.
+    E: That makes every bar 30 cm long. Compare that with the bars in the picture.
 
 - id: kangaroo-4-0059
   difficulty: 3
@@ -385,7 +385,7 @@
   conceptApplication: The multiples of 7 act as landmarks, so only three rows of the long path need to be drawn.
   incorrectAnswerFeedback:
     C: That puts stone 46 at the left end of a long row. Check which number begins its row.
-    D: Stone 47 begins the next row on the far side, so it does not touch stone 46.
+    D: Stones with neighboring numbers do not always touch. Look at 11 and 12 in the picture.
     E: Only a stone in the middle of the path touches six others. Find where stone 46 lies.
 
 - id: kangaroo-4-0060
