@@ -45,7 +45,7 @@
     - Each of them has $35 \div 7 = 5$ tickets.
   conceptApplication: A strip has one more ticket than dotted lines, and tearing it gives one more piece than tears.
   incorrectAnswerFeedback:
-    B: That is the number of dotted lines in one long piece, not the number of tickets.
+    B: You may have counted dotted lines. The question asks for tickets.
     E: That is how many long pieces there are, not how many tickets each one has.
 
 - id: kangaroo-5-0092
@@ -139,7 +139,7 @@
   incorrectAnswerFeedback:
     A: That counts the routes. Drawings that differ only on squares the mouse misses are still different drawings.
     B: That is the number of drawings for just one route.
-    C: Four free arrows give $2 \times 2 \times 2 \times 2$ choices, not $4 \times 2$.
+    C: That adds the choices for the arrows that the mouse never steps on. List the ways that three such arrows can point, and see if adding works.
     E: That is half of all the drawings, but the mouse falls off more often than not.
 
 - id: kangaroo-5-0094
@@ -206,8 +206,8 @@
     - With the sun and the moon, there are $19 + 2 = 21$ pictures.
   conceptApplication: Counting pairs works twice here, first among all the cards and then among the cards that share one picture.
   incorrectAnswerFeedback:
-    A: Those are the pictures that appear on two cards. The sun and the moon count too.
-    C: The sun is on 4 cards, but those 4 cards make 6 pairs.
+    A: You may have counted only the pictures that are on exactly two cards. The question asks for all the pictures.
+    C: That lets a picture match just one pair for each card it is on. List the pairs among the sun cards.
     D: That is one picture for every pair of cards, but the sun and the moon each match several pairs.
 
 - id: kangaroo-5-0097
@@ -233,8 +233,8 @@
   conceptApplication: Splitting by the direction of the towel gives two easy counts that do not overlap.
   incorrectAnswerFeedback:
     A: That counts only the places going across. The towel can also lie in a column.
-    B: There is still room in the middle row, to the right of the tree.
-    D: That includes three places where the tree is in the way.
+    B: You may have ruled out too much. The towel can lie right beside the tree, as long as it does not cover that square.
+    D: That would be right if there were no tree.
 
 - id: kangaroo-5-0098
   difficulty: 3

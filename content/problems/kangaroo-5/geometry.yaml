@@ -138,7 +138,7 @@
     cell: 32
   conceptApplication: Both kinds of piece reach the same number of rows and columns together, so the total is known however the board is cut.
   incorrectAnswerFeedback:
-    B: With 3, the twelve numbers add up to 49. Each piece adds the same amount, so the total must be a multiple of 12.
+    B: Three appears most often above the columns, but they need not match. Think about the total of all twelve numbers.
     E: The column has 6 squares, but several of them can belong to the same piece.
 
 - id: kangaroo-5-0065
@@ -203,7 +203,7 @@
   conceptApplication: A diagonal mirror turns columns into rows, so the column numbers fill the gaps among the row numbers.
   incorrectAnswerFeedback:
     A: The two 4s do not describe the same row. The top row lands on the right column, not on the left one.
-    E: Adding all six numbers counts one row twice. The column marked 1 is the mirror image of the row marked 1.
+    E: That adds all six numbers. Rows and columns share squares, so find the number for each row instead.
 
 - id: kangaroo-5-0067
   difficulty: 4
@@ -273,7 +273,7 @@
     - The greatest sum comes from 2825, and it is $2 + 8 + 2 + 5 = 17$.
   conceptApplication: A half turn and a mirror flip agree on digits with a line of symmetry, so the difference shows exactly where the 2s and 5s are.
   incorrectAnswerFeedback:
-    A: The number 2025 does work, but its 0 could be replaced by a larger digit that a flip does not change.
+    A: The number 2025 fits the clue, but the question asks for the greatest possible sum. Find all the numbers that fit.
     E: That is the digit sum of the flipped reading, in which the 2s and 5s have been swapped.
 
 - id: kangaroo-5-0069
@@ -677,7 +677,7 @@
   conceptApplication: The area of a shutter is its width times its height, and the missing width comes from how the rectangles fit together.
   incorrectAnswerFeedback:
     B: That is the distance around a shutter, not its area.
-    D: That is the area of the window, which takes both shutters to cover.
+    D: That makes each shutter 4 feet wide, which leaves no room for the window between them.
 
 - id: kangaroo-5-0081
   difficulty: 4
@@ -725,7 +725,7 @@
       - {rect: [22, 14, 2, 2], fill: orange}
   conceptApplication: The strips laid end to end form one long rectangle, and its area divided by its width gives its length.
   incorrectAnswerFeedback:
-    A: That is one length plus one width. The perimeter has two of each.
+    A: You may have stopped too soon. Check that the length you found goes all the way around the lid.
     B: The overlaps hide some ribbon, so their area must be added to 204, not subtracted.
     C: That forgets the nine squares where one strip lies on another.
 
@@ -753,7 +753,7 @@
   conceptApplication: Choosing the upright side as the base makes the height equal to the width of the three squares together.
   incorrectAnswerFeedback:
     C: The base of the triangle is a side of the smallest square, not of the largest.
-    D: That is a whole 4 by 15 rectangle. The triangle covers half of it.
+    D: You may have used the area rule for a rectangle. The shaded shape is a triangle.
 
 - id: kangaroo-5-0083
   difficulty: 3
@@ -867,7 +867,7 @@
   conceptApplication: Angles around a point add up to a full turn, and here the turn is three copies of a blade and a gap.
   incorrectAnswerFeedback:
     D: A blade and a gap do not make a straight line, so they do not add up to 180°.
-    E: That is the total for all three blades.
+    E: Three blades that wide and the three gaps would make more than a full turn.
 
 - id: kangaroo-5-0086
   difficulty: 5
@@ -982,7 +982,7 @@
   incorrectAnswerFeedback:
     A: That is the second coordinate, which tells how high the snail is.
     C: After 12 whole stairs, the coordinates add up to only 60.
-    E: The flat part of a stair is only 3 units long, so the last unit must go up.
+    E: That sends the snail only to the right after its last whole stair. Check that your point is on the staircase.
 
 - id: kangaroo-5-0089
   difficulty: 1

@@ -37,7 +37,7 @@
   conceptApplication: Left depends on the way Imre is facing, so picture yourself in his place at every junction.
   incorrectAnswerFeedback:
     A: That follows the hedge on the left of the map, which is at Imre's right hand as he enters.
-    B: At the last junction he faces the left edge of the map, so a left turn takes him down, not up.
+    B: You may have mixed up left and right along the way. At each junction, turn the map so that you face the way Imre does.
 
 - id: kangaroo-5-0105
   difficulty: 4
@@ -105,7 +105,7 @@
       - {text: 2, at: [-0.8, 0.55], side: w, color: orange}
   conceptApplication: Tracing one route turn by turn reveals the hidden mirrors, and the same mirrors then steer the second route.
   incorrectAnswerFeedback:
-    B: The mirror that sends beam 1 up from the left sends a beam from the right down, not up.
+    B: You may have let a mirror slant two different ways. Draw each mirror, and use the same drawing for both beams.
     E: Beam 2 cannot go straight across. It has to turn at the first circle that it meets.
 
 - id: kangaroo-5-0106
@@ -267,7 +267,7 @@
     - The square is last and the triangle is first. The picture with the square on top and the triangle at the bottom is D.
   conceptApplication: Both clues are about the circle, so placing it first settles the whole order.
   incorrectAnswerFeedback:
-    B: This is the order backward. The shape that goes on last lies on top.
+    B: The shape that goes on last lies on top. Here the square went on before the circle.
     E: The square covers the circle here, but so does the triangle. That would make the circle first.
 
 - id: kangaroo-5-0110
@@ -395,7 +395,7 @@
   conceptApplication: The extra place in the longest number gives the first letter, and the two columns then tie the other letters together.
   incorrectAnswerFeedback:
     A: RIO = 105 suits the tens column, but $105 - 51 = 54$, not 50.
-    D: The letters I and O add up to that. Include R as well.
+    D: You may have left a letter out of your sum. Write down the whole subtraction in digits, and then add.
 
 - id: kangaroo-5-0114
   difficulty: 3
@@ -458,7 +458,7 @@
   conceptApplication: Supposing that each sentence is true or a lie leaves only one pattern that fits the hat, and each lie then gives a true clue.
   incorrectAnswerFeedback:
     A: The clues do not single out one number. Check every multiple of 3 from 20 to 50.
-    E: That includes 45. The last sentence is a lie, so the number is not a multiple of 5.
+    E: You may have used only some of the sentences. A lie tells you something about the number too.
 
 - id: kangaroo-5-0116
   difficulty: 1
@@ -477,7 +477,7 @@
   conceptApplication: When there are too many berries for every pancake to have a small share, some pancake must have more.
   incorrectAnswerFeedback:
     B: If no pancake had more than 3 berries, there would be only 18 berries at most.
-    D: The two extra berries do not have to land in the same pancake.
+    D: That can happen, but it is not certain. Can you spread the berries so that no pancake has that many?
 
 - id: kangaroo-5-0117
   difficulty: 3
@@ -539,7 +539,7 @@
       - [{group: [pear, red-apple], in: bag}, {group: [pear, 2 red-apple], in: bag}, {group: [2 pear], in: bag}]
   conceptApplication: Making every bag as small as it can be shows which count is out of reach, and a careful packing reaches the count just below it.
   incorrectAnswerFeedback:
-    A: That is the most if no bag has more than one pear. A bag of just two pears needs no apples at all.
+    A: That is the most if no bag has more than one pear. The rules do not ask for that.
     C: Five bags with one pear each and five bags without pears would need 25 apples.
 
 - id: kangaroo-5-0119

@@ -19,7 +19,7 @@
     - So the box holds 1 shape more than a multiple of 5. Of the choices, only $4 \times 5 + 1 = 21$ fits.
   conceptApplication: Whole repeats hide without changing what comes next, so only the part of a group that is missing can be read from the picture.
   incorrectAnswerFeedback:
-    B: The heart is two steps after the circle, but the heart itself is outside the box.
+    B: You may have counted steps from one shape to the next. Count only the shapes that are hidden.
     E: If the box held only whole groups, the first shape after it would be a triangle.
 
 - id: kangaroo-5-0050
@@ -49,7 +49,7 @@
   incorrectAnswerFeedback:
     A: You counted from the middle star to the bottom star as if the wall were 6 tiles wide. Its rows go on beyond the picture.
     C: You counted from the top star to the middle star as if the wall were 6 tiles wide. The bottom star would not fit that pattern.
-    D: That counts only the plain tiles of a group.
+    D: You may have counted only plain tiles. Read again what the question counts.
 
 - id: kangaroo-5-0051
   difficulty: 1
@@ -144,7 +144,7 @@
   incorrectAnswerFeedback:
     A: That is only the largest layer.
     B: That tree is only 28 tiles tall.
-    C: The trunk is a tile too.
+    C: Test your way of counting on the first tree in the picture. Does it include every part of the tree?
     E: That tree is 45 tiles tall. The top layer has 2 rows, so a layer with 8 rows is the seventh.
 
 - id: kangaroo-5-0054
@@ -212,7 +212,7 @@
   incorrectAnswerFeedback:
     A: That is the 12th turn overall. Each child has 12 turns.
     C: That is June's last turn.
-    E: There are only 23 steps between the first turn and the 24th.
+    E: You may have added one step for every turn. Test that on the first two turns.
 
 - id: kangaroo-5-0057
   difficulty: 3
@@ -231,8 +231,8 @@
     - The sum of all the numbers is $18 \times 37 = 666$.
   conceptApplication: Folding the strip pairs the ends of the list, so the pin reveals both the sum of a pair and the number of pairs.
   incorrectAnswerFeedback:
-    B: You added the numbers up to 37, but 37 is the last number plus the first.
-    D: There are 36 squares but only half as many pairs.
+    B: You may have taken the sum of a pair as the last number. Try folding a strip of just 8 squares.
+    D: You may have mixed up squares and pairs. Test your method on a strip of just 4 squares.
     E: The pin goes through two pairs, so one pair adds up to only half of 74.
 
 - id: kangaroo-5-0058

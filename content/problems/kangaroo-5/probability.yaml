@@ -50,7 +50,7 @@
     - The run of three black beads has 2 such gaps, and the run of two has 1. The probability is $\frac{3}{10}$.
   conceptApplication: The equally likely outcomes are the gaps, not the beads, so compare the good gaps with all the gaps.
   incorrectAnswerFeedback:
-    B: That includes the gap between two white beads.
+    B: That is the probability that both ends have the same color. The question asks for black at both ends.
     D: That is the fraction of the beads that are black. Count gaps instead.
 
 - id: kangaroo-5-0102
@@ -95,7 +95,7 @@
     top: [1, 3, 5, 7]
   conceptApplication: The two poles work like two spinners, so a table with a cell for each pair of hooks lists every possible string.
   incorrectAnswerFeedback:
-    A: That is the probability that the string runs into the sunflower.
+    A: Check which strings you counted. The middle of the string must be higher than the sunflower.
     B: That needs both hooks to be above 3 feet. One high hook can make up for a low one.
 
 - id: kangaroo-5-0103
@@ -115,6 +115,6 @@
     - At least one digit is odd with probability $1 - \frac{1}{4} = \frac{3}{4}$.
   conceptApplication: An odd digit can appear in several ways, but having none happens in just one simple way that is quick to count.
   incorrectAnswerFeedback:
-    A: That is the probability that all three digits are even.
+    A: Check which times you counted. A time needs only one odd digit, as 4:10 has.
     B: That looks at only one digit. Times such as 4:10 and 4:01 both count.
     E: That lets all three digits vary, but the first digit is always 4.
