@@ -109,8 +109,8 @@
   conceptApplication: Taking these fractions of what remains is just equal sharing in disguise, so no long chain of fractions has to be worked out.
   incorrectAnswerFeedback:
     A: Subtracting the denominators 24 and 20 does not compare the two pieces. Use a common denominator.
-    B: That is how many guests come after the cheater.
-    C: That is the cheater's position counted from the back of the line.
+    B: You may have counted the guests whose pieces are too small. The question asks which guest cheats.
+    C: Check how you numbered the guests. Guest 1 is the first to take cake.
 
 - id: kangaroo-6-0022
   difficulty: 3
@@ -139,7 +139,7 @@
     - The right ring then gives the total, $\frac{7}{12} + \frac{8}{12} = 1\frac{1}{4}$.
   conceptApplication: Writing sixths, quarters and thirds as twelfths lets one subtraction uncover a ladybug and one addition finish its ring.
   incorrectAnswerFeedback:
-    C: The number $\frac{7}{12}$ is under the right ladybug, so it is not in the ring with $\frac{5}{6}$.
+    C: You may have mixed up the two ladybugs. Put both numbers in the picture, and check all three rings.
     E: That adds the three visible numbers, but they are in three different rings.
 
 - id: kangaroo-6-0023
@@ -283,7 +283,7 @@
   conceptApplication: Scaling down to a slice that fits both angles gives a unit price, which is then scaled up to the large piece.
   incorrectAnswerFeedback:
     A: That is the price of the 120 degrees that are missing from the large piece.
-    D: Five small pieces make only 225 degrees, a little less than the large piece.
+    D: That treats the large piece as exactly five small ones. Compare their angles to check.
 
 - id: kangaroo-6-0028
   difficulty: 1
@@ -303,8 +303,8 @@
     - Since $\frac{7}{20} = \frac{35}{100}$, that is 35%.
   conceptApplication: With 20 cubes as the whole, each bottom cube counts for 5 out of every 100.
   incorrectAnswerFeedback:
-    B: The front row has one stack fewer than the back row.
-    D: That is the percent of the cubes that do not touch the table.
+    B: That treats the bottom layer as a full rectangle. Count the stacks in each row.
+    D: That would put more than half of the cubes on the table. Check which cubes you counted.
 
 - id: kangaroo-6-0029
   difficulty: 4
@@ -358,7 +358,7 @@
   conceptApplication: A percent increase compares the added squares with the amount there was before the change.
   incorrectAnswerFeedback:
     A: Ten squares are added, but the old bar does not have 100 squares.
-    D: Remember the corner square where the new row and the new column meet.
+    D: That adds a row and a column of the old bar's size. Draw the new bar, and check that it is a full rectangle.
 
 - id: kangaroo-6-0031
   difficulty: 1

@@ -405,7 +405,7 @@
     - The centered stars are on tiles 1, 8, 15, 22, 29, 36, 43 and 50. That is 8 tiles.
   conceptApplication: Stars and tile centers line up again after the least common multiple of their two spacings.
   incorrectAnswerFeedback:
-    A: Check both ends of the row. The first tile counts, and the last one may too.
+    A: You may have counted the gaps between centered stars. List the numbers of their tiles instead.
     C: Every fifth star is centered, but that is not every fifth tile.
 
 - id: kangaroo-6-0015
@@ -423,7 +423,7 @@
     - With 3 boxes and the greatest leftover, she has $3 \times 11 + 10 = 43$ figs. They also fill 3 boxes of 14, so the answer is 43.
   conceptApplication: A remainder is always less than the box size, and that limits how many boxes the leftovers can top up.
   incorrectAnswerFeedback:
-    B: That works, but she may have figs left over with the larger boxes too.
+    B: That supposes the boxes of 14 use up all the figs. The problem does not say that they do.
     D: That many figs fill 5 boxes of 11 but only 3 boxes of 14.
     E: That leaves no figs over either way, but the numbers of full boxes are 14 and 11.
 
@@ -481,5 +481,5 @@
     - Each friend has $12^2 + 17 = 161$ tiles.
   conceptApplication: Four times a square number is again a square, and the gap to the next square reveals the length of its side.
   incorrectAnswerFeedback:
-    D: A side of 24 belongs to the four squares pushed together, not to one friend's square.
-    E: That is the number of tiles that all four friends have together.
+    D: You may have used the side of the wrong square. Test your number by putting all the friends' tiles together.
+    E: Check whose tiles you counted. One friend with that many would have 19 left, not 17.

@@ -36,7 +36,7 @@
   conceptApplication: The braid repeats every six crossings, so only the crossings after the last full repeat change the order.
   incorrectAnswerFeedback:
     A: That is the order after 18 crossings. There are two more to go.
-    B: That is the order after 19 crossings.
+    B: Your count may have slipped. Find where the last full repeat ends, and count on from there.
 
 - id: kangaroo-6-0051
   difficulty: 1
@@ -58,7 +58,7 @@
     - After 20 come 29, 40, 53, 68 and then 85. The envelope holds 4 cards.
   conceptApplication: The rule shows up in the differences between the cards, which are the odd numbers in order.
   incorrectAnswerFeedback:
-    B: That is the number of jumps from 20 to 85. The last jump lands on a card outside the envelope.
+    B: You may have counted jumps. The question asks for the cards inside the envelope.
     E: The jumps do not stay at 7. They keep growing.
 
 - id: kangaroo-6-0052
@@ -93,7 +93,7 @@
     - There are $1 + 2 + \dots + 11 = 66$ matchsticks inside.
   conceptApplication: The outline grows by three each time, while the inside follows the triangular numbers 1, 3, 6 and so on.
   incorrectAnswerFeedback:
-    C: That stops one row too soon. The lowest inside row is just 1 matchstick shorter than the bottom.
+    C: You may have stopped adding rows too soon. In the pictures, compare the lowest inside row with the bottom.
     E: The bottom row belongs to the outline, not to the inside.
 
 - id: kangaroo-6-0053
@@ -171,7 +171,7 @@
   conceptApplication: Equal steps make the ones digits repeat, which cracks the code. The first term and the step then give any later term.
   incorrectAnswerFeedback:
     A: Counting 7, 22, 37 fits three of the pictures, but the fourth number must begin with the star's digit.
-    D: There are only 29 steps from the first number to the 30th.
+    D: You may have added one step for every number in the list. Test that on his second number.
     E: Counting 9, 44, 79 would give a fourth number with three digits.
 
 - id: kangaroo-6-0056
@@ -206,7 +206,7 @@
   incorrectAnswerFeedback:
     A: The center square has no partner, but it is shaded too.
     D: The center square is only one number, so it does not make a tenth pair.
-    E: Each 82 belongs to a pair of squares, not to a single square.
+    E: That makes every shaded square worth 82, but no number on the board is that large.
 
 - id: kangaroo-6-0057
   difficulty: 5
