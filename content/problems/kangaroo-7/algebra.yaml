@@ -92,7 +92,7 @@
   incorrectAnswerFeedback:
     B: That assumes two trees of every age. Then the total would be 90 every year.
     C: That many trees were younger than 3 in 2020.
-    E: That counts the trees of all the other ages.
+    E: That counts trees that were replaced between 2017 and 2024. How old were those trees in 2020?
 
 - id: kangaroo-7-0037
   difficulty: 3
@@ -182,7 +182,7 @@
     - Between them lie $7 - 1 = 6$ cheeses.
   conceptApplication: The median depends only on position in the ordered list. Every cheese added or removed at an end shifts it by half a place.
   incorrectAnswerFeedback:
-    B: The median moves that many places, but the last of them is Koji's own cheese.
+    B: That is how many places the median moves. The question asks for the cheeses strictly between the two.
     D: Each cheese added or removed moves the middle by only half a place, not a whole one.
 
 - id: kangaroo-7-0041
@@ -227,7 +227,7 @@
   conceptApplication: Being in the middle means that two counts are equal, and writing both with one unknown makes that an equation.
   incorrectAnswerFeedback:
     A: That is her first seat's number from the left. There are more seats beyond it.
-    C: Adding her two seat numbers counts her own seat twice.
+    C: That adds her two seat numbers. Test whether that gives the length of a row of just 3 seats.
 
 - id: kangaroo-7-0043
   difficulty: 3
@@ -378,7 +378,7 @@
     - The jar can hold 56, 57, 58, 59 or 60 acorns, which makes 5 possibilities.
   conceptApplication: First place gives an upper bound and second place gives a lower bound. The whole numbers strictly between them are the possibilities.
   incorrectAnswerFeedback:
-    C: With 55 or 61 acorns, two of the guesses would tie.
+    C: That allows numbers of acorns for which guesses would tie.
     D: The guess of 52 is closest for all of 47 to 60, but for some of those 70 is not second.
 
 - id: kangaroo-7-0048
@@ -479,7 +479,7 @@
     - Since 61 is $58 + 3$, a difference of squares gives a multiple of 61 close to $58^2$ without any long multiplication.
     - The rule $(a - b)(a + b) = a^2 - b^2$ gives $55 \times 61 = 58^2 - 3^2$.
     - So 55 full rows use all but $3^2 = 9$ of the chairs.
-  conceptApplication: Making one side of a square longer and the other shorter by the same amount loses exactly the square of that amount.
+  conceptApplication: Making one side of a square longer and the other shorter by the same amount gives a difference of squares, so the chairs never have to be counted.
   incorrectAnswerFeedback:
     A: Three more chairs per row and three fewer rows do not quite cancel out.
     C: That is how much longer each row gets. Try the same change on 7 rows of 7 and count what is left.

@@ -275,7 +275,7 @@
   incorrectAnswerFeedback:
     C: There are 8 ties on neighboring posts, but evenly spaced birds can also sit farther apart.
     D: Before halving, remove the sets in which the middle bird is equally far from both others.
-    E: Half of those sets have the middle bird closer to the bird on the right.
+    E: That removes the ties, but it still includes sets with the middle bird closer to the bird on the right.
 
 - id: kangaroo-7-0102
   difficulty: 5
@@ -377,5 +377,5 @@
   conceptApplication: Two dividers split the row of nights into three stays, so counting plans means counting pairs of gaps.
   incorrectAnswerFeedback:
     C: Seven nights have only 6 gaps between them, not 7.
-    D: That counts each pair of moving days twice, once in each order.
+    D: That treats the same two moving days, picked in a different order, as a different plan.
     E: That includes plans with no night at one of the places.

@@ -217,7 +217,7 @@
   conceptApplication: The cards 3 and 9 together supply every step of a four-step cycle of last digits, so each selection of the others can be completed in just one way.
   incorrectAnswerFeedback:
     A: Adding the card 1 leaves the product alone, but it makes a different set.
-    D: That includes the card 2 by itself, but he picks at least two cards.
+    D: That ignores the rule that he picks at least two cards.
     E: Without any even card, the product is odd and cannot be steered to end in 2.
 
 - id: kangaroo-7-0060

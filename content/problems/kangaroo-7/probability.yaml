@@ -21,7 +21,7 @@
   incorrectAnswerFeedback:
     B: That counts only swaps of neighboring cards. Any two cards may be picked.
     D: Every swap makes the number larger or smaller, but the two results need not be equally likely.
-    E: That is the probability that the number gets smaller.
+    E: That counts swaps that move a smaller digit to the left. Try one and see whether the number grows.
 
 - id: kangaroo-7-0105
   difficulty: 4
@@ -88,7 +88,7 @@
     - The probability is $\frac{1}{2} \times \frac{15}{16} + \frac{1}{2} \times \frac{5}{16} = \frac{5}{8}$.
   conceptApplication: The second duck's start is independent of the other four, so each case is a product of two chances, and the cases add.
   incorrectAnswerFeedback:
-    B: That is the probability that the duck ends up facing the other way.
+    B: That counts starts in which the duck turns an odd number of times. Which way does it face then?
     C: That covers starting and ending to the left. The duck could also start and end facing right.
     D: The ending is not a fresh coin toss. The duck's own start helps decide how many ducks face left.
 
@@ -116,4 +116,4 @@
   conceptApplication: A random point lands in a stretch of the path with a probability equal to that stretch's share of the length.
   incorrectAnswerFeedback:
     B: There are three birds, but their stretches of the path are not equally long.
-    E: That is the whole stretch from the duck to the parrot. The hen is nearest on only half of it.
+    E: That is the whole stretch from the duck to the parrot. The hen is not the nearest bird on all of it.
