@@ -82,7 +82,7 @@
   incorrectAnswerFeedback:
     A: That counts only triangles made of one or two regions.
     C: That counts triangles of up to three regions. A few are larger still.
-    D: One mirror pair is missing. Look at the long triangles that have half of the top edge as a side.
+    D: Some long triangles are easy to miss. Look for all those that have half of the top edge as a side.
 
 - id: kangaroo-8-0096
   difficulty: 5
@@ -115,7 +115,7 @@
   incorrectAnswerFeedback:
     A: That finishes each circle before starting the next. She may also run ahead and come back.
     B: There is a choice of when to turn back at both touching points, not just at one.
-    C: One pattern is missing. She may go all the way to $Q$, all the way back to $P$, and across again.
+    C: That leaves out some ways. She may run ahead by more than one circle before she turns back.
 
 - id: kangaroo-8-0097
   difficulty: 3

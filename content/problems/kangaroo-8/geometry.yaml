@@ -65,7 +65,7 @@
     cell: 34
   conceptApplication: Cuts that join two inward corners save pieces, and squares that can never share a rectangle show when no more can be saved.
   incorrectAnswerFeedback:
-    B: One more piece can be saved. Try to make every cut join two inward corners.
+    B: He can do it with fewer pieces. Try to make every cut join two inward corners.
     C: That is the best you can do when all the cuts go the same way. Mix horizontal and vertical cuts.
 
 - id: kangaroo-8-0063
@@ -103,7 +103,7 @@
   incorrectAnswerFeedback:
     A: That square comes from a 25 by 16 rectangle, whose perimeter is only 2 cm greater.
     B: That is the height of the rectangle. The square is one step taller.
-    E: The width and the height each appear twice in a perimeter, so a step is 2 cm wider than it is tall, not 4 cm.
+    E: That compares only one width plus one height of each shape. The 4 cm is the change in the whole perimeter.
 
 - id: kangaroo-8-0064
   difficulty: 5
@@ -173,7 +173,7 @@
   incorrectAnswerFeedback:
     A: Her presses include seven flips. After an odd number of flips, the picture must be a mirror image.
     B: That is the picture after 1, 5, 9 or 13 presses.
-    C: That is the picture after 14 presses. One more turn follows.
+    C: That is the picture after 2 presses. Check where press 15 falls in the repeating cycle.
 
 - id: kangaroo-8-0066
   difficulty: 3
@@ -270,7 +270,7 @@
       - {text: m, at: [-5, 0], side: w, color: orange}
   conceptApplication: The mirrors copy every bead into a family of four or eight, so two counts of half the cushion limit how many beads can sit on a mirror line.
   incorrectAnswerFeedback:
-    A: A bead at the very center is in neither count and does not spoil the symmetry.
+    A: That many beads are possible, but check every spot that neither count includes.
     C: That needs 7 beads on each half of the vertical line, and then too many would lie above a diagonal.
     E: The two counts include many of the same beads, so they cannot be added and doubled.
 
@@ -304,7 +304,7 @@
   conceptApplication: A piece that contains a fold opens to twice the distance from the fold to the cut.
   incorrectAnswerFeedback:
     A: That is the folded piece on the left. There is another fold on the right.
-    B: Two of the layers on the right are joined by a fold, so they open into one piece.
+    B: That is the length of a single layer on the right. Check which layers are still joined after the cut.
 
 - id: kangaroo-8-0069
   difficulty: 4
@@ -390,7 +390,7 @@
     - In the front row, the right-hand cube shields the left-hand one. In all, $2 + 2 + 1 = 5$ cubes get paint on three faces.
   conceptApplication: Each spray paints exactly what shows in one view, so the cubes to count are those that appear in all three views.
   incorrectAnswerFeedback:
-    D: Two of those cubes have no neighbor on their right, but a stack across a gap catches the paint first.
+    D: A cube with no neighbor on its right can still be shielded by a stack across a gap.
     E: Every top cube is painted from above, but some are shielded from the front or from the right.
 
 - id: kangaroo-8-0071
@@ -417,7 +417,7 @@
     - There are $2 \times 2 \times 2 = 8$ arrangements.
   conceptApplication: Two views pin down the tallest towers but leave the shorter ones free to hide in front of or behind them.
   incorrectAnswerFeedback:
-    A: One choice is missing. Tower 4 has two places, tower 3 has two places, and the two shortest can trade.
+    A: That misses some arrangements. Check whether each of the shorter towers could stand somewhere else without changing the outlines.
     C: Tower 4 cannot use all three front places. On the left it would rise above the outline.
     D: Tower 5 cannot stand in the front row, which is only 4 cubes high.
 
@@ -484,7 +484,7 @@
   conceptApplication: Naming each face by its place on the cube shows where an arrow leads when it points off the edge of the net.
   incorrectAnswerFeedback:
     A: Only the arrow on C leads to this face, and no arrow leads to C.
-    E: The ant is there after 9 moves. Its starting face does not count as a move.
+    E: That counts the starting face as a move. Count only the edges that the ant crosses.
 
 - id: kangaroo-8-0074
   difficulty: 3
@@ -650,7 +650,7 @@
     regions: ['AAAAAAAAAA', 'DDDDDDDDDB', 'DDDDDDDDDB', 'DDDDDDDDDB', 'DDDDDDDDDB', 'DDDDDDDDDB', 'CCCCCCCCCB']
   conceptApplication: The difference between two strips is a square, and counting in those squares measures the photo without finding any length in centimeters.
   incorrectAnswerFeedback:
-    D: That still includes the bottom strip. The shaded part is not as tall as the side strip.
+    D: That makes the shaded part as tall as the side strip. Compare their heights in the picture.
     E: That is the whole photo before it was trimmed.
 
 - id: kangaroo-8-0079
@@ -763,7 +763,7 @@
     - The shaded area is $3 \times 16 + 9 = 57$ square centimeters.
   conceptApplication: Subtracting gives the area of the frame, and equal pieces can then be counted without measuring their slanted edges.
   incorrectAnswerFeedback:
-    B: That is the white area.
+    B: Check which pieces you added. Only the shaded ones count.
     C: That is the shaded part of the frame. One part of the small square is shaded too.
     D: Four of the eight pieces are shaded, but the frame pieces are larger than the inner ones.
 
@@ -910,7 +910,7 @@
     - The tip angle is $x = 180 - 2 \times 68 = 44$ degrees.
   conceptApplication: A triangle's angles add up to a straight angle, so the gap stands in for the second of two equal base angles.
   incorrectAnswerFeedback:
-    A: That is $90 - 68$, which is only half of the tip angle.
+    A: That is $90 - 68$, but the gap and a tip angle do not make a right angle.
     E: That makes the angles on the two sides of the gap equal, but one is a base angle and the other is a tip angle.
 
 - id: kangaroo-8-0086
@@ -1080,7 +1080,7 @@
   conceptApplication: Each right triangle adds the same amount to a squared length, so the outer leg itself never has to be found.
   incorrectAnswerFeedback:
     B: That adds 2 to the length for every three triangles, but the lengths grow more and more slowly.
-    D: The count from a length of 5 already includes the three triangles shown, so do not add them again.
+    D: Check where your count starts, so that no triangle is counted twice.
 
 - id: kangaroo-8-0090
   difficulty: 4

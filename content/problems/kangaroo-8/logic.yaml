@@ -100,7 +100,7 @@
   conceptApplication: Each card compares one runner with a whole team, and once the team sizes are known, the order is forced from last place to first.
   incorrectAnswerFeedback:
     C: That is the sum of the cards. It counts the pairs of opponents, which helps to find the sizes of the teams.
-    E: That is the sum of the places of the larger team.
+    E: Check which team's places you added. The question asks about the smaller team.
 
 - id: kangaroo-8-0112
   difficulty: 3
@@ -134,7 +134,7 @@
   conceptApplication: Adding two crossing lines counts their shared cell twice, and the neighbor rule fixes the total of all their other cells.
   incorrectAnswerFeedback:
     C: With 5 in the center, the two sums would add up to 30, not 26.
-    D: The center is in both the row and the column, so that is its number counted twice.
+    D: When you add the row and the column, check how often each cell is counted.
 
 - id: kangaroo-8-0113
   difficulty: 4
@@ -238,7 +238,7 @@
     - The stretches could be 4, 4, 4 and 5, so he can promise no more than that. The greatest $n$ is 5.
   conceptApplication: The stretches between dead bulbs are the pigeonholes, and there are too many working bulbs for all of them to be short.
   incorrectAnswerFeedback:
-    B: He can promise more. Four stretches of that length would leave one working bulb over.
+    B: Could stretches of at most that length hold all the working bulbs?
     D: Three dead bulbs can make four stretches, not just three.
     E: That happens only if the dead bulbs are all at the ends.
 

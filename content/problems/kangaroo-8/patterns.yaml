@@ -22,9 +22,9 @@
     - With the center, there are $4 \times 55 + 1 = 221$ tiles.
   conceptApplication: Each blade is a triangular number, so the size of the last step identifies the windmill and gives its total.
   incorrectAnswerFeedback:
-    A: That is the windmill before the 40 tiles are added.
-    B: That counts the four blades but not the center tile.
-    D: That is the next windmill, which gains 44 tiles.
+    A: That windmill has only 36 more tiles than the one before it.
+    B: That counts only the four blades. Do they cover the whole windmill?
+    D: That windmill gains more than 40 tiles over the one before it.
 
 - id: kangaroo-8-0053
   difficulty: 1
@@ -96,7 +96,7 @@
   conceptApplication: Equal numbers of extra bowls add equal heights, so the steps can be counted without knowing any height in centimeters.
   incorrectAnswerFeedback:
     A: Another 15 bowls add the same height as before, which is not enough to triple a taller stack.
-    B: That is how many bowls must be added to the 20.
+    B: That counts only the extra bowls, not the whole stack.
     C: The bottom bowl counts with its full height and the others do not, so tripling the bowls does not triple the height.
     E: Four times as many bowls tripled the height once, but the heights grow by adding, so that does not repeat.
 
@@ -171,7 +171,7 @@
   conceptApplication: The square numbers at the ends of the rows locate the pair, and the row number gives the gap between its two numbers.
   incorrectAnswerFeedback:
     A: The triangles 199 and 201 are in the same row and touch only at a corner.
-    B: Going down from row 14 adds twice the row number, not just 14.
+    B: That uses the row number as the gap between the two numbers. Test that on 2 and 6, or on 5 and 11.
     D: Its partner would be 187, but a gap of 26 belongs to row 13, which ends at 169.
 
 - id: kangaroo-8-0058

@@ -38,7 +38,7 @@
   conceptApplication: Every white peg is equally likely, so the chance is the share of them that lie behind just one thread.
   incorrectAnswerFeedback:
     C: Helmi chooses only among the white pegs, not among all the other pegs.
-    E: That includes the bottom peg, where the new thread would cross both of the others.
+    E: That is the chance of crossing at least one thread. The new thread must cross exactly one.
 
 - id: kangaroo-8-0104
   difficulty: 3
@@ -93,7 +93,7 @@
     - The probability is $\frac{1}{8} + \frac{1}{8} = \frac{1}{4}$.
   conceptApplication: Multiplying gives the chance of one sequence of tosses, and adding collects the sequences that carry the pea across.
   incorrectAnswerFeedback:
-    A: There is more than one way. The pea can sit out either the first trade or the last.
+    A: That is the chance of a single list of three tosses. More than one list brings the pea to the right end.
     C: Three trades are not enough to make the three places equally likely.
     D: The pea cannot sit out the second trade in the middle, because the middle cup always moves.
 
@@ -119,7 +119,7 @@
     - The probability is $\frac{24}{120} = \frac{1}{5}$.
   conceptApplication: Only one split of the sections is even, so the good orders can be counted half by half and compared with all the orders.
   incorrectAnswerFeedback:
-    A: The 6-foot and 2-foot sections can make either half of the pole, not just the first.
+    A: That always puts the 6-foot section in the first half of the pole. Must it be there?
     E: It is not enough for the 6 and the 2 to be neighbors. Together they must be at one end.
 
 - id: kangaroo-8-0107
