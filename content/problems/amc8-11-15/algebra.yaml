@@ -214,9 +214,9 @@
     - Tess rides $12 + 6 + 7 = 25$ miles.
   conceptApplication: Naming the unknown first stretch lets both shares be written down, and "twice as much" joins them in one equation.
   incorrectAnswerFeedback:
-    A: That is how far Cam rides. Tess rides two more stretches.
+    A: That is only part of the trip. Tess rides all the way to the end.
     B: That charges Rio and Tess each for all 6 miles that they share. Each pays for half of them.
-    C: Each friend pays for 4 miles of the first stretch, so that stretch is three times as long as 4 miles.
+    C: That uses one friend's share of the first stretch as the length of that stretch.
 
 - id: amc8-11-15-0042
   difficulty: 3
@@ -281,7 +281,7 @@
     - The leftmost mirror has a diameter of $2 \times 17 = 34$ centimeters.
   conceptApplication: Subtracting two pair equations from the total isolates the middle radius, and substitution then carries it to the end of the row.
   incorrectAnswerFeedback:
-    A: That is the radius of the leftmost mirror. The question asks for its diameter.
+    A: The distances between centers lead to radii. Check which length the question asks for.
     B: That is the diameter of the middle mirror.
     C: That is the diameter of the mirror at the right end.
 
@@ -349,8 +349,8 @@
   incorrectAnswerFeedback:
     A: That measures the slopes from the origin. The lines pass through $(1, 1)$.
     B: That stops at the bottom left corner. Steeper lines still cross the left side of the rectangle.
-    C: The line that touches only the top left corner counts too.
-    E: The line with slope 1 passes through $(7, 7)$ and $(8, 8)$, so it just misses the rectangle.
+    C: That counts only lines that pass through the inside of the rectangle. Its edges and corners count too.
+    E: Check that the flattest line you counted really touches the rectangle.
 
 - id: amc8-11-15-0046
   difficulty: 3
@@ -410,5 +410,5 @@
   conceptApplication: The rectangle's area is a difference of squares, which shows that the loss depends only on how far the square was stretched.
   incorrectAnswerFeedback:
     A: Stretching a square by 3 feet would lose 9 square feet, but this floor is already a rectangle, so it loses more.
-    C: Expanding $(7 + 3)^2$ gives $49 + 42 + 9$. The last term is part of the extra loss too.
-    E: That is the total loss since the floor was a square, including the first 49 square feet.
+    C: That is only the middle term from squaring a sum. Check which other terms change the loss.
+    E: That measures the loss from the original square. The question asks only about the second pull.

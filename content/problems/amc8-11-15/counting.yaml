@@ -119,7 +119,7 @@
   conceptApplication: Comparing digit by digit turns the question into two simple digit rules that can each be counted.
   incorrectAnswerFeedback:
     A: A score such as 227 also grows, even though its first two digits are equal.
-    C: That includes the nine scores such as 555, which do not change.
+    C: That includes scores that do not change. The number shown must be greater than the true score.
     E: That counts every score whose first two digits are equal, but 552 appears as 525, which is smaller.
 
 - id: amc8-11-15-0094
@@ -168,7 +168,7 @@
   conceptApplication: Pairs across two groups are counted by multiplying the group sizes, while pairs inside one group are counted twice and then halved.
   incorrectAnswerFeedback:
     D: That subtracts 28 from all 66 pairs, but a product can be neither positive nor negative.
-    E: That counts every pair twice, once in each order.
+    E: That treats $a \times b$ and $b \times a$ as different pairs.
 
 - id: amc8-11-15-0096
   difficulty: 3
@@ -291,7 +291,7 @@
       - [tulip, rose, sunflower, tulip, rose, '?', rose, tulip, sunflower, rose, tulip]
   conceptApplication: Only half of the row is free, and it is an arrangement with repeats, so the orders of identical flowers are divided out.
   incorrectAnswerFeedback:
-    A: That allows only one kind of flower in the middle. Two kinds have a flower left over.
+    A: That allows only one kind of flower in the middle. Check which flowers are left without a partner.
     E: That treats the five flowers in the left half as all different. Swapping two tulips does not make a new row.
 
 - id: amc8-11-15-0100

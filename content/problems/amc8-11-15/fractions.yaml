@@ -36,7 +36,7 @@
   conceptApplication: Each fraction belongs to a different whole. The leftover sesame bagels are the known part that reveals the new whole at noon.
   incorrectAnswerFeedback:
     A: That compares the other bagels sold with all the bagels. The whole should be only the bagels that are not sesame.
-    B: That is the fraction of the other bagels that were still left.
+    B: Check which of the non-sesame bagels you counted. The question asks about those that were sold.
     D: That is the fraction of all the bagels that were sold, including sesame.
 
 - id: amc8-11-15-0016
@@ -109,7 +109,7 @@
   conceptApplication: Taking the reciprocal moves the unknown into the denominator, and canceling leaves a simple fraction for its square.
   incorrectAnswerFeedback:
     C: That works if the first step multiplies by $1\frac{1}{2}$. Dividing by $1\frac{1}{2}$ means multiplying by $\frac{2}{3}$.
-    E: That is the number multiplied by itself. One step remains.
+    E: Try that number in Rumi's three steps. It comes out as 1, so check how you solved your equation.
 
 - id: amc8-11-15-0019
   difficulty: 3
@@ -150,7 +150,7 @@
   conceptApplication: Sharing in a ratio needs the right total. Here the parts add up to twice the number of games, because each game belongs to two players.
   incorrectAnswerFeedback:
     C: That is all of Cleon's games, including those against Ritu.
-    D: That is the number of games Ritu played. Cleon and Tam played each other in the rest.
+    D: Check whose games you counted. The question asks only for those between Cleon and Tam.
     E: That shares 48 in the ratio. Each game is counted by both of its players, so the three counts add up to more than 48.
 
 - id: amc8-11-15-0021
@@ -172,7 +172,7 @@
     - The orchestra has $36 \times 3 = 108$ students.
   conceptApplication: Scaling both ratios to the same total makes their parts equal in size, so a difference in students becomes a difference in parts.
   incorrectAnswerFeedback:
-    A: That is the smallest orchestra that fits both ratios, but its two groups would differ by only 5.
+    A: That is the smallest orchestra that fits both ratios, but it does not fit the difference of 15.
     C: That makes all the string players outnumber all the wind players by 15. The clue compares two smaller groups.
     E: That makes all the eighth graders outnumber all the seventh graders by 15. The clue compares two smaller groups.
 
@@ -298,8 +298,8 @@
   conceptApplication: As multipliers, a 25% rise and a 20% fall undo each other exactly, so most of the 15 changes cancel in pairs.
   incorrectAnswerFeedback:
     A: That is how many more falls than rises there were.
-    D: That is the number of falls.
-    E: Apart from the 3 extra falls there are 12 changes, but they must cancel each other, so they cannot all be rises.
+    D: With that many rises, the price would end higher than it began.
+    E: That treats every change that is not needed to reach 128 as a rise. Those rises would push the price back up.
 
 - id: amc8-11-15-0027
   difficulty: 3
@@ -318,7 +318,7 @@
     - Another $400 - 100 = 300$ ounces must go, which takes $300 \div 50 = 6$ more hours.
   conceptApplication: Holding the sugar fixed turns each concentration into a total weight, and it is the weight that falls steadily.
   incorrectAnswerFeedback:
-    C: That is the time from the very start, including the first 4 hours.
+    C: Check where your count of hours begins. The question asks how many **more** hours it takes.
     E: That supposes the sap gains one percentage point every 4 hours. The percent climbs faster as less sap remains.
 
 - id: amc8-11-15-0028
@@ -339,7 +339,7 @@
     - The truck drove 15 miles in half an hour, so its average speed was $15 \times 2 = 30$ miles per hour.
   conceptApplication: The predicted time and speed give the distance of the foggy stretch, and that distance over the real time gives the average speed.
   incorrectAnswerFeedback:
-    A: That is the number of miles driven in the fog, which took only half an hour.
+    A: Check whether you found a distance or a speed. The question asks for miles per hour.
     C: That treats the 12 minutes as the time the app expected. They are the time that was lost.
 
 - id: amc8-11-15-0029

@@ -27,7 +27,7 @@
   conceptApplication: A region with an odd number of squares cannot be paved, so bricks cross between blocks only in pairs, and each pair forces its neighbors.
   incorrectAnswerFeedback:
     A: That paves the four 2 by 2 blocks separately. Bricks may also reach from one block into the next.
-    C: One case is missing. The left and right arms can share bricks with the middle at the same time.
+    C: That lets at most one arm share bricks with the middle. Could more than one do so?
 
 - id: amc8-11-15-0062
   difficulty: 3
@@ -159,7 +159,7 @@
   conceptApplication: A net always has one fewer fold than it has faces, which links the number of slit edges to the shape of the base.
   incorrectAnswerFeedback:
     B: That prism has 15 edges in all. Some edges must stay uncut, or the faces would fall apart.
-    C: That counts only the rectangular faces. The two bases are faces too.
+    C: That counts only the rectangular faces of the hatbox.
 
 - id: amc8-11-15-0066
   difficulty: 3
@@ -333,7 +333,7 @@
       - {rect: [5, 5, 2, 2], fill: cream, color: orange, label: 12}
   conceptApplication: Rectangles of equal width have areas in the same ratio as their heights, which finds the missing area without any side length.
   incorrectAnswerFeedback:
-    A: That is the shaded square alone. The large square also includes both rectangles.
+    A: That is the area of only one part of the large square.
     D: With a side of 12, the rectangles would be 3.5 wide and the smaller would have area 29.75, not 30.
 
 - id: amc8-11-15-0070
@@ -419,7 +419,7 @@
   conceptApplication: The trapezoid and triangle area formulas turn the position of the hook into one short equation.
   incorrectAnswerFeedback:
     D: A hook halfway between the poles would give a backdrop of 64 square feet.
-    E: That is the distance from the hook to the taller pole.
+    E: Check which pole you measured from. The question asks about the shorter one.
 
 - id: amc8-11-15-0072
   difficulty: 3

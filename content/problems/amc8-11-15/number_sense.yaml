@@ -37,7 +37,7 @@
   conceptApplication: Tracking only the parity of the sum shows that the odd tokens have a fixed score, while the even tokens can all be timed to score.
   incorrectAnswerFeedback:
     B: That is the score for the order 1, 2, 3, and so on. Rafi does better by dropping even tokens only while the sum is odd.
-    C: There are 15 odd tokens, and both the first and the last of them score. That is more than 7.
+    C: That lets only 7 of the odd tokens score. List which of them make the sum odd.
     E: The sum cannot stay odd the whole time. The second odd token always makes it even.
 
 - id: amc8-11-15-0003
@@ -58,7 +58,7 @@
   conceptApplication: A number that divides its partner also divides their total, so listing the factor pairs of 90 replaces checking 89 displays.
   incorrectAnswerFeedback:
     A: That covers only the first half of the clip. Displays such as 80 and 10 count too.
-    C: The display with 45 and 45 happens only once, but it has been counted twice.
+    C: That doubles the count of factors. Does every factor really give two different displays?
     D: The number 90 is a factor of itself, but it is not in any of the displays.
 
 - id: amc8-11-15-0004
@@ -79,7 +79,7 @@
   conceptApplication: The digit sum narrows the new digit to three options, and the last two digits settle each position without any long division.
   incorrectAnswerFeedback:
     A: Those are the numbers that end in 36. The new digit can also create another ending that is a multiple of 4.
-    D: Writing a 5 just before the 5 or just after it gives the same number. The same is true for the 8.
+    D: That counts ways to place the digit, but different ways can give the same number.
     E: All 15 ways of placing a 2, 5 or 8 pass the test for 3, but some fail the test for 4 and some repeat a number.
 
 - id: amc8-11-15-0005
@@ -192,7 +192,7 @@
   incorrectAnswerFeedback:
     A: That counts only the presses that bring both dials to 0. They can also agree on other numbers.
     C: That covers the first 96 presses. Check the last four as well.
-    E: The dials also agree at the start, but that is before any press.
+    E: Check where your count begins. Only matches that come after a press count.
 
 - id: amc8-11-15-0010
   difficulty: 3

@@ -32,7 +32,7 @@
   conceptApplication: The perimeter grows by equal steps, which locates the bow tie, and each wing is a sum of odd numbers, which makes a square number.
   incorrectAnswerFeedback:
     A: That is the 8th bow tie. Eight increases after the first one lead to the 9th.
-    D: That counts the center tile in both wings.
+    D: That adds two whole wings. Check whether they overlap.
     E: That is the 10th bow tie, whose perimeter is 124 inches.
 
 - id: amc8-11-15-0050
@@ -52,7 +52,7 @@
     - So July 2 was a Tuesday, and the month began on a Monday.
   conceptApplication: Weekdays repeat every 7 days, so each repeated swimming day can be moved into the first week of the month and compared there.
   incorrectAnswerFeedback:
-    C: That is the day of his first swim, July 3.
+    C: Then his only Tuesday swim would be on July 21.
     E: That makes July 3 a Tuesday. Then his only Wednesday swim would be on July 18.
 
 - id: amc8-11-15-0051
@@ -81,7 +81,7 @@
   conceptApplication: The axis says "at least," so the useful numbers are the differences between neighboring bars and not their heights.
   incorrectAnswerFeedback:
     A: That is the number of campers who caught 1, 2 or 3 fish, not the number of fish they caught.
-    C: Adding the first three bars also counts 3 fish for each of the 8 campers who caught 4 or more.
+    C: Adding the first three bars also counts fish caught by campers who caught 4 or more.
     E: That reads the bars as exactly 1, 2 and 3 fish. They show at least that many.
 
 - id: amc8-11-15-0052
@@ -158,7 +158,7 @@
     - The 41st of these is 40 steps after 103. It is $103 + 40 \times 7 = 383$.
   conceptApplication: Equal steps of 7 give both the number of two-digit terms and a direct jump to the last three-digit term.
   incorrectAnswerFeedback:
-    C: From the first three-digit term to the 41st there are 40 steps, not 41.
+    C: That takes one step of 7 for every three-digit term. How many steps lead from the first term of a list to the last?
     E: That is the 150th number. The ink lasts for only 150 digits.
 
 - id: amc8-11-15-0055
@@ -205,7 +205,7 @@
   conceptApplication: The pattern in the row ends locates the first row that holds 40, and the row lengths count everything above it.
   incorrectAnswerFeedback:
     A: That counts only the complete rows. Some numbers come before 40 in its own row.
-    C: That includes the 40 itself.
+    C: Check where your count stops. The question asks only for the numbers written **before** the first 40.
     E: That counts the numbers before row 40, but 40 appears in many earlier rows.
 
 - id: amc8-11-15-0057
@@ -234,7 +234,7 @@
       - [Sum, 1, 4, 11, 26, 57]
   conceptApplication: Each list's length and sum follow from the previous list's, so 50 numbers can be added as a few ready-made blocks.
   incorrectAnswerFeedback:
-    B: That is the sum of 51 numbers. The 6 and the 5 between the copies each take up a position.
+    B: Check how many numbers you added. The 6 and the 5 between the copies each take up a position.
     C: The number after the first copy of List 5 is a 6. The 10 comes much later, in the very middle of List 10.
     E: That is the sum of all 63 numbers in List 6.
 
@@ -276,7 +276,7 @@
     - Adding 20 again and again gives the two-digit values 13, 33, 53, 73, 93 and 27, 47, 67, 87. There are $5 + 4 = 9$ of them.
   conceptApplication: Lining up the four-step cycle of the powers with the ten-step cycle of the exponents reduces the search to one block of 20.
   incorrectAnswerFeedback:
-    B: That includes $n = 7$, which has only one digit.
+    B: Check that every value of $n$ on your list has two digits.
     C: Not every $n$ that ends in 3 or 7 works. For example, $3^{23}$ ends in 7.
     E: That counts every $n$ whose last digit appears in the cycle. It must also appear at the right position.
 
@@ -299,5 +299,5 @@
   conceptApplication: In the alternating sum of the pair totals, every middle jar is added once and subtracted once, so the chain collapses to its two ends.
   incorrectAnswerFeedback:
     A: That is how many more buttons the last jar holds than the second, not the total of the two end jars.
-    C: From the 2nd jar to the 30th there are 14 gains of 3, not 15.
+    C: That adds 3 for every two jars in the row. Test that on a row of only four jars.
     D: That is the total of the last two jars.

@@ -25,7 +25,7 @@
     - The probability is $\frac{16}{56} = \frac{2}{7}$.
   conceptApplication: Favorable over total works only when both count the equally likely outcomes, which change here from boats to people.
   incorrectAnswerFeedback:
-    A: That divides a number of boats by a number of people. Each of those 8 boats holds two people.
+    A: That divides a number of boats by a number of people. Both parts of the fraction must count people.
     C: That is the chance for a random boat. A random person is more likely to come from a full boat than from a nearly empty one.
     E: That leaves out the people in the boats of the missing bar.
 
@@ -75,7 +75,7 @@
   incorrectAnswerFeedback:
     A: There are four spaces where they can meet, but one of them can be reached by more than one pair of rolls.
     B: Either of Ilse's two ways to reach space 7 goes with either of Manu's, which makes more than two pairs.
-    C: Remember the slide. It lets Manu meet Ilse on space 2.
+    C: That ignores the slide from space 8.
 
 - id: amc8-11-15-0107
   difficulty: 3
@@ -95,7 +95,7 @@
   conceptApplication: The successful rolls come in many overlapping kinds, while the failures form two tidy cases to subtract from 1.
   incorrectAnswerFeedback:
     A: That is the chance of at least one 6. She can also make 55 without a 6.
-    D: That is the probability that she cannot make such a number.
+    D: Check which rolls you counted. The question asks about those that let her make a number greater than 54.
     E: That counts every roll with a 5 or a 6, but a single 5 with smaller numbers makes at most 54.
 
 - id: amc8-11-15-0108
@@ -146,7 +146,7 @@
     - The total is $\frac{5 + 18 + 1}{35} = \frac{24}{35}$.
   conceptApplication: Each way to reach the exact price is a chain of draws without replacement, so its fractions shrink step by step before the chains are added.
   incorrectAnswerFeedback:
-    A: That is the probability that he goes over \$20 and does need change.
+    A: Check which draws you counted. He needs no change only when his bills total exactly \$20.
     B: One ten and two fives can come out in three different orders, not just one.
     D: That leaves out paying with four \$5 bills.
 
@@ -195,7 +195,7 @@
     - Pairs from different stretches number $2 \times 3 + 2 \times 5 + 3 \times 5 = 31$. The probability is $\frac{31}{45}$.
   conceptApplication: Treating each outcome as a pair of gaps lets both the favorable cuts and all the cuts be counted without drawing any pieces.
   incorrectAnswerFeedback:
-    A: That is the probability that one piece gets all three licorice beads.
+    A: That counts pairs of cuts with no licorice bead between them on one side. Does each piece get licorice then?
     C: The three stretches between licorice beads have different lengths, so a cut is not equally likely to fall in each.
 
 - id: amc8-11-15-0112
@@ -293,6 +293,6 @@
       - {length: C d, label: 6, side: e}
   conceptApplication: Every point of the floor is equally likely, so one line of sight turns the chance into a ratio of two areas.
   incorrectAnswerFeedback:
-    A: That is the probability that the earring is hidden.
+    A: Check which part of the floor you measured. The question asks about the part that the camera can see.
     B: That counts only the lower rectangle. The camera also sees partway around the corner.
     D: That sends the line of sight to the top left corner of the room. It meets the left wall lower than that.
