@@ -77,7 +77,7 @@
   incorrectAnswerFeedback:
     A: That counts the cracks that cut off one number or three numbers. Groups of other sizes can work too.
     B: You may have missed groups like 2, 3, 4, where the crack separates 1 from 2 and also 4 from 5.
-    E: Each split makes two groups, and you counted it once for each of them.
+    E: That counts the groups of neighbors whose total is a multiple of 3. The question asks for splits.
 
 - id: math-league-4-5-0089
   difficulty: 1
@@ -93,7 +93,7 @@
     - They last $10 \times 6 = 60$ seconds.
   conceptApplication: The hiccups are like posts and the pauses are like gaps, and only the gaps take time.
   incorrectAnswerFeedback:
-    A: There are 9 hiccups between the 5th and the 15th, but there is one more pause than that.
+    A: That uses the 9 hiccups between the 5th and the 15th. Count the pauses instead.
     C: There are 11 hiccups from the 5th through the 15th, but fewer pauses between them.
 
 - id: math-league-4-5-0090
@@ -136,7 +136,7 @@
   conceptApplication: The four doubly loaded ants are posts with three equal gaps between them, so only the two ends of the line can shrink.
   incorrectAnswerFeedback:
     B: That runs from the first ant with both to the last. But the front ant has no crumb, and the back ant has no leaf.
-    D: The ant that is 48th from the front and 5th from the back is one ant. Adding 48 and 5 counts it twice.
+    D: Did you add an ant's place from the front to its place from the back? Test that idea on a very short line.
     E: That would be the least if both counts started at the same end. These start at opposite ends.
 
 - id: math-league-4-5-0092
@@ -179,7 +179,7 @@
   conceptApplication: Treating a hat and scarf as one outfit gives each outer head a fixed number of choices, so the three counts can be multiplied.
   incorrectAnswerFeedback:
     A: An outer head has more than 2 outfits. It may also wear the middle head's two colors the other way around.
-    D: An outer head has 2 hats and 2 scarves to choose from, but one of those 4 outfits has a matching hat and scarf.
+    D: That gives an outer head 2 hats and 2 scarves to mix freely. Check each of those outfits against every rule.
     E: That lets every head wear any of the 6 outfits, even one that matches a neighbor.
 
 - id: math-league-4-5-0094
@@ -290,7 +290,7 @@
     - It is in 5 races, so it loses $5 - 4 = 1$ race.
   conceptApplication: Counting the pairs of sloths gives the total number of wins, without knowing who beat whom.
   incorrectAnswerFeedback:
-    B: A sloth does not race itself, so each one is in only 5 races.
+    B: A sloth does not race itself. Check how many races each one is in.
     D: That is how many races the sixth sloth wins.
 
 - id: math-league-4-5-0099
@@ -310,8 +310,8 @@
   conceptApplication: Counting the pairs that include one clown reveals the size of the crowd, and counting the pairs in one car gives the hugs.
   incorrectAnswerFeedback:
     A: That is the number of clowns. Each car has more hugs than clowns.
-    B: One clown fights the clowns from 6 cars. That clown's own car has hugs too.
-    E: That counts every hug twice, once for each clown in it.
+    B: That counts the hugs among the clowns that one clown fights. Is that everybody?
+    E: That adds up the hugs clown by clown. Try that with one car, and then list that car's hugs to compare.
 
 - id: math-league-4-5-0100
   difficulty: 5

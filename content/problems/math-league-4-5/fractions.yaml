@@ -84,7 +84,7 @@
     - Only $\frac{5}{9}$, $\frac{8}{15}$ and $\frac{13}{25}$ pass the test, so the llama eats 3 fractions.
   conceptApplication: One half is a benchmark that you can test each fraction against just by doubling its top.
   incorrectAnswerFeedback:
-    C: Did you count $\frac{6}{12}$? It equals one half, so it is not greater.
+    C: A fraction that equals one half is not greater than one half. Test each fraction again.
     E: Bigger numbers on the top and bottom do not always make a bigger fraction. Compare each top with its own bottom.
 
 - id: math-league-4-5-0124
@@ -127,8 +127,8 @@
     - That leaves 17, 19, 23, 29 and 31, which is 5 numbers.
   conceptApplication: Matching the bottoms gives a lower limit, matching the tops gives an upper limit, and simplest form thins out what is between.
   incorrectAnswerFeedback:
-    B: Did you count 25? The fraction $\frac{25}{40}$ can be simplified.
-    C: Did you count 21 and 27? Each shares the factor 3 with 12.
+    B: Crossing out the multiples of 2 and 3 is not enough. What else could simplify a fraction with 40 on the bottom?
+    C: That many numbers leave the first fraction in simplest form. Test the second fraction too.
     E: All of those make both fractions large enough, but many give a fraction that can be simplified.
 
 - id: math-league-4-5-0126
@@ -213,7 +213,7 @@
     - Dara ate $60 \div 6 = 10$ squares. That leaves $60 - 10 - 5 = 45$.
   conceptApplication: Dara's fraction reveals the size of Kofi's piece, and Kofi's fraction then reveals the size of the whole bar.
   incorrectAnswerFeedback:
-    A: Kofi's column is one square short, because Dara has already eaten that square.
+    A: That has Kofi eating a full column. Sketch the bar after Dara has eaten.
     D: The bar did not have 12 columns. Kofi's twelfth is a column with one square missing.
     E: That is the whole bar, before anyone eats.
 
@@ -320,7 +320,7 @@
     - All that remains is $5 \times 6 = 30$.
   conceptApplication: Each fraction cancels one factor of the long product, so there is almost nothing left to multiply.
   incorrectAnswerFeedback:
-    B: That is a third of a quarter of the product. You still need half of it.
+    B: That is a third of a quarter of the product. Check that you used every fraction in the question.
     C: That divides by $2 + 3 + 4$. Taking a fraction of a fraction multiplies the bottoms.
 
 - id: math-league-4-5-0135
@@ -420,7 +420,7 @@
   conceptApplication: Matching decimal parts vanish when you subtract, which replaces two awkward multiplications with one easy one.
   incorrectAnswerFeedback:
     B: All the tenths work, but so do some other decimals. Try $0.25$.
-    D: Her list stops at $0.99$, so $1.00$ does not count.
+    D: Check that every decimal you counted is really on her list. Where does it start and stop?
     E: Most sixtieths are not on her list. It holds only whole numbers of hundredths.
 
 - id: math-league-4-5-0140

@@ -53,7 +53,7 @@
     - She started with $2 + 3 = 5$ shapes.
   conceptApplication: Knowing that triangles have 3 corners and squares have 4 lets you undo the snips and then rebuild the shapes from their corners.
   incorrectAnswerFeedback:
-    B: Even six triangles would have 18 corners, and snipping those would make 90 corners.
+    B: Test it with six shapes of your own. How many corners do all the pieces have after the snipping?
     E: That is the number of corners she started with. How many shapes have that many corners?
 
 - id: math-league-4-5-0063
@@ -76,7 +76,7 @@
     - The T's cover 12 rows, so the leftovers could cover $12 \div 2 = 6$ rows.
   conceptApplication: Pieces cover the same number of squares however they are arranged, so there is no need to work out how the T's fit together.
   incorrectAnswerFeedback:
-    A: That uses one little square for each T. Every card leaves two.
+    A: That uses one little square for each T. Look again at what is left of a card.
     B: The leftovers are a third of each card, but the board is covered by the T's alone, not by whole cards.
 
 - id: math-league-4-5-0064
@@ -117,7 +117,7 @@
   incorrectAnswerFeedback:
     A: That counts the rows that fold top to bottom. A row like TAT folds another way.
     B: That counts the rows that fold left to right. A row like HEE folds another way.
-    E: One row has two lines of symmetry, and you counted it twice.
+    E: That adds the rows that fold one way to the rows that fold the other way. Could a row be on both lists?
 
 - id: math-league-4-5-0065
   difficulty: 3
@@ -229,7 +229,7 @@
   conceptApplication: Both perimeters contain the same two widths, so their difference tells the height of half the door.
   incorrectAnswerFeedback:
     A: The extra 8 feet is shared by the left and right sides, so half the door is not 8 feet tall.
-    E: That is the top edge and the bottom edge together.
+    E: That is the perimeter without the left and right sides. Which edges does it measure?
 
 - id: math-league-4-5-0069
   difficulty: 4
@@ -270,7 +270,7 @@
     - The rectangle has two of each, so its perimeter is $2 \times 14 = 28$ cm.
   conceptApplication: The two outlines together hold equal numbers of long and short edges, just as the rectangle's own perimeter does.
   incorrectAnswerFeedback:
-    A: That is one long side and one short side, only halfway around the rectangle.
+    A: That is one long side plus one short side. The question asks for the perimeter.
     E: That is halfway between the two perimeters. It covers 5 long sides and 5 short sides, too many for one rectangle.
 
 - id: math-league-4-5-0070
@@ -317,7 +317,7 @@
     - The perimeter is $7 \times 12 = 84$ feet.
   conceptApplication: Opposite corners split a rectangle's perimeter in half, which gives the size of a gap without finding either side of the pool.
   incorrectAnswerFeedback:
-    A: Half a lap is three and a half gaps. So the extra 6 feet in a four-gap walk is only half of a gap.
+    A: That takes $8 - 2 = 6$ feet to be one gap between frogs. How many gaps make half a lap?
     B: The 8 feet runs from a frog to a corner, not to the next frog.
     C: The 2 feet and the 8 feet belong to different gaps, so they need not add up to one gap.
 
@@ -397,7 +397,7 @@
     - She has $8 \times 21 = 168$ tiles.
   conceptApplication: Moving tiles changes the rectangle's sides but not its area, so each removed row equals the columns that replace it.
   incorrectAnswerFeedback:
-    C: That is 8 rows of 24. By the time the rows hold 24 tiles, one of the 8 rows is gone.
+    C: That uses the height of the first rectangle with the length of the second one.
     E: That uses the height of the first rectangle with the length of the last one.
 
 - id: math-league-4-5-0074
@@ -471,7 +471,7 @@
   conceptApplication: The grid shows the base and height of each ear, so there is no need to count bits of squares.
   incorrectAnswerFeedback:
     C: The leaning ear is a triangle too, so take half of its base times its height.
-    E: Base times height gives a whole rectangle. A triangle covers only half as much.
+    E: Base times height gives the area of a rectangle, but the ears are triangles.
 
 - id: math-league-4-5-0076
   difficulty: 3
@@ -505,7 +505,7 @@
   conceptApplication: Splitting the trapezoid into a rectangle and a matching triangle reveals the triangle's height and base.
   incorrectAnswerFeedback:
     A: The 5-inch edge belongs to Abe's piece. The triangle's base is the rest of the top side.
-    D: That is base times height. A triangle has half that area.
+    D: That is base times height, which gives the area of a rectangle. The shaded piece is a triangle.
     E: That is the area of Abe's piece.
 
 - id: math-league-4-5-0077
@@ -638,7 +638,7 @@
   incorrectAnswerFeedback:
     A: That would be enough for evenly spaced cuts, but the robot's slices are not all equal.
     B: That counts the shaving cuts. The first trip around the cake takes cuts too.
-    D: The very first cut makes no slice, so it takes 6 cuts to make the five big slices.
+    D: That counts one cut for each big slice on the first trip. Draw that trip, and count its cuts.
 
 - id: math-league-4-5-0081
   difficulty: 5

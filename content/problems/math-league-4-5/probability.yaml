@@ -77,7 +77,7 @@
   conceptApplication: The probability tells what fraction of the possible picks stand behind Ava, so the known group ahead of her gives the total.
   incorrectAnswerFeedback:
     A: That is the number of children behind Ava.
-    C: That counts the children who could be picked. Ava is in the line too.
+    C: That counts the children who could be picked. Reread what the question asks for.
 
 - id: math-league-4-5-0106
   difficulty: 4
@@ -177,5 +177,5 @@
   conceptApplication: Beaks can meet in many overlapping ways, but the rows in which they never meet follow one simple pattern.
   incorrectAnswerFeedback:
     A: That is the probability that no neighbors are beak to beak.
-    C: Adding $\frac{1}{4}$ for each of the three pairs counts one row twice, the row with two pairs beak to beak.
+    C: That adds $\frac{1}{4}$ for each of the three pairs. But more than one pair can be beak to beak at the same time.
     E: The penguins need not all face the same way to keep their beaks apart. Two of them can stand back to back.

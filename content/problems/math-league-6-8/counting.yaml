@@ -19,7 +19,7 @@
     root: [1, [2, [1, [2, [1, 2], [3, 2, 4]]], [3, [2, [1, 2], [3, 2, 4]], [4, [3, 2, 4]]]]]
   conceptApplication: The number of choices changes from shelf to shelf, so a tree keeps track of the routes where multiplying cannot.
   incorrectAnswerFeedback:
-    C: That includes two routes that climb above the fourth shelf.
+    C: That lets her climb as high as she likes, but there are only four shelves.
     E: She does not always have two choices. From the top or bottom shelf there is only one jump.
 
 - id: math-league-6-8-0090
@@ -41,7 +41,7 @@
   conceptApplication: Listing the visits by the number of hours they include catches the easily missed ones that begin on a half hour or pass 12.
   incorrectAnswerFeedback:
     B: That many start on the hour, but his first cuckoo could also come at a half hour.
-    D: Close! Check visits with just one full-hour call, and visits that run from 12 around to 1.
+    D: Go through the runs of hours by length, starting with a single hour. Remember that 1 comes right after 12.
 
 - id: math-league-6-8-0091
   difficulty: 1
@@ -58,7 +58,7 @@
     - A row of pieces has one gap fewer than it has pieces, so she makes $23 - 1 = 22$ tears.
   conceptApplication: The range holds one more ticket than the difference of its ends, and the strip needs one fewer tear than it has pieces.
   incorrectAnswerFeedback:
-    B: That is the number of pairs. The last tear frees two pairs at once.
+    B: That is the number of pairs. Try a strip of just 6 tickets, and count the tears.
     D: That many tears would separate every single ticket.
 
 - id: math-league-6-8-0092
@@ -173,7 +173,7 @@
     - In all there are $240 + 81 = 321$ rooms.
   conceptApplication: The rule about swaps becomes a few allowed patterns of digits, and each pattern is counted by choosing its digits.
   incorrectAnswerFeedback:
-    B: That includes the nine numbers like 040, but no room number starts with 0.
+    B: That allows numbers like 040, but no room number starts with 0.
     D: That includes rooms like 447 and 477, where two different swaps make the number greater.
     E: That counts the rooms where at least one swap makes the number greater.
 

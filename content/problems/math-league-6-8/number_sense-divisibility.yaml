@@ -93,8 +93,10 @@
     - In all there are $10 + 9 + 8 + 7 = 34$ numbers.
   conceptApplication: Taking away a known multiple leaves only the minutes, so the task is to count multiples from 0 through 59.
   incorrectAnswerFeedback:
-    A: That leaves out the four full hours. The number 600 is a multiple of 6.
-    B: Dividing 60 by each hour and dropping the remainder misses one time each for 7, 8 and 9. List the minutes, starting at 00.
+    A: That starts each hour's list of minutes at the hour's own number. What is the first reading in each hour?
+    B: >-
+      Dividing 60 by each hour and dropping the remainder does not always count the multiples. List the minutes for
+      each hour.
 
 - id: math-league-6-8-0031
   difficulty: 4
@@ -114,7 +116,7 @@
   conceptApplication: Factor pairs let you count all the large factors of 1,020 while listing only the small ones.
   incorrectAnswerFeedback:
     A: Check both ends of your list. Both 30 and 34 work, and so does 1,020 itself.
-    C: Counting by 20s, she would say 1,000 before 1,020.
+    C: Test the smallest numbers on your list. What is the first four-digit multiple of each?
     E: That counts every factor of 1,020. With a small one, such as 5, she would reach four digits sooner.
 
 - id: math-league-6-8-0032
@@ -193,7 +195,7 @@
   conceptApplication: The test for 4 decides which digits may appear, and the test for 9 decides how many of each.
   incorrectAnswerFeedback:
     A: Only one collection of digits works, but each order of those digits is a different phone number.
-    D: The two 8s are alike, so that counts each number twice.
+    D: That treats matching digits as if they could be told apart. Swapping them does not make a new phone number.
     E: That counts every number made of 4s and 8s. The digit sum must also be a multiple of 9.
 
 - id: math-league-6-8-0036
@@ -258,8 +260,8 @@
   conceptApplication: Every factor tree of a number ends in the same primes, so its size is fixed before a single branch is drawn.
   incorrectAnswerFeedback:
     B: That counts only the primes at the tips.
-    C: Each of the 14 splits adds two numbers, but the number at the top counts too.
-    E: There is one split fewer than there are tips. The tree for 20 has 3 tips and only 2 splits.
+    C: That counts two numbers for each split. Test that rule on the tree for 20.
+    E: That counts two numbers for each tip. Test that rule on the tree for 20.
 
 - id: math-league-6-8-0039
   difficulty: 4
@@ -280,7 +282,7 @@
   conceptApplication: The count of factors depends only on the exponents, so 125,000 qualifies while the much smaller 3,000 does not.
   incorrectAnswerFeedback:
     B: The numbers 1,000, 2,000, 4,000 and 8,000 work, but extra 5s are allowed as well.
-    D: Did you check both 1,000 itself and 10,000?
+    D: List the possible exponents of 2 and 5 in order, and count the factors for each pair.
 
 - id: math-league-6-8-0040
   difficulty: 5
@@ -299,7 +301,7 @@
     - There are 5 choices for the number of 2s, 3 for the 3s and 2 for the 5s, making $5 \times 3 \times 2 = 30$ results.
   conceptApplication: The prime factorization turns 512 patterns of signs into a count of the factors of one number.
   incorrectAnswerFeedback:
-    A: Using nine times signs and no division is allowed too.
+    A: Check the choices that you allowed for each prime. Reread whether Thandi has to use both kinds of sign.
     D: That counts all the factors of the full product. Each division removes a number twice, so most factors cannot be reached.
     E: That counts the patterns of signs. Most give fractions, and some give the same result.
 
@@ -364,7 +366,7 @@
     A: Ages of 12 and 24 work today, but 13 and 25 have no common factor except 1.
     B: That is the gap between their ages.
     C: That is the age of the older tortoise alone.
-    E: That is the sum a year from today.
+    E: Two multiples of 12 cannot add up to that. Check which year's ages you added.
 
 - id: math-league-6-8-0044
   difficulty: 5
@@ -405,7 +407,7 @@
   conceptApplication: The remainder of a sum comes from the remainders of its parts, so the four large numbers never need to be added.
   incorrectAnswerFeedback:
     B: That is the remainder of the last number alone.
-    E: A remainder must be less than the divisor. Another 7 fits into 10.
+    E: That adds the four remainders, but a remainder must be less than the divisor.
 
 - id: math-league-6-8-0046
   difficulty: 3
@@ -425,7 +427,7 @@
   conceptApplication: Multiplying the three small shortages gives the remainder of a six-digit product without finding the product.
   incorrectAnswerFeedback:
     A: That multiplies the distances from 100. There are 101 dogs, and the sign of the product matters too.
-    B: Three negative numbers have a negative product, so that is how many biscuits are **missing** from one more round.
+    B: That is $4 \times 3 \times 2$, but the factors are below 101, not above it. The sign of the product matters.
     D: That would be left over with 100 dogs.
 
 - id: math-league-6-8-0047
@@ -469,4 +471,4 @@
   incorrectAnswerFeedback:
     A: Those are the numbers with remainder 0, such as 7707. Other remainders work too.
     B: Some first digits allow two different next digits. Both 31 and 38 leave a remainder of 3.
-    D: The first digit can also be 8 or 9, with a remainder of 1 or 2.
+    D: That uses one first digit for each remainder. Can two first digits leave the same remainder?

@@ -88,7 +88,7 @@
     - In all it has $156 + 167 = 323$ matches.
   conceptApplication: Seeing what each new row adds identifies the temple, and its vertical matches make twice a triangular number.
   incorrectAnswerFeedback:
-    A: That is Temple 11. The difference starts at 0, so Temple 11 has a difference of only 10.
+    A: That is the total for Temple 11. Compare each of the first three temples' differences with its number.
     E: That gives each of the 144 squares four matches of its own, but neighboring squares share a match.
 
 - id: math-league-6-8-0052
@@ -110,7 +110,7 @@
   incorrectAnswerFeedback:
     A: That is true of the first Monday in May, but the king's calendar slips another day ahead with every Monday it skips.
     B: That is the king's day on June 22. June has one more Monday after that.
-    D: June 29 is the 60th day if May 1 is the first, but it is only 59 days **after** May 1.
+    D: That counts May 1 itself as one of the days **after** May 1. Test your way of counting on May 2.
 
 - id: math-league-6-8-0053
   difficulty: 1
@@ -158,7 +158,7 @@
   conceptApplication: One equal-step list hides inside another, and its first term and step give any faraway term.
   incorrectAnswerFeedback:
     C: That would be right if he started at 0.
-    D: From the first whole number to the tenth there are 9 steps, not 10.
+    D: That takes 10 steps from the first whole number. How many steps lead to the second one? To the third?
     E: His whole numbers are 12 **bounces** apart, but each bounce is shorter than 1.
 
 - id: math-league-6-8-0055
@@ -201,9 +201,9 @@
     - That is $5 \times 253 = 1{,}265$.
   conceptApplication: Pairing shows that every full round cancels, and the unfinished round is found fastest from the few numbers it lacks.
   incorrectAnswerFeedback:
-    A: She still has numbers to **subtract** before she reaches 0, so her total is positive.
+    A: Try a shorter list. Compare her total after 7 with the number that is still missing from that round.
     B: Her total is 0 only at the end of a round, just before a perfect square.
-    D: The round runs through 255, so five numbers are missing from it, not four.
+    D: That ends the last round at 254. Check where the earlier rounds end.
 
 - id: math-league-6-8-0057
   difficulty: 3
@@ -262,9 +262,9 @@
     - What remains is $\frac{1}{2} - \frac{1}{20} = \frac{9}{20}$.
   conceptApplication: Written as differences, the four fractions form a chain in which only the two ends survive, even though the gaps are uneven.
   incorrectAnswerFeedback:
-    B: The last piece, $\frac{1}{20}$, has nothing to cancel it.
-    C: The last piece of the chain is subtracted, not added.
-    E: This chain begins with $\frac{1}{2}$, not with 1.
+    B: That cancels everything after the first piece. Write out the whole chain, and cross off only matching pairs.
+    C: Check the sign of each piece that is left after canceling.
+    E: That starts the chain with 1. Look again at how Mira splits the first fraction.
 
 - id: math-league-6-8-0060
   difficulty: 5
@@ -287,5 +287,5 @@
   conceptApplication: Factoring the numerators uncovers two chains, one that cancels within itself and one that cancels against Milo's product.
   incorrectAnswerFeedback:
     A: That is only the chain of fractions. The correct product must be greater than Milo's, since every factor is greater.
-    B: The whole-number factors run from 2 through 57, so the one left after canceling is not 56.
+    B: That ends the whole-number factors at 56. Split the last mixed number in the same way as the first few.
     E: That compares only the whole-number factors. The chain of fractions does not cancel all the way to 1.

@@ -11,7 +11,8 @@
     - The equally likely outcomes are the pieces, so count the pieces of each kind.
     - There are $3 \times 4 = 12$ pieces of apple and $2 \times 8 = 16$ pieces of pear, or 28 in all.
     - The probability of pear is $\frac{16}{28} = \frac{4}{7}$.
-  conceptApplication: Counting the right outcomes, pieces instead of fruits, shows that the scarcer fruit is the likelier snack.
+  conceptApplication: >-
+    The pieces are the equally likely outcomes, so the probability compares pear pieces with all the pieces.
   incorrectAnswerFeedback:
     B: That is the share of whole fruits that are pears, but each pear makes more pieces than each apple.
     C: That is the probability of a piece of apple.
@@ -229,5 +230,5 @@
   conceptApplication: Drawing the line where the two distances tie turns the event into a triangle whose area can be compared with the lawn's.
   incorrectAnswerFeedback:
     B: That compares the lengths of the fences. The chance depends on areas.
-    C: That uses a whole 6 by 6 square, but half of that square is closer to the south fence.
+    C: That uses a whole 6 by 6 square. Is every point of that square closer to the west fence?
     D: The dividing line is not the lawn's diagonal. It makes equal angles with the two fences.
