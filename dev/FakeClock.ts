@@ -1,6 +1,6 @@
 import type { Clock } from '../src/platform/adapters';
 
-/** A clock that moves only when it is told to. */
+/** A clock that changes only through `advanceTime` and `setCurrentDate`. */
 export class FakeClock implements Clock {
   private epochMs: number;
   private monotonicMs = 0;

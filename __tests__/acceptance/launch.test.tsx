@@ -8,8 +8,10 @@ const CATALOG_DIRECTORY = 'src/catalog/generated';
 function buildIsolatedHistory() {
   let records;
   jest.isolateModules(() => {
-    const { buildKeenHistory } = require('../../dev/sampleData/keenHistory');
-    records = buildKeenHistory(new Date('2027-01-09T16:00'), 1);
+    const {
+      buildMultiYearHistory,
+    } = require('../../dev/sampleData/multiYearHistory');
+    records = buildMultiYearHistory(new Date('2027-01-09T16:00'), 1);
   });
   return records;
 }

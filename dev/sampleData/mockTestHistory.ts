@@ -12,6 +12,7 @@ import {
 } from '../../src/domain/mockTest/scoring';
 import { MS_PER_SECOND } from '../../src/domain/mockTest/timing';
 import { calculateTargetSeconds } from '../../src/domain/mockTestReview/targets';
+import { sumValues } from '../../src/domain/widgets/arithmetic';
 import type { UserRecords } from '../../src/storage/userRecords';
 import {
   CHOICE_LETTERS,
@@ -89,10 +90,7 @@ export function buildSampleMockTest({
     (targetSeconds, index) =>
       Math.round(targetSeconds * (responses[index].timeRatio ?? 0.8)),
   );
-  const totalSeconds = plannedSeconds.reduce(
-    (total, seconds) => total + seconds,
-    0,
-  );
+  const totalSeconds = sumValues(plannedSeconds);
   const usedSeconds = Math.min(totalSeconds, durationSeconds);
   const timeScale = Math.min(1, durationSeconds / totalSeconds);
   return gradeMockAttempt(
@@ -171,22 +169,22 @@ export function fixMisses(
   return { mockAttempt, attempts };
 }
 
-/** `progress` rises from 0 to 1 over the history. `drawRatio` returns a random number in 0..1. */
+/** `progress` rises from 0 to 1 over the history. `getRandomRatio` returns a random number in 0..1. */
 function simulateResponse(
   { difficulty, skill }: Problem,
   progress: number,
-  drawRatio: () => number,
+  getRandomRatio: () => number,
 ): SampleResponse {
   const ability = skill === WEAK_SKILL ? 0.65 : 0.78 + 0.25 * progress;
-  const isCorrect = drawRatio() < ability - 0.13 * difficulty;
-  if (!isCorrect && difficulty === 5 && drawRatio() < 0.5) {
-    return { outcome: 'blank', timeRatio: 0.3 * drawRatio() };
+  const isCorrect = getRandomRatio() < ability - 0.13 * difficulty;
+  if (!isCorrect && difficulty === 5 && getRandomRatio() < 0.5) {
+    return { outcome: 'blank', timeRatio: 0.3 * getRandomRatio() };
   }
   return {
     outcome: isCorrect ? 'correct' : 'incorrect',
-    timeRatio: 0.45 + 1.2 * drawRatio(),
-    isFlagged: drawRatio() < 0.06,
-    changedFromCorrect: !isCorrect && drawRatio() < 0.05,
+    timeRatio: 0.45 + 1.2 * getRandomRatio(),
+    isFlagged: getRandomRatio() < 0.06,
+    changedFromCorrect: !isCorrect && getRandomRatio() < 0.05,
   };
 }
 
@@ -196,7 +194,7 @@ export function buildMockTestHistory(
   { trackIds, testCount }: MockTestHistoryOptions,
 ): GradedMockAttempt[] {
   const generator = mersenne(testCount);
-  const drawRatio = () => uniformInt(generator, 0, 999) / 1000;
+  const getRandomRatio = () => uniformInt(generator, 0, 999) / 1000;
   const intervalMs =
     Math.min(MAX_TEST_INTERVAL_DAYS, MAX_HISTORY_DAYS / testCount) * MS_PER_DAY;
   return Array.from({ length: testCount }, (_, testIndex) => {
@@ -208,7 +206,7 @@ export function buildMockTestHistory(
       ),
       seed: testIndex + 1,
       getResponse: (_questionIndex, problem) =>
-        simulateResponse(problem, testIndex / testCount, drawRatio),
+        simulateResponse(problem, testIndex / testCount, getRandomRatio),
     });
     return fixMisses(graded, testIndex % 2 === 0 ? Infinity : 4);
   });

@@ -2,7 +2,7 @@ import { getProblem } from '../../src/catalog/problems';
 import { getTrack } from '../../src/catalog/tracks';
 import { gradeMockAttempt } from '../../src/domain/mockTest/scoring';
 import type { UserRecords } from '../../src/storage/userRecords';
-import { overrideStorage } from '../overrideStorage';
+import { addFailingWrites } from '../addFailingWrites';
 import {
   createOnboardedRecords,
   deriveMissedItems,
@@ -36,17 +36,6 @@ function createUnfinishedScenario(
           startedAt: currentDate.toISOString(),
         }),
       ],
-    }),
-  };
-}
-
-function addFailingWrites(scenario: Scenario): Scenario {
-  const setMany = () =>
-    Promise.reject(new Error('setMany fails in this scenario'));
-  return {
-    ...scenario,
-    overrideAdapters: ({ storage }) => ({
-      storage: overrideStorage(storage, { setMany }),
     }),
   };
 }

@@ -1,6 +1,7 @@
 import { listTrackProblems } from '../../src/catalog/problems';
 import { formatLocalDate } from '../../src/domain/localDate';
 import type { Problem } from '../../src/types/content';
+import { addFailingWrites } from '../addFailingWrites';
 import {
   buildPracticeHistory,
   createOnboardedRecords,
@@ -9,7 +10,6 @@ import {
   buildMissionStartingWith,
   findProblem,
 } from '../sampleData/sampleMission';
-import { overrideStorage } from '../overrideStorage';
 import type { Scenario } from '../scenario';
 
 function createMissionScenario(
@@ -82,13 +82,5 @@ export const scenarios: Record<string, Scenario> = {
       };
     },
   },
-  'failing-writes': {
-    ...createMissionScenario('amc8-1-5'),
-    overrideAdapters: ({ storage }) => ({
-      storage: overrideStorage(storage, {
-        setMany: () =>
-          Promise.reject(new Error('setMany fails in this scenario')),
-      }),
-    }),
-  },
+  'failing-writes': addFailingWrites(createMissionScenario('amc8-1-5')),
 };

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import { tapControl } from './shot';
 
-/** The app ignores a tap that follows Check sooner than a person could read the feedback. */
-const READING_DELAY_MS = 450;
+/** Exceeds the interval in which the app's double-tap guard ignores a second tap. */
+const DOUBLE_TAP_DELAY_MS = 450;
 
 export async function checkChoice(page: Page, letter: string): Promise<void> {
   await tapControl(page, new RegExp(`^${letter}, `), 'radio');
@@ -10,7 +10,7 @@ export async function checkChoice(page: Page, letter: string): Promise<void> {
 }
 
 export function waitForDoubleTapGuard(page: Page): Promise<void> {
-  return page.waitForTimeout(READING_DELAY_MS);
+  return page.waitForTimeout(DOUBLE_TAP_DELAY_MS);
 }
 
 export async function leaveFeedback(page: Page): Promise<void> {

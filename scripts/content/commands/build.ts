@@ -6,7 +6,7 @@ import { serializeCatalog } from '../compile/serializeCatalog';
 import { writeOutputFiles } from '../compile/writeOutputFiles';
 import { findBankErrors } from '../lint/bankRules';
 import { findContentErrors } from '../lint/findContentErrors';
-import { reportErrors } from '../lint/report';
+import { reportErrors } from '../load/contentErrors';
 import { PROJECT_DIRECTORY } from '../load/contentPaths';
 import { loadContent } from '../load/loadContent';
 

@@ -1,13 +1,12 @@
 import fs from 'node:fs';
 import { parseArgs } from 'node:util';
-import { SKILLS } from '../../../src/types/content';
 import { findBankErrors } from '../lint/bankRules';
 import { findContentErrors } from '../lint/findContentErrors';
-import { reportErrors, summarizeContent } from '../lint/report';
-import type { ContentError } from '../load/contentErrors';
+import { summarizeContent } from '../lint/report';
+import { reportErrors, type ContentError } from '../load/contentErrors';
 import {
   getContentKey,
-  getDirectoryName,
+  isLessonPath,
   LESSONS_DIRECTORY,
   listYamlFiles,
   PROBLEMS_DIRECTORY,
@@ -18,10 +17,6 @@ import { parseProblemFiles } from '../load/loadProblemFiles';
 // Usage: content:check [--bank] [file or directory…]
 // Without paths, checks all of content/. With --bank, checks content/ with the
 // given files in place of their namesakes, and also applies the whole-bank rules.
-
-function isLessonPath(filePath: string): boolean {
-  return SKILLS.some(skill => skill === getDirectoryName(filePath));
-}
 
 function expandPath(inputPath: string): string[] {
   return fs.statSync(inputPath).isDirectory()

@@ -1,7 +1,11 @@
 import { CHOICE_LETTERS, DIFFICULTIES } from '../../../src/types/content';
 import { loadCompetitions } from '../load/loadCompetitions';
 import { loadLessonFiles } from '../load/loadLessonFiles';
-import { loadProblemFiles, type ProblemFile } from '../load/loadProblemFiles';
+import {
+  listActiveProblems,
+  loadProblemFiles,
+  type ProblemFile,
+} from '../load/loadProblemFiles';
 import type { ProblemSource } from '../schemas/problemSchema';
 import { calculateSimilarityStatistics } from '../similarity';
 import { runCommand } from '../verify/runCommand';
@@ -18,12 +22,6 @@ const COLUMN_TITLES = [
   'Solution figure',
   'Solved by inspection',
 ];
-
-function listActiveProblems(files: readonly ProblemFile[]): ProblemSource[] {
-  return files
-    .flatMap(file => file.problems)
-    .filter(problem => !problem.deprecated);
-}
 
 function formatRow(cells: readonly (string | number)[]): string {
   return `| ${cells.join(' | ')} |`;

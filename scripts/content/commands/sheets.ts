@@ -1,6 +1,5 @@
 import { parseArgs } from 'node:util';
-import { SKILLS } from '../../../src/types/content';
-import { getDirectoryName } from '../load/contentPaths';
+import { isLessonPath } from '../load/contentPaths';
 import { loadLessonFiles } from '../load/loadLessonFiles';
 import { loadProblemFiles } from '../load/loadProblemFiles';
 import {
@@ -16,7 +15,7 @@ const USAGE =
   'Usage: content:sheets -- <problem or lesson files…> --output <directory> [--ids a,b] [--all]';
 
 function loadCards(filePath: string, includeTextOnly: boolean): Card[] {
-  if (SKILLS.some(skill => skill === getDirectoryName(filePath))) {
+  if (isLessonPath(filePath)) {
     return loadLessonFiles([filePath]).flatMap(buildLessonCards);
   }
   return loadProblemFiles([filePath])

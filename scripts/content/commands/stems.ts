@@ -9,7 +9,10 @@ import {
 } from '../load/contentPaths';
 import { loadCompetitions } from '../load/loadCompetitions';
 import { loadCurriculum } from '../load/loadCurriculum';
-import { parseProblemFiles } from '../load/loadProblemFiles';
+import {
+  listActiveProblems,
+  parseProblemFiles,
+} from '../load/loadProblemFiles';
 import { runCommand } from '../verify/runCommand';
 
 const USAGE = 'Usage: content:stems -- <concept ids…> [--grades 3-5]';
@@ -61,9 +64,7 @@ runCommand(() => {
   const { files, errors } = parseProblemFiles(
     listCandidatePaths(conceptIds, parseGradeRange(values.grades)),
   );
-  const problems = files
-    .flatMap(file => file.problems)
-    .filter(problem => !problem.deprecated);
+  const problems = listActiveProblems(files);
   for (const conceptId of conceptIds) {
     const conceptProblems = problems.filter(
       problem => problem.concept === conceptId,

@@ -16,7 +16,7 @@ const fontCache = new Map<string, Font>();
 const fontFamilyCache = new Map<string, string | undefined>();
 const advanceWidthCache = new Map<string, number>();
 
-function loadFont(fontFamily: string): Font {
+export function loadFont(fontFamily: string): Font {
   const font =
     fontCache.get(fontFamily) ??
     create(readFileSync(path.join(FONT_DIRECTORY, `${fontFamily}.ttf`)));

@@ -6,6 +6,8 @@ export interface Point {
 
 export const ORIGIN: Point = { x: 0, y: 0 };
 
+const EQUALITY_TOLERANCE = 0.01;
+
 /** Returns the point `distance` away from `origin`. `degrees` runs from the x axis toward the y axis. */
 export function getPolarPoint(
   origin: Point,
@@ -26,6 +28,11 @@ export function getDirection(start: Point, end: Point): number {
 
 export function getDistance(start: Point, end: Point): number {
   return Math.hypot(end.x - start.x, end.y - start.y);
+}
+
+/** Compares two points within `EQUALITY_TOLERANCE`. */
+export function arePointsEqual(first: Point, second: Point): boolean {
+  return getDistance(first, second) < EQUALITY_TOLERANCE;
 }
 
 /** Returns `start` for a `ratio` of 0 and `end` for a `ratio` of 1. */

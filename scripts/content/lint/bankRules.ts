@@ -2,6 +2,7 @@ import { CHOICE_LETTERS, SKILLS, type Track } from '../../../src/types/content';
 import type { ContentError, FieldError } from '../load/contentErrors';
 import { BANK_TARGETS_PATH } from '../load/contentPaths';
 import type { Content } from '../load/loadContent';
+import { listActiveProblems } from '../load/loadProblemFiles';
 import type { BankTargets } from '../schemas/bankTargetsSchema';
 import type { ProblemSource } from '../schemas/problemSchema';
 import { checkCount, checkField } from './fieldErrors';
@@ -14,14 +15,15 @@ interface TrackBank {
 
 type TrackRule = (bank: TrackBank, content: Content) => FieldError[];
 
-function listActiveProblems(
+function listProblemsInTracks(
   content: Content,
   tracks: readonly Track[],
 ): ProblemSource[] {
-  return content.problemFiles
-    .filter(file => tracks.some(track => track.id === file.trackId))
-    .flatMap(file => file.problems)
-    .filter(problem => !problem.deprecated);
+  return listActiveProblems(
+    content.problemFiles.filter(file =>
+      tracks.some(track => track.id === file.trackId),
+    ),
+  );
 }
 
 function checkMinimum(
@@ -118,7 +120,7 @@ const checkConceptsWithinOneGrade: TrackRule = (
       other.minGrade <= track.maxGrade + 1 &&
       other.maxGrade >= track.minGrade - 1,
   );
-  const nearbyProblems = listActiveProblems(content, nearbyTracks);
+  const nearbyProblems = listProblemsInTracks(content, nearbyTracks);
   const conceptIds = new Set(problems.map(problem => problem.concept));
   return [...conceptIds].flatMap(conceptId =>
     checkMinimum(
@@ -144,7 +146,7 @@ function checkTrack(track: Track, content: Content): FieldError[] {
   const bank: TrackBank = {
     track,
     targets: content.bankTargets.tracks[track.id],
-    problems: listActiveProblems(content, [track]),
+    problems: listProblemsInTracks(content, [track]),
   };
   return TRACK_RULES.flatMap(rule => rule(bank, content));
 }
@@ -152,7 +154,7 @@ function checkTrack(track: Track, content: Content): FieldError[] {
 function checkConcept(conceptId: string, content: Content): FieldError[] {
   return [
     ...checkMinimum(
-      listActiveProblems(content, content.tracks).filter(
+      listProblemsInTracks(content, content.tracks).filter(
         problem => problem.concept === conceptId,
       ),
       content.bankTargets.minProblemsPerConcept,
@@ -170,7 +172,7 @@ function checkConcept(conceptId: string, content: Content): FieldError[] {
 function checkTotals(content: Content): FieldError[] {
   return [
     ...checkMinimum(
-      listActiveProblems(content, content.tracks).filter(
+      listProblemsInTracks(content, content.tracks).filter(
         problem => problem.solutionFigure,
       ),
       content.bankTargets.minSolutionFigureCount,

@@ -1,24 +1,14 @@
-import fs from 'node:fs';
-import path from 'node:path';
-import { create } from 'fontkit';
 import {
   createRuns,
   isSymbolRun,
 } from '../../../src/components/richText/layout/textRuns';
 import { fonts } from '../../../src/config/theme';
-import { PROJECT_DIRECTORY } from '../load/contentPaths';
+import { loadFont } from '../figures/fontMetrics';
 
 function listFontCharacters(fontFamily: string): string[] {
-  const fontPath = path.join(
-    PROJECT_DIRECTORY,
-    'assets/fonts',
-    `${fontFamily}.ttf`,
+  return loadFont(fontFamily).characterSet.map(codePoint =>
+    String.fromCodePoint(codePoint),
   );
-  const font = create(fs.readFileSync(fontPath));
-  if ('fonts' in font) {
-    throw new TypeError(`${fontPath} is a font collection`);
-  }
-  return font.characterSet.map(codePoint => String.fromCodePoint(codePoint));
 }
 
 const BODY_CHARACTERS = new Set(listFontCharacters(fonts.body));

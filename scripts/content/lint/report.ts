@@ -1,4 +1,3 @@
-import { formatContentError, type ContentError } from '../load/contentErrors';
 import type { Content } from '../load/loadContent';
 import type { LessonFile } from '../load/loadLessonFiles';
 import type { ProblemSource } from '../schemas/problemSchema';
@@ -63,14 +62,4 @@ export function summarizeContent(content: Content): string[] {
     ...summarizeProblems(content.problemFiles.flatMap(file => file.problems)),
     ...summarizeLessons(content.lessonFiles),
   ];
-}
-
-/** Prints `errors` and their count, and makes the process fail if there are any. */
-export function reportErrors(errors: readonly ContentError[]): void {
-  console.log(
-    [...errors.map(formatContentError), `Errors: ${errors.length}`].join('\n'),
-  );
-  if (errors.length > 0) {
-    process.exitCode = 1;
-  }
 }

@@ -1,9 +1,8 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import type { Solvers } from '../../../content/solvers/support/solver';
-import { getDirectoryName, PROJECT_DIRECTORY } from '../load/contentPaths';
+import { CONTENT_DIRECTORY, getDirectoryName } from '../load/contentPaths';
 
-const CONTENT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'content');
 const EXTENSIONS = { problems: '.yaml', solvers: '.ts' };
 
 /**

@@ -11,7 +11,7 @@ import { tapControl, type Shot } from '../shot';
 
 const CONCEPT_ID = 'shaded-regions';
 
-async function searchFor(page: Page, query: string): Promise<void> {
+async function searchLessons(page: Page, query: string): Promise<void> {
   await tapControl(page, 'Search lessons');
   await page.getByRole('textbox').fill(query);
 }
@@ -34,7 +34,7 @@ async function selectOption(
   }
 }
 
-async function walkSteps(
+async function completeSteps(
   page: Page,
   steps: readonly ExampleStep[],
 ): Promise<void> {
@@ -65,7 +65,7 @@ function createLibraryShot(name: string, prepare?: Shot['prepare']): Shot {
 
 function createLessonShot(name: string, prepare?: Shot['prepare']): Shot {
   return createLibraryShot(name, async page => {
-    await searchFor(page, CONCEPT_ID);
+    await searchLessons(page, CONCEPT_ID);
     await tapControl(page, /Shaded Regions/);
     await prepare?.(page);
   });
@@ -74,18 +74,20 @@ function createLessonShot(name: string, prepare?: Shot['prepare']): Shot {
 export const shots: Shot[] = [
   createLibraryShot('library-skills'),
   createLibraryShot('library-lessons', page => tapControl(page, /^Algebra, /)),
-  createLibraryShot('library-search', page => searchFor(page, 'area')),
-  createLibraryShot('library-no-results', page => searchFor(page, 'calculus')),
+  createLibraryShot('library-search', page => searchLessons(page, 'area')),
+  createLibraryShot('library-no-results', page =>
+    searchLessons(page, 'calculus'),
+  ),
   createLessonShot('lesson-idea'),
   createLessonShot('lesson-checkpoint', async page => {
     const steps = listSteps();
     const checkpointIndex = steps.findIndex(step => step.checkpoint);
-    await walkSteps(page, steps.slice(0, checkpointIndex));
+    await completeSteps(page, steps.slice(0, checkpointIndex));
     await selectOption(page, steps[checkpointIndex], false);
   }),
   {
     ...createLessonShot('lesson-finished', page =>
-      walkSteps(page, listSteps()),
+      completeSteps(page, listSteps()),
     ),
     isFullHeight: true,
   },

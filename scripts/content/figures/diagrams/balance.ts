@@ -97,9 +97,9 @@ function splitLoad(load: Load, { width, itemSize }: PanSize): Drawing[][] {
   );
 }
 
-/** Draws a pan whose surface is centered on `surface`, with its post and its pile of items. */
+/** Draws a pan whose surface is centered on `surface`, with its post and its stack of items. */
 function drawPan(load: Load, surface: Point, size: PanSize): Drawing {
-  const pile = arrangeColumn(
+  const stack = arrangeColumn(
     splitLoad(load, size)
       .map(row => arrangeRow(row, ITEM_GAP))
       .reverse(),
@@ -111,7 +111,7 @@ function drawPan(load: Load, surface: Point, size: PanSize): Drawing {
   });
   return combineDrawings([
     load.length > 0
-      ? centerDrawing(pile, getPoint(0, -getSize(pile.bounds).height / 2 - 1))
+      ? centerDrawing(stack, getPoint(0, -getSize(stack.bounds).height / 2 - 1))
       : EMPTY_DRAWING,
     drawLine(getPoint(0, 6), getPoint(0, POST_HEIGHT), {
       strokeWidth: STROKE_WIDTHS.thick,

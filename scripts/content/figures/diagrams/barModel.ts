@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { sumValues } from '../../../../src/domain/widgets/arithmetic';
 import {
   combineDrawings,
   EMPTY_DRAWING,
@@ -19,7 +20,7 @@ import {
   expandCounts,
 } from './parts/items';
 import { assertLegible, fitDrawing } from './parts/layout';
-import { assertInRange, listOffsets, sumValues } from './parts/numbers';
+import { assertInRange, listOffsets } from './parts/numbers';
 
 const BAR_HEIGHT = 34;
 const BAR_GAP = 10;

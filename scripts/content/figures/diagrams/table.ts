@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { sumValues } from '../../../../src/domain/widgets/arithmetic';
 import {
   centerDrawing,
   combineDrawings,
@@ -15,7 +16,7 @@ import { COLORS, FILLS, FONT_SIZES, STROKE_WIDTHS } from '../style';
 import { ORIGIN } from '../vectors';
 import { countedItemSchema, drawItem, expandCounts } from './parts/items';
 import { drawWithTitle, wrapDrawings, wrapText } from './parts/layout';
-import { listOffsets, sumValues } from './parts/numbers';
+import { listOffsets } from './parts/numbers';
 
 const CORNER_RADIUS = 4;
 

@@ -7,12 +7,12 @@ import { locatePoints, type Plane } from './plane';
 
 const ANGLE_TOLERANCE_DEGREES = 2;
 const LENGTH_TOLERANCE = 0.04;
-const REMEDY = 'correct the coordinates, or set toScale: false';
+const ERROR_HINT = 'correct the coordinates, or set toScale: false';
 
 function assertAngle(actualDegrees: number, markedDegrees: number): void {
   if (Math.abs(actualDegrees - markedDegrees) > ANGLE_TOLERANCE_DEGREES) {
     throw new Error(
-      `the angle marked ${markedDegrees}° measures ${formatNumber(actualDegrees)}°; ${REMEDY}`,
+      `the angle marked ${markedDegrees}° measures ${formatNumber(actualDegrees)}°; ${ERROR_HINT}`,
     );
   }
 }
@@ -43,7 +43,7 @@ export function assertToScale(shapes: readonly Shape[], plane: Plane): void {
       LENGTH_TOLERANCE * Number(value)
     ) {
       throw new Error(
-        `the segment labeled "${shape.label}" measures ${formatNumber(drawnLength, 2)} on the scale of the first length label; ${REMEDY}`,
+        `the segment labeled "${shape.label}" measures ${formatNumber(drawnLength, 2)} on the scale of the first length label; ${ERROR_HINT}`,
       );
     }
   }

@@ -65,7 +65,7 @@ export function drawAxes(
       candidate => candidate * plane.scale >= MIN_NUMBER_SPACING,
     ) ?? 1000;
   // The first negative numbers of the two axes overlap when the steps are short.
-  const isOriginCrowded = minX < 0 && minY < 0 && step * plane.scale < 26;
+  const hasOverlapAtOrigin = minX < 0 && minY < 0 && step * plane.scale < 26;
   const lineStyle = { stroke: COLORS.gray, strokeWidth: 1.5 };
   const textStyle = { color: COLORS.gray, fontSize: FONT_SIZES.small };
   const axes = [
@@ -104,7 +104,7 @@ export function drawAxes(
         drawTextBeside(name, tip, degrees, 4, textStyle),
         ...values
           .filter(
-            value => !(isOriginCrowded && name === 'y' && value === -step),
+            value => !(hasOverlapAtOrigin && name === 'y' && value === -step),
           )
           .map(value =>
             drawTextBeside(

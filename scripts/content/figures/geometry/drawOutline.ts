@@ -24,9 +24,10 @@ import {
   traceSplinePieces,
   type Contour,
 } from './contours';
+import { drawMatchstick } from './drawMatchstick';
 import type { OutlineShape, ShapeOfKind } from './geometrySchema';
 import { locatePoint, locatePoints, type Plane } from './plane';
-import { drawMatchstick, drawRope, traceRopePieces } from './ropes';
+import { drawRope, traceRopePieces } from './ropes';
 
 /** A drawn shape and the polylines that labels must avoid. A closed polyline ends with its first point. */
 export interface Outline {

@@ -1,8 +1,13 @@
-import { combineDrawings, type Drawing } from '../drawing';
+import { combineDrawings, EMPTY_DRAWING, type Drawing } from '../drawing';
 import { drawCircle } from '../shapes';
 import { COLORS } from '../style';
 import { drawTextBeside } from '../text';
-import { getDirection, getDistance, type Point } from '../vectors';
+import {
+  arePointsEqual,
+  getDirection,
+  getDistance,
+  type Point,
+} from '../vectors';
 import { normalizeSweep } from './contours';
 import { SIDE_DEGREES, type GeometrySpec } from './geometrySchema';
 import { selectClearestCandidate, type Obstacles } from './labelPlacement';
@@ -17,10 +22,9 @@ const MIN_CORNER_DEGREES = 15;
 
 /** Returns the points at which a polyline visibly turns or ends. */
 function listCorners(points: readonly Point[]): Point[] {
-  const isClosed = getDistance(points[0], points[points.length - 1]) < 0.01;
+  const isClosed = arePointsEqual(points[0], points[points.length - 1]);
   const vertices = points.filter(
-    (point, index) =>
-      index === 0 || getDistance(point, points[index - 1]) >= 0.01,
+    (point, index) => index === 0 || !arePointsEqual(point, points[index - 1]),
   );
   const lastIndex = vertices.length - 1;
   return vertices.filter((vertex, index) => {
@@ -44,14 +48,14 @@ export function drawPointLabels(
   polylines: readonly Point[][],
   obstacles: Obstacles,
 ): Drawing {
-  const drawings: Drawing[] = [];
   if (labels === false) {
-    return combineDrawings(drawings);
+    return EMPTY_DRAWING;
   }
   // Rejects an override for an unknown point.
   Object.keys(labels).forEach(name => locatePoint(name, plane));
 
   const corners = polylines.flatMap(listCorners);
+  const drawings: Drawing[] = [];
   for (const [name, point] of plane.namedPoints) {
     const override = labels[name] ?? (/^[A-Z]/.test(name) ? {} : false);
     if (override === false) {

@@ -7,7 +7,13 @@ import {
   type Drawing,
 } from '../drawing';
 import { isInsidePolygon, listSegments } from '../polygons';
-import { getDistance, interpolatePoints, ORIGIN, type Point } from '../vectors';
+import {
+  arePointsEqual,
+  getDistance,
+  interpolatePoints,
+  ORIGIN,
+  type Point,
+} from '../vectors';
 
 /** What an automatically positioned label must avoid. */
 export interface Obstacles {
@@ -47,8 +53,8 @@ export function createObstacles(
   });
   return {
     linePoints,
-    closedPolylines: polylines.filter(
-      points => getDistance(points[0], points[points.length - 1]) < 0.01,
+    closedPolylines: polylines.filter(points =>
+      arePointsEqual(points[0], points[points.length - 1]),
     ),
     occupiedBounds,
     center:

@@ -4,10 +4,9 @@ import {
   padBounds,
   type Drawing,
 } from '../drawing';
-import { drawCircle, drawLine, drawPath } from '../shapes';
-import { COLORS, FILLS, STROKE_WIDTHS } from '../style';
+import { drawCircle, drawPath } from '../shapes';
+import { COLORS, FILLS } from '../style';
 import { buildElement } from '../svg';
-import { getDirection, getPolarPoint, type Point } from '../vectors';
 import { traceSplinePieces, type Contour } from './contours';
 import type { ShapeOfKind } from './geometrySchema';
 import { locatePoints, type Plane } from './plane';
@@ -15,7 +14,6 @@ import { locatePoints, type Plane } from './plane';
 type Rope = ShapeOfKind<'rope'>;
 
 const ROPE_WIDTHS = { outer: 10, inner: 6.4 };
-const MATCH_INSET = 4.5;
 
 export function traceRopePieces(rope: Rope, plane: Plane): Contour[] {
   return traceSplinePieces(locatePoints(rope.rope, plane, 2), rope.closed);
@@ -70,15 +68,4 @@ export function drawRaisedPieces(rope: Rope, plane: Plane): Drawing {
       return drawRopePiece(pieces[pieceNumber - 1], rope);
     }),
   );
-}
-
-export function drawMatchstick([start, end]: [Point, Point]): Drawing {
-  const direction = getDirection(start, end);
-  const tail = getPolarPoint(start, MATCH_INSET, direction);
-  const head = getPolarPoint(end, -MATCH_INSET - 2, direction);
-  return combineDrawings([
-    drawLine(tail, head, { strokeWidth: 5.4 }),
-    drawLine(tail, head, { stroke: FILLS.yellow, strokeWidth: 3 }),
-    drawCircle(head, 3.6, { fill: FILLS.red, strokeWidth: STROKE_WIDTHS.thin }),
-  ]);
 }

@@ -39,7 +39,7 @@ export function drawDot(item: Item, center: Point): Drawing {
   return drawCircle(center, 5, { fill: FILLS[item.fill ?? 'black'] });
 }
 
-/** Draws `text` on a white plate that covers the edge beneath it. */
+/** Draws `text` on a white background that covers the edge beneath it. */
 export function drawEdgeText(text: string | undefined, center: Point): Drawing {
   if (!text) {
     return EMPTY_DRAWING;

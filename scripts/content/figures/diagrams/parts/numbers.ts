@@ -1,12 +1,10 @@
+import { sumValues } from '../../../../../src/domain/widgets/arithmetic';
+
 /** Absorbs floating-point error when a step count is rounded. */
 export const EPSILON = 1e-9;
 
 export function listIndexes(count: number): number[] {
   return Array.from({ length: count }, (_, index) => index);
-}
-
-export function sumValues(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
 }
 
 /** Returns 0 followed by the running totals of `lengths`. */

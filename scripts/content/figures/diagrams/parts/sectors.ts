@@ -1,3 +1,4 @@
+import { sumValues } from '../../../../../src/domain/widgets/arithmetic';
 import {
   getCenteredBounds,
   padBounds,
@@ -15,7 +16,7 @@ import {
   ORIGIN,
   type Point,
 } from '../../vectors';
-import { listOffsets, sumValues } from './numbers';
+import { listOffsets } from './numbers';
 
 const DEFAULT_FILLS: FillName[] = [
   'shade',

@@ -10,9 +10,9 @@ import type { CanvasPoint } from '../WidgetCanvas';
 const CENTER_X = 150;
 const ARM_LENGTH = 84;
 const PAN_HALF_WIDTH = 62;
-const PAN_RISE = 26;
+const POST_HEIGHT = 26;
 const STAND_HEIGHT = 34;
-const MAX_DROP = 16;
+const MAX_TILT_OFFSET = 16;
 const ITEM_SIZE = 28;
 const ITEM_PITCH = 30;
 const ITEMS_PER_ROW = 4;
@@ -37,7 +37,19 @@ export function measureScaleHeight(pans: Pan[]): number {
   const rowCount = Math.ceil(
     Math.max(...pans.map(pan => listItems(pan).length)) / ITEMS_PER_ROW,
   );
-  return rowCount * ITEM_PITCH + MAX_DROP + PAN_RISE + STAND_HEIGHT + 8;
+  return (
+    rowCount * ITEM_PITCH + MAX_TILT_OFFSET + POST_HEIGHT + STAND_HEIGHT + 8
+  );
+}
+
+/** Names the tilt for screen readers. */
+export function getTiltName(
+  difference: number,
+): 'level' | 'leftHeavier' | 'rightHeavier' {
+  if (difference === 0) {
+    return 'level';
+  }
+  return difference > 0 ? 'leftHeavier' : 'rightHeavier';
 }
 
 interface PanItemProps extends CanvasPoint {
@@ -89,7 +101,7 @@ interface ScalePanProps extends CanvasPoint {
 /** A pan on a post that stands on the beam at `x`, `y`. */
 function ScalePan({ x, y, pan, labels }: ScalePanProps): ReactNode {
   const items = listItems(pan);
-  const surfaceY = y - PAN_RISE;
+  const surfaceY = y - POST_HEIGHT;
   return (
     <>
       <Line
@@ -134,16 +146,6 @@ interface BalanceScaleProps {
   bottom: number;
 }
 
-/** Names the tilt for screen readers. */
-export function getTiltName(
-  difference: number,
-): 'level' | 'leftHeavier' | 'rightHeavier' {
-  if (difference === 0) {
-    return 'level';
-  }
-  return difference > 0 ? 'leftHeavier' : 'rightHeavier';
-}
-
 export function BalanceScale({
   left,
   right,
@@ -152,11 +154,11 @@ export function BalanceScale({
   bottom,
 }: BalanceScaleProps): ReactNode {
   // A difference of 1 already tilts visibly.
-  const drop =
-    Math.sign(difference) * Math.min(MAX_DROP, 6 + Math.abs(difference));
+  const tiltOffset =
+    Math.sign(difference) * Math.min(MAX_TILT_OFFSET, 6 + Math.abs(difference));
   const pivotY = bottom - STAND_HEIGHT - 2;
-  const leftEnd = { x: CENTER_X - ARM_LENGTH, y: pivotY + drop };
-  const rightEnd = { x: CENTER_X + ARM_LENGTH, y: pivotY - drop };
+  const leftEnd = { x: CENTER_X - ARM_LENGTH, y: pivotY + tiltOffset };
+  const rightEnd = { x: CENTER_X + ARM_LENGTH, y: pivotY - tiltOffset };
   const beamColor = difference === 0 ? colors.correctIcon : colors.iconMuted;
   return (
     <>

@@ -17,7 +17,7 @@ const CARD_PITCH = 60;
 const CARD_WIDTH = 52;
 const CARD_HEIGHT = 64;
 const ROW_HEIGHT = 76;
-const SELECTED_LIFT = 7;
+const SELECTED_OFFSET = 7;
 
 export function DigitCardsWidget({
   config,
@@ -58,7 +58,7 @@ export function DigitCardsWidget({
           <Block
             key={index}
             x={x + (CARD_PITCH - CARD_WIDTH) / 2}
-            y={index === selectedIndex ? y - SELECTED_LIFT : y}
+            y={index === selectedIndex ? y - SELECTED_OFFSET : y}
             width={CARD_WIDTH}
             height={CARD_HEIGHT}
             radius={10}

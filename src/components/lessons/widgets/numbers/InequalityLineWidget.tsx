@@ -14,7 +14,7 @@ import { useWidget, type WidgetProps } from '../useWidget';
 import { WidgetCanvas } from '../WidgetCanvas';
 import { WidgetCard } from '../WidgetCard';
 import { AxisDot } from './AxisMarks';
-import { createLinearScale } from './linearScale';
+import { createNumberLineScale } from './linearScale';
 import { NumberAxis } from './NumberAxis';
 
 const AXIS_Y = 44;
@@ -25,7 +25,7 @@ export function InequalityLineWidget({
 }: WidgetProps<InequalityLineConfig>): ReactNode {
   const { t } = useTranslation('numberWidgets');
   const widget = useWidget(inequalityLineModel, config);
-  const scale = createLinearScale(config.min, config.max, 22, 278);
+  const scale = createNumberLineScale(config.min, config.max);
   const control = {
     value: widget.state.x,
     range: createRange(config.min, config.max),

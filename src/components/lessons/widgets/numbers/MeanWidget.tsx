@@ -14,12 +14,13 @@ import { CanvasText } from '../CanvasText';
 import { useWidget, type WidgetProps } from '../useWidget';
 import { CANVAS_WIDTH, WidgetCanvas } from '../WidgetCanvas';
 import { WidgetCard } from '../WidgetCard';
+import { MeanLine } from './MeanLine';
 
 const TOWER_PITCH = 58;
 const BLOCK_WIDTH = 40;
 const MAX_BLOCK_HEIGHT = 24;
 const MAX_TOWER_HEIGHT = 160;
-const SELECTED_LIFT = 12;
+const SELECTED_OFFSET = 12;
 
 export function MeanWidget({ config }: WidgetProps<MeanConfig>): ReactNode {
   const { t } = useTranslation('numberWidgets');
@@ -27,7 +28,7 @@ export function MeanWidget({ config }: WidgetProps<MeanConfig>): ReactNode {
   const { values, selectedIndex } = widget.state;
   const maxValue = Math.max(...config.values);
   const blockHeight = Math.min(MAX_BLOCK_HEIGHT, MAX_TOWER_HEIGHT / maxValue);
-  const baseY = maxValue * blockHeight + SELECTED_LIFT + 2;
+  const baseY = maxValue * blockHeight + SELECTED_OFFSET + 2;
   const height = baseY + 26;
   const left = (CANVAS_WIDTH - values.length * TOWER_PITCH) / 2;
   const meanY = baseY - (sumValues(values) / values.length) * blockHeight;
@@ -49,17 +50,7 @@ export function MeanWidget({ config }: WidgetProps<MeanConfig>): ReactNode {
           />
         ))}
       >
-        {config.showMean && (
-          <Line
-            x1={left}
-            y1={meanY}
-            x2={CANVAS_WIDTH - left}
-            y2={meanY}
-            stroke={colors.correctIcon}
-            strokeWidth={2.5}
-            strokeDasharray="5 4"
-          />
-        )}
+        {config.showMean && <MeanLine inset={left} y={meanY} />}
         <Line
           x1={left}
           y1={baseY}
@@ -82,7 +73,7 @@ export function MeanWidget({ config }: WidgetProps<MeanConfig>): ReactNode {
                     y={
                       baseY -
                       level * blockHeight -
-                      (isLifted ? SELECTED_LIFT : 0)
+                      (isLifted ? SELECTED_OFFSET : 0)
                     }
                     width={BLOCK_WIDTH}
                     height={blockHeight}

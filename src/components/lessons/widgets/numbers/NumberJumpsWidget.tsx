@@ -14,7 +14,7 @@ import type { WidgetProps } from '../useWidget';
 import { type CanvasPoint, WidgetCanvas } from '../WidgetCanvas';
 import { WidgetCard } from '../WidgetCard';
 import { AxisDot, JumpArc } from './AxisMarks';
-import { createLinearScale } from './linearScale';
+import { createNumberLineScale } from './linearScale';
 import { NumberAxis } from './NumberAxis';
 
 const AXIS_Y = 62;
@@ -29,7 +29,7 @@ export function NumberJumpsWidget({
   const { t } = useTranslation('numberWidgets');
   const widget = useControlWidget(numberJumpsModel, config);
   const { start, jumpSize, jumpCount } = widget.state;
-  const scale = createLinearScale(config.min, config.max, 22, 278);
+  const scale = createNumberLineScale(config.min, config.max);
   const stopXs = listIntegers(0, jumpCount).map(index =>
     scale.getCoordinate(start + index * jumpSize),
   );

@@ -16,7 +16,7 @@ import { type CanvasPoint, WidgetCanvas } from '../WidgetCanvas';
 import { WidgetCard } from '../WidgetCard';
 import { WIDGET_TONES } from '../widgetTones';
 import { AxisDot, JumpArc } from './AxisMarks';
-import { createLinearScale } from './linearScale';
+import { createNumberLineScale } from './linearScale';
 import { NumberAxis } from './NumberAxis';
 
 const AXIS_Y = 62;
@@ -44,7 +44,7 @@ export function NumberLineWidget({
   const { t } = useTranslation('numberWidgets');
   const widget = useControlWidget(numberLineModel, config);
   const { state } = widget;
-  const scale = createLinearScale(config.min, config.max, 22, 278);
+  const scale = createNumberLineScale(config.min, config.max);
   const names: PointName[] = config.b === undefined ? ['a'] : ['a', 'b'];
   const stops = listArcStops(config, state);
 

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { G, Line } from 'react-native-svg';
+import { G } from 'react-native-svg';
 import { colors } from '../../../../config/theme';
 import {
   BAR_VALUE_RANGE,
@@ -19,6 +19,7 @@ import { useWidget, type WidgetProps } from '../useWidget';
 import { CANVAS_WIDTH, WidgetCanvas } from '../WidgetCanvas';
 import { WidgetCard } from '../WidgetCard';
 import { createLinearScale } from './linearScale';
+import { MeanLine } from './MeanLine';
 
 const BAR_PITCH = 58;
 const BAR_WIDTH = 40;
@@ -113,17 +114,7 @@ export function StatisticsWidget({
             </CanvasText>
           </G>
         ))}
-        {config.show.includes('mean') && (
-          <Line
-            x1={left}
-            y1={meanY}
-            x2={CANVAS_WIDTH - left}
-            y2={meanY}
-            stroke={colors.correctIcon}
-            strokeWidth={2.5}
-            strokeDasharray="5 4"
-          />
-        )}
+        {config.show.includes('mean') && <MeanLine inset={left} y={meanY} />}
       </WidgetCanvas>
     </WidgetCard>
   );

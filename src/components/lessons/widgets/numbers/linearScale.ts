@@ -1,3 +1,6 @@
+const NUMBER_LINE_LEFT = 22;
+const NUMBER_LINE_RIGHT = 278;
+
 /** Converts between values and one canvas coordinate. */
 export interface LinearScale {
   getCoordinate(value: number): number;
@@ -16,4 +19,9 @@ export function createLinearScale(
     getCoordinate: value => start + (value - min) * unitLength,
     getValue: coordinate => min + (coordinate - start) / unitLength,
   };
+}
+
+/** Returns the scale of a number line that spans the canvas. */
+export function createNumberLineScale(min: number, max: number): LinearScale {
+  return createLinearScale(min, max, NUMBER_LINE_LEFT, NUMBER_LINE_RIGHT);
 }

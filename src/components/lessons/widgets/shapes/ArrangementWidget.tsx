@@ -24,7 +24,7 @@ const MAX_CARD_PITCH = 84;
 const CARD_GAP = 6;
 const CARD_TOP = 12;
 const CARD_HEIGHT = 64;
-const SELECTED_LIFT = 10;
+const SELECTED_OFFSET = 10;
 const SLOT_LABEL_Y = CARD_TOP + CARD_HEIGHT + 15;
 
 export function ArrangementWidget({
@@ -62,7 +62,7 @@ export function ArrangementWidget({
         ))}
       >
         {cards.map(({ item, slot, isSelected, bounds }) => {
-          const y = isSelected ? bounds.y - SELECTED_LIFT : bounds.y;
+          const y = isSelected ? bounds.y - SELECTED_OFFSET : bounds.y;
           return (
             <G key={item}>
               <Block

@@ -7,7 +7,11 @@ import { Segment } from '../Segment';
 import type { Control } from '../useControlWidget';
 import { CANVAS_WIDTH, WidgetCanvas } from '../WidgetCanvas';
 import { AdjacentAngles } from './AdjacentAngles';
-import { getPolarDegrees, getPolarPoint } from './canvasGeometry';
+import {
+  calculateSine,
+  getPolarDegrees,
+  getPolarPoint,
+} from './canvasGeometry';
 
 const CENTER_X = CANVAS_WIDTH / 2;
 const LINE_MARGIN = 4;
@@ -33,8 +37,7 @@ export function LineAnglesCanvas({
   const { t } = useTranslation('shapeWidgets');
   const degrees = control.value;
   const armEnd = getPolarPoint(PIVOT, ARM_LENGTH, degrees);
-  const vertexDistance =
-    PARALLEL_OFFSET / Math.sin((degrees * Math.PI) / STRAIGHT_ANGLE);
+  const vertexDistance = PARALLEL_OFFSET / calculateSine(degrees);
   const vertices = isParallel
     ? [vertexDistance, -vertexDistance].map(distance =>
         getPolarPoint(PIVOT, distance, degrees),

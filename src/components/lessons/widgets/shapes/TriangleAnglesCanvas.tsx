@@ -8,17 +8,13 @@ import { Segment } from '../Segment';
 import { CANVAS_WIDTH, type CanvasPoint, WidgetCanvas } from '../WidgetCanvas';
 import { AdjacentAngles } from './AdjacentAngles';
 import { AngleSector } from './AngleSector';
-import { getPolarPoint } from './canvasGeometry';
+import { calculateSine, getPolarPoint } from './canvasGeometry';
 import { OutlinedPolygon } from './OutlinedPolygon';
 
 const MAX_WIDTH = 210;
 const MAX_HEIGHT = 125;
 const BASE_Y = 152;
 const STRAIGHT_ANGLE_CENTER = { x: CANVAS_WIDTH / 2, y: 226 };
-
-function calculateSine(degrees: number): number {
-  return Math.sin((degrees * Math.PI) / STRAIGHT_ANGLE);
-}
 
 /** Returns the vertices of the largest triangle with `angles` that fits the canvas. */
 function layOutTriangle([a, b, c]: number[]): CanvasPoint[] {

@@ -21,6 +21,10 @@ export function getPolarDegrees(
   return 90 - getDialDegrees(center, point);
 }
 
+export function calculateSine(degrees: number): number {
+  return Math.sin((degrees * Math.PI) / 180);
+}
+
 export function interpolateCanvasPoint(
   start: CanvasPoint,
   end: CanvasPoint,

@@ -46,7 +46,7 @@ function buildExtraAttempts(
  * Returns the records of an eighth grader with an unbroken streak of `yearCount`
  * years, spread over the tracks of the grades that those years cover.
  */
-export function buildKeenHistory(
+export function buildMultiYearHistory(
   currentDate: Date,
   yearCount: number,
 ): UserRecords {
