@@ -6,6 +6,8 @@ import { test } from './fixtures';
 test('a mission completed on a fresh install is kept across a reload', async ({
   page,
 }) => {
+  // Starting at noon keeps the whole test within one local date.
+  await page.clock.setSystemTime(new Date('2027-01-09T12:00'));
   await page.goto('/');
   await tapControl(page, 'Choose my contest');
   await tapControl(page, /^Math Kangaroo/);

@@ -6,7 +6,7 @@
 export async function listOverflows(page) {
   await page.evaluate(() => document.fonts.ready);
   return page.evaluate(() => {
-    // A corner mark sticks out of its choice by 4 points on purpose.
+    // A corner mark intentionally overflows its choice by 4 points.
     const TOLERANCE = 4.5;
     const overflows = [];
     for (const element of document.querySelectorAll('[data-testid] div')) {

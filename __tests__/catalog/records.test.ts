@@ -26,7 +26,9 @@ test('every problem is listed under one concept', () => {
     listConceptProblems(id),
   );
 
-  expect(problems).toHaveLength(PROBLEM_SUMMARIES.length);
+  expect(problems.map(({ id }) => id).sort()).toEqual(
+    PROBLEM_SUMMARIES.map(({ id }) => id).sort(),
+  );
 });
 
 test('every figure of a problem resolves to an SVG document', () => {
@@ -38,6 +40,7 @@ test('every figure of a problem resolves to an SVG document', () => {
     ])
     .filter(Boolean);
 
+  expect(figureIds).not.toHaveLength(0);
   expect(figureIds.filter(id => !getFigure(id).svg.startsWith('<svg'))).toEqual(
     [],
   );

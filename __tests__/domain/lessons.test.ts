@@ -42,7 +42,7 @@ describe('searchLessons', () => {
     ['Périmeter?', 'perimeter'],
     ['palindrome', 'digit-counting'],
     ['lcm', 'gcf-and-lcm'],
-  ])('finds "%s"', (query, expectedId) => {
+  ])('for the query "%s" ranks %s first', (query, expectedId) => {
     expect(searchLessons(CONCEPT_SUMMARIES, query)[0].id).toBe(expectedId);
   });
 

@@ -20,9 +20,13 @@ test.each([
     ['2027-01-09', '2027-01-08', '2027-01-09'],
     2,
   ],
-  ['keeps a later date after flying west', listDates('2027-01-08', 3), 3],
+  [
+    'keeps a later date after a westward time-zone change',
+    listDates('2027-01-08', 3),
+    3,
+  ],
   ['keeps a first day that is now tomorrow', ['2027-01-10'], 1],
-  ['survives the date moving back by two days', listDates('2027-01-08', 4), 4],
+  ['is kept if the date moves back by two days', listDates('2027-01-08', 4), 4],
   [
     'ignores a date far in the future',
     ['2027-01-08', '2027-01-09', '2030-05-05'],

@@ -12,9 +12,15 @@ test('append starts a new segment at the capacity', () => {
   ]);
 });
 
-test('find searches every segment', () => {
-  expect(adapter.find(segments, 'a')).toBe('a1');
-});
+test.each([
+  ['first', 'a', 'a1'],
+  ['last', 'c', 'c1'],
+])(
+  'find returns a record of the %s segment',
+  (_position, id, expectedRecord) => {
+    expect(adapter.find(segments, id)).toBe(expectedRecord);
+  },
+);
 
 test('upsert replaces a record in its own segment', () => {
   expect(adapter.upsert(segments, 'a2')).toEqual([['a2', 'b1'], ['c1']]);

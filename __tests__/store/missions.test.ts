@@ -145,7 +145,7 @@ describe('after midnight', () => {
   });
 });
 
-test('flying west to the previous date keeps the streak', async () => {
+test('a time-zone change to the previous date keeps the streak', async () => {
   setTimeZone('Asia/Tokyo');
   const missions = listDates('2027-01-08', 3).map(date =>
     buildDoneMission(date),

@@ -1,4 +1,4 @@
-import { getProblem, getProblemSummary } from '../../src/catalog/problems';
+import { getProblem } from '../../src/catalog/problems';
 import {
   discardMockTest,
   retryMockQuestion,
@@ -7,6 +7,7 @@ import {
   startMockTest,
   submitMockTest,
 } from '../../src/store/mockTestThunks';
+import { deprecateProblem } from '../support/deprecateProblem';
 import {
   buildAnswerInput,
   launchStore,
@@ -172,13 +173,6 @@ describe('revealMockQuestion', () => {
 });
 
 describe('after a content update', () => {
-  function deprecateProblem(problemId) {
-    const summary = getProblemSummary(problemId);
-    // `replaceProperty` requires the property to exist.
-    summary.deprecated = false;
-    jest.replaceProperty(summary, 'deprecated', true);
-  }
-
   afterEach(() => jest.restoreAllMocks());
 
   test('a corrected key does not change a past score', async () => {

@@ -24,7 +24,10 @@ import {
   launchStore,
 } from '../support/testStore';
 
-const [firstProblem, secondProblem] = listTrackProblems('amc8-1-5');
+const [firstProblem, ...laterProblems] = listTrackProblems('amc8-1-5');
+const secondProblem = laterProblems.find(
+  ({ concept }) => concept !== firstProblem.concept,
+);
 
 async function launchWithTwoMisses() {
   const { store, clock } = await launchStore();

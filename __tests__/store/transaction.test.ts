@@ -12,13 +12,19 @@ test('records are unchanged while the write is pending', async () => {
   expect(selectSettings(store.getState()).hapticsOn).toBe(true);
 });
 
-test('a failed write is reported and leaves the records unchanged', async () => {
+test('a failed write is reported', async () => {
   const { store, storage } = await launchStore();
-  const { records } = store.getState();
   storage.failWrites = true;
   expect(await store.dispatch(updateSettings({ hapticsOn: false }))).toEqual({
     saved: false,
   });
+});
+
+test('a failed write leaves the records unchanged', async () => {
+  const { store, storage } = await launchStore();
+  const { records } = store.getState();
+  storage.failWrites = true;
+  await store.dispatch(updateSettings({ hapticsOn: false }));
   expect(store.getState().records).toBe(records);
 });
 

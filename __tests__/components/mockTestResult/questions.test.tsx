@@ -1,7 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
 import { screen } from '@testing-library/react-native';
 import { changeStoredKey } from '../../../dev/sampleData/mockTestHistory';
-import { getProblemSummary } from '../../../src/catalog/problems';
+import { deprecateProblem } from '../../support/deprecateProblem';
 import {
   BLANK,
   buildMockTest,
@@ -192,13 +192,7 @@ test('a corrected problem says so under the original score', async () => {
 });
 
 describe('after a content update deprecates a missed problem', () => {
-  const catalogRecords = [problem, getProblemSummary(problem.id)];
-  beforeEach(() =>
-    catalogRecords.forEach(record =>
-      Object.assign(record, { deprecated: true }),
-    ),
-  );
-  afterEach(() => catalogRecords.forEach(record => delete record.deprecated));
+  beforeEach(() => deprecateProblem(problem.id));
 
   test('its review says so', async () => {
     await renderResult(mockTest);

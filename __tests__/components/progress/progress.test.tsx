@@ -75,6 +75,20 @@ describe('accuracy', () => {
   });
 });
 
+test('a concept row opens its lesson', async () => {
+  const { title } = CONCEPT_SUMMARIES.find(({ skill }) => skill === 'logic');
+  await openProgress();
+  await tapControl('Concept', 'tab');
+  await tapControl('Logic, Not tried yet');
+
+  await tapControl(`${title}, Not tried yet`);
+
+  expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: 'See an example' }),
+  ).toBeOnTheScreen();
+});
+
 describe('streak card', () => {
   const missions = [
     ...listDates('2026-12-10', 4),

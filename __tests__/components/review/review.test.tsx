@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { getConceptSummary } from '../../../src/catalog/concepts';
+import { deprecateProblem } from '../../support/deprecateProblem';
 import {
   checkAnswer,
   findProblem,
@@ -52,6 +53,15 @@ test('retrying several problems ends with a summary', async () => {
   await tapControl('Finish');
 
   expect(screen.getByLabelText('1/2 correct')).toBeOnTheScreen();
+});
+
+test('the list omits a deprecated problem', async () => {
+  deprecateProblem(algebraProblem.id);
+
+  await renderReview([algebraProblem, logicProblem]);
+
+  expect(screen.getByLabelText(/, Jan 7 · /)).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/, Jan 8 · /)).toBeNull();
 });
 
 test('the concept filter narrows the list', async () => {

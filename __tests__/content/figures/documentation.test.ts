@@ -1,23 +1,24 @@
 import { readFileSync } from 'node:fs';
 import { parse as parseSvg } from 'react-native-svg';
-import { parse as parseYaml } from 'yaml';
 import { figureSchema } from '../../../scripts/content/figures/figureSchema';
 import { getObjectMarkup } from '../../../scripts/content/figures/objects';
 import { renderFigure } from '../../../scripts/content/figures/renderFigure';
 import { composeFigureSvg } from '../../../src/domain/figureSvg';
+import { readYamlExamples } from '../../support/readYamlExamples';
 
 const examples = ['docs/figures.md', 'docs/figure-diagrams.md'].flatMap(
   filePath =>
-    Array.from(
-      readFileSync(filePath, 'utf8').matchAll(/```yaml\n([^`]+)```/g),
-      (match, index) => ({ filePath, index, source: match[1] }),
-    ),
+    readYamlExamples(filePath).map((spec, index) => ({
+      filePath,
+      index,
+      spec,
+    })),
 );
 
 test.each(examples)(
   'example $index of $filePath renders to SVG that react-native-svg parses',
-  ({ source }) => {
-    const figure = renderFigure(figureSchema.parse(parseYaml(source)), 'full');
+  ({ spec }) => {
+    const figure = renderFigure(figureSchema.parse(spec), 'full');
 
     expect(parseSvg(composeFigureSvg(figure, getObjectMarkup))?.tag).toBe(
       'svg',
@@ -33,5 +34,6 @@ test('every listed object exists', () => {
     match => match[1].split(' '),
   );
 
+  expect(names).not.toHaveLength(0);
   expect(() => names.forEach(getObjectMarkup)).not.toThrow();
 });

@@ -82,13 +82,20 @@ test.each([
   ).toHaveLength(errorCount);
 });
 
-test('accepts exactly the minimum number of solution figures', () => {
-  const problemFiles = [
-    buildTrackFile('amc8-16-25', 200, { solutionFigure: FIGURE }),
-  ];
-
-  expect(listMessages({ problemFiles }, 'minSolutionFigureCount')).toEqual([]);
-});
+test.each([
+  ['accepts', 200, 0],
+  ['reports', 199, 1],
+])(
+  '%s a bank with %i solution figures',
+  (_verdict, figureCount, expectedErrorCount) => {
+    const problemFiles = [
+      buildTrackFile('amc8-16-25', figureCount, { solutionFigure: FIGURE }),
+    ];
+    expect(
+      listMessages({ problemFiles }, 'minSolutionFigureCount'),
+    ).toHaveLength(expectedErrorCount);
+  },
+);
 
 test('reports a concept without a lesson', () => {
   expect(listMessages({}, 'lesson', 'casework')).toEqual([

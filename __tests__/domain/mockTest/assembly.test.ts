@@ -61,7 +61,7 @@ describe.each(TRACKS)('every test of $id', track => {
     );
   }
 
-  test('matches its format with no duplicate problem', () => {
+  test('matches its format', () => {
     const [, expectedFormat] = EXPECTED_FORMATS.find(([pattern]) =>
       pattern.test(track.id),
     );
@@ -71,18 +71,29 @@ describe.each(TRACKS)('every test of $id', track => {
         expect([problemIds.length, durationSeconds / 60, maxScore]).toEqual(
           expectedFormat,
         );
-        expect(new Set(problemIds).size).toBe(problemIds.length);
       },
     );
   });
 
-  test('rises through the difficulties in near-equal fifths', () => {
+  test('has no duplicate problem', () => {
+    assertForEveryTest(({ mockAttempt: { problemIds } }) => {
+      expect(new Set(problemIds).size).toBe(problemIds.length);
+    });
+  });
+
+  test('is sorted by ascending difficulty', () => {
+    assertForEveryTest(({ questions }) => {
+      const difficulties = questions.map(({ difficulty }) => difficulty);
+      expect(difficulties).toEqual([...difficulties].sort());
+    });
+  });
+
+  test('has near-equal counts of each difficulty', () => {
     assertForEveryTest(({ questions }) => {
       const difficulties = questions.map(({ difficulty }) => difficulty);
       const counts = DIFFICULTIES.map(
         difficulty => difficulties.filter(other => other === difficulty).length,
       );
-      expect(difficulties).toEqual([...difficulties].sort());
       expect(Math.max(...counts) - Math.min(...counts)).toBeLessThanOrEqual(1);
     });
   });
@@ -127,17 +138,18 @@ describe('with 40 concepts at each difficulty', () => {
     expect(new Set(counts)).toEqual(new Set([3, 4]));
   });
 
-  test('unseen problems come first', () => {
-    const { mockAttempt } = assembleTest({
-      track,
-      problems,
-      seenIds: problemIds.slice(20),
+  describe('and only 20 unseen problems', () => {
+    const options = { track, problems, seenIds: problemIds.slice(20) };
+
+    test('every unseen problem is included', () => {
+      expect(assembleTest(options).mockAttempt.problemIds).toEqual(
+        expect.arrayContaining(problemIds.slice(0, 20)),
+      );
     });
 
-    expect(mockAttempt.problemIds).toEqual(
-      expect.arrayContaining(problemIds.slice(0, 20)),
-    );
-    expect(mockAttempt.previouslySeenCount).toBe(5);
+    test('the other five count as previously seen', () => {
+      expect(assembleTest(options).mockAttempt.previouslySeenCount).toBe(5);
+    });
   });
 
   test('once all are seen, the most recent half is avoided', () => {

@@ -2,6 +2,7 @@ import {
   getPageRange,
   groupByMonth,
 } from '../../../src/domain/mockTestReview/history';
+import { setTimeZone } from '../../support/timeZone';
 
 function groupDates(...dateTimes) {
   const mockAttempts = dateTimes.map((dateTime, id) => ({
@@ -15,6 +16,7 @@ function groupDates(...dateTimes) {
 }
 
 test('tests are grouped by local month, newest first', () => {
+  setTimeZone('America/Los_Angeles');
   expect(
     groupDates('2026-12-31T23:59', '2027-01-01T00:01', '2027-01-09T12:00'),
   ).toEqual([

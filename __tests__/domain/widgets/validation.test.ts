@@ -1,5 +1,3 @@
-import { readFileSync } from 'node:fs';
-import { parse } from 'yaml';
 import { NUMBER_WIDGET_SAMPLES } from '../../../dev/gallery/numberWidgetSamples';
 import { NUMBER_WIDGET_MODELS } from '../../../src/domain/widgets/numbers/registry';
 import {
@@ -7,13 +5,12 @@ import {
   listWidgetTexts,
 } from '../../../src/domain/widgets/validation';
 import { widgetConfigSchema } from '../../../src/domain/widgets/widgetConfig';
+import { readYamlExamples } from '../../support/readYamlExamples';
 import { buildWidgetConfig } from '../../support/widgetModels';
 
 const NUMBER_LINE = { type: 'numberLine', min: 0, max: 10, a: 2, b: 6 };
 
-const DOCUMENTED_CONFIGS = [
-  ...readFileSync('docs/widgets.md', 'utf8').matchAll(/```yaml\n([^`]+)```/g),
-].map(match => parse(match[1]));
+const DOCUMENTED_CONFIGS = readYamlExamples('docs/widgets.md');
 
 test.each([
   ['is met initially', { a: 2 }, /met in the initial state/],

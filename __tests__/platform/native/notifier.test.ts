@@ -9,6 +9,7 @@ import {
   notifier,
   registerBackgroundEventHandler,
 } from '../../../src/platform/native/notifier';
+import { setTimeZone } from '../../support/timeZone';
 
 jest.mock('@notifee/react-native', () =>
   require('@notifee/react-native/jest-mock'),
@@ -40,8 +41,12 @@ test.each([
   expect(await notifier.requestPermission()).toBe(expectedStatus);
 });
 
-test('getPermission does not prompt', async () => {
+test('getPermission reports an authorized app as granted', async () => {
   expect(await notifier.getPermission()).toBe('granted');
+});
+
+test('getPermission does not prompt', async () => {
+  await notifier.getPermission();
   expect(notifee.requestPermission).not.toHaveBeenCalled();
 });
 
@@ -73,6 +78,7 @@ test.each([
   ['2027-01-09T17:30:00', '2027-01-10T17:30:00'],
   ['2027-12-31T23:00:00', '2028-01-01T17:30:00'],
 ])('at %s, a 17:30 reminder starts at %s', async (now, expectedStart) => {
+  setTimeZone('America/Los_Angeles');
   jest.setSystemTime(new Date(now));
 
   const { trigger } = await scheduleReminder('17:30');

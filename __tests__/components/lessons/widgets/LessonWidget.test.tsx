@@ -1,17 +1,18 @@
 import { AccessibilityInfo } from 'react-native';
-import { State } from 'react-native-gesture-handler';
 import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { NUMBER_WIDGET_SAMPLES } from '../../../../dev/gallery/numberWidgetSamples';
 import { LessonWidget } from '../../../../src/components/lessons/widgets/LessonWidget';
-import { AppProviders } from '../../../../src/components/startup/AppProviders';
 import { widgetConfigSchema } from '../../../../src/domain/widgets/widgetConfig';
-import { advanceTime, createTestAdapters } from '../../../support/renderApp';
-
-const SUCCESS_TITLE = 'You did it!';
+import { advanceTime } from '../../../support/renderApp';
+import {
+  fireGesture,
+  renderWidget,
+  SUCCESS_TITLE,
+} from '../../../support/widgetActions';
 
 /** For each sample, how many times to press each button, in order. */
 const SOLUTIONS = {
@@ -80,15 +81,8 @@ function createSampleElement(sampleName) {
   );
 }
 
-async function renderSample(sampleName) {
-  const adapters = createTestAdapters();
-  render(createSampleElement(sampleName), {
-    wrapper: ({ children }) => (
-      <AppProviders adapters={adapters}>{children}</AppProviders>
-    ),
-  });
-  await advanceTime(0);
-  return adapters;
+function renderSample(sampleName) {
+  return renderWidget(createSampleElement(sampleName));
 }
 
 function pressButtons(pressCounts) {
@@ -98,15 +92,6 @@ function pressButtons(pressCounts) {
       fireEvent.press(button);
     }
   }
-}
-
-function tapCanvas(x, y) {
-  act(() =>
-    fireGestureHandler(
-      getByGestureTestId('widget-canvas'),
-      [State.BEGAN, State.ACTIVE, State.END].map(state => ({ state, x, y })),
-    ),
-  );
 }
 
 function fireSliderAction(name, actionName) {
@@ -142,7 +127,7 @@ test.each([
   async (sampleName, points) => {
     await renderSample(sampleName);
 
-    points.forEach(({ x, y }) => tapCanvas(x, y));
+    points.forEach(point => fireGesture('widget-canvas', point));
 
     expect(screen.getByText(SUCCESS_TITLE)).toBeOnTheScreen();
   },

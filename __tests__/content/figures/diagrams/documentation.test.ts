@@ -1,15 +1,9 @@
-import { readFileSync } from 'node:fs';
-import { parse } from 'yaml';
 import { diagramSchemas } from '../../../../scripts/content/figures/diagrams/diagramSchemas';
 import { figureSchema } from '../../../../scripts/content/figures/figureSchema';
 import { renderFigure } from '../../../../scripts/content/figures/renderFigure';
+import { readYamlExamples } from '../../../support/readYamlExamples';
 
-const examples = Array.from(
-  readFileSync('docs/figure-diagrams.md', 'utf8').matchAll(
-    /```yaml\n([^`]*)```/g,
-  ),
-  match => parse(match[1]),
-);
+const examples = readYamlExamples('docs/figure-diagrams.md');
 
 test('every diagram type has a documented example', () => {
   const expectedTypes = diagramSchemas.map(schema => schema.shape.type.value);

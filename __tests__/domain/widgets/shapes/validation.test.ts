@@ -1,15 +1,14 @@
-import { readFileSync } from 'node:fs';
 import { parse } from 'yaml';
 import { SHAPE_WIDGET_SAMPLES } from '../../../../dev/gallery/shapeWidgetSamples';
 import { SHAPE_WIDGET_MODELS } from '../../../../src/domain/widgets/shapes/registry';
 import { findWidgetErrors } from '../../../../src/domain/widgets/validation';
 import { widgetConfigSchema } from '../../../../src/domain/widgets/widgetConfig';
+import { readYamlExamples } from '../../../support/readYamlExamples';
 import { buildWidgetConfig } from '../../../support/widgetModels';
 
-const DOCUMENTED_SAMPLES = readFileSync('docs/widgets-shapes.md', 'utf8')
-  .match(/(?<=```yaml\n)[^`]+/g)
-  .map(source => parse(source))
-  .map(config => ({ name: `documented ${config.type}`, config }));
+const DOCUMENTED_SAMPLES = readYamlExamples('docs/widgets-shapes.md').map(
+  config => ({ name: `documented ${config.type}`, config }),
+);
 
 test.each([...SHAPE_WIDGET_SAMPLES, ...DOCUMENTED_SAMPLES])(
   'accepts the sample $name',

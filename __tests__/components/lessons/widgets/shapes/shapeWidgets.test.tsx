@@ -1,17 +1,13 @@
-import { State } from 'react-native-gesture-handler';
-import {
-  fireGestureHandler,
-  getByGestureTestId,
-} from 'react-native-gesture-handler/jest-utils';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { SHAPE_WIDGET_SAMPLES } from '../../../../../dev/gallery/shapeWidgetSamples';
 import { LessonWidget } from '../../../../../src/components/lessons/widgets/LessonWidget';
 import { createGeoboardLayout } from '../../../../../src/components/lessons/widgets/shapes/geoboard/geoboardLayout';
-import { AppProviders } from '../../../../../src/components/startup/AppProviders';
 import { widgetConfigSchema } from '../../../../../src/domain/widgets/widgetConfig';
-import { advanceTime, createTestAdapters } from '../../../../support/renderApp';
-
-const SUCCESS_TITLE = 'You did it!';
+import {
+  fireGesture,
+  renderWidget,
+  SUCCESS_TITLE,
+} from '../../../../support/widgetActions';
 
 function repeatName(name, count) {
   return Array(count).fill(name);
@@ -72,25 +68,12 @@ const BUTTON_SOLUTIONS = {
 async function renderSample(sampleName) {
   const sample = SHAPE_WIDGET_SAMPLES.find(({ name }) => name === sampleName);
   const config = widgetConfigSchema.parse(sample.config);
-  render(
-    <AppProviders adapters={createTestAdapters()}>
-      <LessonWidget config={config} skill={sample.skill} />
-    </AppProviders>,
-  );
-  await advanceTime(0);
+  await renderWidget(<LessonWidget config={config} skill={sample.skill} />);
   return config;
 }
 
 function pressButtons(names) {
   names.forEach(name => fireEvent.press(screen.getByRole('button', { name })));
-}
-
-function fireGesture(testId, event) {
-  const events = [State.BEGAN, State.ACTIVE, State.END].map(state => ({
-    ...event,
-    state,
-  }));
-  act(() => fireGestureHandler(getByGestureTestId(testId), events));
 }
 
 function tapGridPoint(config, point) {
