@@ -12,6 +12,8 @@ interface ControlHandleProps extends CanvasPoint {
   control: Control;
   label: string;
   tone?: WidgetTone;
+  /** What a screen reader announces. Defaults to the value of `control`. */
+  valueText?: string;
   /** Converts a dragged position to a value of `control`. */
   getValue(point: CanvasPoint): number;
 }
@@ -23,6 +25,7 @@ export function ControlHandle({
   control,
   label,
   tone,
+  valueText = formatNumber(control.value),
   getValue,
 }: ControlHandleProps): ReactNode {
   return (
@@ -30,7 +33,7 @@ export function ControlHandle({
       x={x}
       y={y}
       label={label}
-      valueText={formatNumber(control.value)}
+      valueText={valueText}
       color={tone && WIDGET_TONES[tone].text}
       onDrag={point => control.onChange(getValue(point))}
       onStep={direction =>

@@ -84,6 +84,7 @@ export function NumberJumpsWidget({
             x={stopXs[jumpCount]}
             y={AXIS_Y}
             control={widget.getControl(draggedName)}
+            valueText={formatNumber(start + jumpCount * jumpSize)}
             label={t('numberJumps.lastDot')}
             tone="purple"
             getValue={getDraggedValue}

@@ -96,6 +96,7 @@ export function NumberLineWidget({
             x={scale.getCoordinate(state[name])}
             y={AXIS_Y}
             control={widget.getControl(name)}
+            valueText={formatValue(state[name])}
             label={t(`numberLine.${name}`)}
             tone={POINT_TONES[name]}
             getValue={({ x }) => scale.getValue(x)}

@@ -67,6 +67,7 @@ export function PercentBarWidget({
               x={scale.getCoordinate(percent)}
               y={BAR.y + BAR.height / 2}
               control={control}
+              valueText={`${percent}%`}
               label={t('percentBar.percent')}
               tone="purple"
               getValue={({ x }) => scale.getValue(x)}

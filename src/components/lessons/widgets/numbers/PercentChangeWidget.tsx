@@ -85,6 +85,7 @@ export function PercentChangeWidget({
                 x={scale.getCoordinate(amounts[index + 1])}
                 y={getBarY(index + 1) + BAR_HEIGHT / 2}
                 control={widget.getControl(name)}
+                valueText={formatChange(state[name])}
                 label={t(`percentChange.${name}`)}
                 tone={CHANGE_TONES[index]}
                 getValue={({ x }) =>

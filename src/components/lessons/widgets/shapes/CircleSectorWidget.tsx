@@ -79,6 +79,7 @@ export function CircleSectorWidget({
           <ControlHandle
             {...arcEnd}
             control={widget.getControl(draggedName)}
+            valueText={draggedName === 'angle' ? `${angle}°` : undefined}
             label={t(`circleSector.${draggedName}`)}
             getValue={
               draggedName === 'angle' ? getDraggedAngle : getDraggedRadius

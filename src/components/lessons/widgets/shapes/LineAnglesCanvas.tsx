@@ -51,6 +51,7 @@ export function LineAnglesCanvas({
         <ControlHandle
           {...armEnd}
           control={control}
+          valueText={`${control.value}°`}
           label={t('angles.arm')}
           getValue={point => getPolarDegrees(PIVOT, point)}
         />
