@@ -63,12 +63,11 @@ test('the suggested lesson is the concept of the latest miss', async () => {
   expect(selectSuggestedLessonId(store.getState())).toBe(secondProblem.concept);
 });
 
-test('a finished lesson is not suggested again', async () => {
-  const store = await launchWithTwoMisses();
-  await store.dispatch(completeLesson(secondProblem.concept));
-  expect(selectSuggestedLessonId(store.getState())).not.toBe(
-    secondProblem.concept,
-  );
+test('without a miss, a finished lesson is not suggested again', async () => {
+  const { store } = await launchStore();
+  const firstLessonId = selectSuggestedLessonId(store.getState());
+  await store.dispatch(completeLesson(firstLessonId));
+  expect(selectSuggestedLessonId(store.getState())).not.toBe(firstLessonId);
 });
 
 test('no concept is the weakest under five attempts', async () => {

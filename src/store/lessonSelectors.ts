@@ -14,14 +14,15 @@ export const selectCompletedLessonIds = createSelector(
     new Set(segments.flat().map(completion => completion.conceptId)),
 );
 
-/** The concept of the latest miss whose lesson is unfinished, or else a first lesson for the active track. */
+/** The concept of the latest miss, or else a first lesson for the active track. */
 export const selectSuggestedLessonId = createSelector(
   [selectMissedItems, selectActiveTrack, selectCompletedLessonIds],
-  (missedItems, track, completedLessonIds) =>
-    missedItems
-      .map(item => getProblemSummary(item.problemId).concept)
-      .find(conceptId => !completedLessonIds.has(conceptId)) ??
-    suggestFirstLessonId(CONCEPT_SUMMARIES, track, completedLessonIds),
+  (missedItems, track, completedLessonIds) => {
+    const latestMiss = missedItems.at(0);
+    return latestMiss === undefined
+      ? suggestFirstLessonId(CONCEPT_SUMMARIES, track, completedLessonIds)
+      : getProblemSummary(latestMiss.problemId).concept;
+  },
 );
 
 /** The result changes with each answer, so a practice set reads it once, when it starts. */
