@@ -6,10 +6,14 @@ import { test } from './fixtures';
 test('a double tap on Back in a lesson does not also close the problem', async ({
   page,
 }) => {
+  await page.clock.install({ time: '2027-01-09T12:00' });
   await page.goto('/?scenario=figure-problem');
   await tapControl(page, 'Start mission');
   await checkChoice(page, 'A');
   await tapControl(page, /Learn the idea$/);
+  await page.getByText('In your problem').waitFor();
+  // With time stopped, the two taps are a double tap however slow the machine is.
+  await page.clock.pauseAt('2027-01-09T12:10');
 
   await page.getByRole('button', { name: 'Back', exact: true }).dblclick();
 

@@ -16,6 +16,7 @@ test('a mock test is taken across a reload and then reviewed', async ({
   page,
 }) => {
   await test.step('answer two questions', async () => {
+    await page.clock.setSystemTime('2027-01-09T12:00');
     await page.goto('/?scenario=first-day');
     await tapControl(page, /^Mock test/);
     await tapControl(page, 'Start test');

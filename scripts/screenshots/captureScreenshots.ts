@@ -67,6 +67,11 @@ async function captureScreenshots(): Promise<void> {
   }
 
   const shots = await loadShots(positionals);
+  if (shots.length === 0) {
+    throw new RangeError(
+      `No shot name starts with ${positionals.join(' or ')}`,
+    );
+  }
   const server = await startPreviewServer('development');
   const browser = await launchChromium();
   for (const shot of shots) {
