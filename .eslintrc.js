@@ -38,6 +38,7 @@ module.exports = {
       files: ['*.ts', '*.tsx'],
       rules: { '@typescript-eslint/no-explicit-any': 'error' },
     },
+    { files: ['*.mts'], parser: '@typescript-eslint/parser' },
     { files: ['__tests__/**'], env: { jest: true } },
     restrictImports(['App.tsx', 'src/**'], []),
     restrictImports(['src/hooks/**'], ['**/components/**']),
