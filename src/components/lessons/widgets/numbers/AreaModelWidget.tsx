@@ -21,7 +21,7 @@ import { CornerHandle } from './CornerHandle';
 import { createLinearScale } from './linearScale';
 
 const TOP = 24;
-const MAX_GRID_WIDTH = 256;
+const MAX_GRID_WIDTH = 230;
 const MAX_GRID_HEIGHT = 210;
 
 export function AreaModelWidget({

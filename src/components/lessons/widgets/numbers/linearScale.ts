@@ -1,5 +1,6 @@
-const NUMBER_LINE_LEFT = 22;
-const NUMBER_LINE_RIGHT = 278;
+// These margins keep a handle at either end inside the canvas of a 320-point phone.
+const NUMBER_LINE_LEFT = 29;
+const NUMBER_LINE_RIGHT = 271;
 
 /** Converts between values and one canvas coordinate. */
 export interface LinearScale {
