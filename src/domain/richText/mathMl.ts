@@ -52,8 +52,8 @@ function createElement(name: string, attributeText: string): MathMlElement {
 
 /** Parses KaTeX's output, which has only elements, quoted attributes, text and five entities. */
 export function parseMathMl(markup: string): MathMlElement {
-  const document = createElement('document', '');
-  const openElements = [document];
+  const rootElement = createElement('root', '');
+  const openElements = [rootElement];
   for (const match of markup.matchAll(TAG_OR_TEXT)) {
     const [, closingSlash, name, attributeText, selfClosingSlash, text] = match;
     const parent = openElements[openElements.length - 1];
@@ -69,7 +69,7 @@ export function parseMathMl(markup: string): MathMlElement {
       }
     }
   }
-  return document.children[0];
+  return rootElement.children[0];
 }
 
 /** Throws if `element` contains an element or attribute that the renderer lacks. */
